@@ -1,0 +1,12 @@
+import { idSchema } from '@ingle/domain/fields';
+import { z } from 'zod';
+import { requireMember } from '../authorization.js';
+import { revokeMembership } from './memberships.js';
+
+export const leaveNetwork = {
+    schema: z.object({ networkId: idSchema }),
+    authorize: requireMember,
+    async handleRequest(params, { networkReference, userId }) {
+        await revokeMembership(networkReference, userId);
+    },
+};
