@@ -62,8 +62,12 @@ service cloud.firestore {
             return value is list && value.size() <= maxLength;
         }
 
+        function isCount(value) {
+            return value is int && value >= 0;
+        }
+
         function isMinutes(value) {
-            return value is int && value >= 0 && value <= 1440;
+            return isCount(value) && value <= 1440;
         }
 
         function isTimeOfDay(value) {
@@ -133,12 +137,13 @@ service cloud.firestore {
         // `expiresAt` comes from the sender's clock, which may be wrong, so its bound is generous.
         function isValidRelayMessage(message) {
             return message.keys().hasOnly(['msgId', 'networkId', 'type', 'ts', 'senderId', 'recipientId',
-                    'sessionId', 'sequenceNumber', 'expiresAt', 'value'])
+                    'sessionId', 'sequenceNumber', 'receivedCount', 'expiresAt', 'value'])
                 && isText(message.msgId, 128)
                 && isText(message.sessionId, 128)
-                && message.sequenceNumber is int
-                && message.sequenceNumber >= 0
+                && isCount(message.sequenceNumber)
+                && isCount(message.get('receivedCount', 0))
                 && message.ts == request.time
+                && message.expiresAt > request.time
                 && message.expiresAt < request.time + duration.value(2, 'd')
                 && message.value is bytes
                 && message.value.size() <= 65536;
