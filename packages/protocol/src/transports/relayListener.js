@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@ingle/domain/durations';
+import { query, where } from 'firebase/firestore';
+import { subscribeWithRetry } from '../cloud/serverSnapshots.js';
+import { createRelaySession, getRelayCollection, readAddedDocuments } from './relaySession.js';
+
+const MAX_DOCUMENT_AGE_MS = MINUTE_MS;
+
+/**
+ * Listens for the relay documents addressed to `hubId`, and calls `onTransport(transport)` for each session that a
+ * phone opens. `getServerTimeMs()` estimates Firestore's clock. Returns a function that unsubscribes.
+ */
+export function listenToRelay({ firestore, networkId, hubId, getServerTimeMs, onTransport, onError }) {
+    const sessions = new Map();
+
+    function openSession(sessionKey, { sessionId, senderId }) {
+        const session = createRelaySession({
+            firestore,
+            networkId,
+            sessionId,
+            type: 'state',
+            senderId: hubId,
+            recipientId: senderId,
+            onRelease: () => sessions.delete(sessionKey),
+        });
+        sessions.set(sessionKey, session);
+        onTransport(session.transport);
+    }
+
+    function routeDocument(document) {
+        if (getServerTimeMs() - document.ts > MAX_DOCUMENT_AGE_MS) {
+            return;
+        }
+        const sessionKey = `${document.senderId}/${document.sessionId}`;
+        if (document.sequenceNumber === 0 && !sessions.has(sessionKey)) {
+            openSession(sessionKey, document);
+        }
+        sessions.get(sessionKey)?.receiveDocument(document);
+    }
+
+    return subscribeWithRetry(query(getRelayCollection(firestore, networkId), where('recipientId', '==', hubId)), {
+        onNext: (snapshot) => readAddedDocuments(snapshot).forEach(routeDocument),
+        onError,
+    });
+}
