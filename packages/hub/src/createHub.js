@@ -1,0 +1,114 @@
+import { generateCode } from '@ingle/domain/codes';
+import EventEmitter from 'eventemitter3';
+import { createAlerts } from './alerts/alerts.js';
+import { createAlertsFeature } from './alerts/alertsFeature.js';
+import { createDeviceAlertsFeature } from './alerts/deviceAlertsFeature.js';
+import { createHubAlertsFeature } from './alerts/hubAlertsFeature.js';
+import { createHubClock } from './clock/hubClock.js';
+import { createCommands } from './devices/commands.js';
+import { createDevices } from './devices/devices.js';
+import { createDevicesFeature } from './devices/devicesFeature.js';
+import { createPendingCommands } from './devices/pendingCommands.js';
+import { createRegistry } from './devices/registry.js';
+import { createHistory } from './history/history.js';
+import { createHistoryFeature } from './history/historyFeature.js';
+import { createRecorderFeature } from './history/recorderFeature.js';
+import { createReplica } from './replica.js';
+import { createAdmission } from './sessions/admission.js';
+import { createMembersFeature } from './sessions/membersFeature.js';
+import { createSessions } from './sessions/sessions.js';
+import { createSettings } from './settings.js';
+import { createStatusFeature } from './statusFeature.js';
+import { createStorage } from './storage/storage.js';
+
+const ID_LENGTH = 16;
+
+const CORE_FEATURES = [
+    createStatusFeature,
+    createMembersFeature,
+    createDevicesFeature,
+    createRecorderFeature,
+    createHistoryFeature,
+    createAlertsFeature,
+    createDeviceAlertsFeature,
+    createHubAlertsFeature,
+];
+
+/** Builds the services that features share. Each receives the ones built before it. */
+function createContext({ hubId, kind, clock, timeZone, store, getRandomBytes, logger, cloud }) {
+    const events = new EventEmitter();
+    const context = {
+        hubId,
+        hubKind: kind,
+        logger,
+        cloud,
+        events,
+        getRandomBytes,
+        createId: () => generateCode(ID_LENGTH, getRandomBytes),
+        clock: createHubClock({ clock, events, logger }),
+        drivers: new Map(),
+        collections: new Map(),
+        requestHandlers: new Map(),
+    };
+    context.storage = createStorage({ ...context, store });
+    context.settings = createSettings(context, timeZone);
+    context.replica = createReplica(context);
+    context.pendingCommands = createPendingCommands(context);
+    context.registry = createRegistry(context);
+    context.commands = createCommands(context);
+    context.devices = createDevices(context);
+    context.history = createHistory(context);
+    context.admission = createAdmission(context);
+    context.sessions = createSessions(context);
+    context.alerts = createAlerts(context);
+    return context;
+}
+
+/**
+ * Builds a hub. Each of `features` is a function `(context) => ({ requestHandlers, collections, drivers, start, stop })`,
+ * with every part optional. Features start in the order given and stop in reverse, so list drivers first:
+ * they can then carry the commands that the other features send while starting and stopping.
+ */
+export function createHub({ features: featureFactories, ...options }) {
+    const context = createContext(options);
+    const features = [...CORE_FEATURES, ...featureFactories].map((createFeature) => createFeature(context));
+    for (const feature of features) {
+        for (const part of ['drivers', 'collections', 'requestHandlers']) {
+            Object.entries(feature[part] ?? {}).forEach(([name, value]) => context[part].set(name, value));
+        }
+    }
+
+    /** A feature that fails to start or stop does not keep the others from doing so. */
+    async function runLifecycleStep(orderedFeatures, stepName) {
+        for (const feature of orderedFeatures) {
+            try {
+                await feature[stepName]?.();
+            } catch (error) {
+                context.logger.error({ err: error }, `Feature failed in ${stepName}()`);
+            }
+        }
+    }
+
+    return {
+        replica: context.replica,
+        settings: context.settings,
+        openSession: context.sessions.openSession,
+        isKeyAdmitted: (publicKey) => context.admission.findMembership(publicKey) !== undefined,
+        confirmClock: (serverTimeMs) => context.settings.confirmClock('server', serverTimeMs),
+        commit: context.storage.commit,
+
+        async start() {
+            context.clock.start();
+            await runLifecycleStep(features, 'start');
+        },
+
+        async stop() {
+            context.sessions.endAllSessions('HUB_STOPPED');
+            await runLifecycleStep([...features].reverse(), 'stop');
+            context.pendingCommands.settleAllCommands({ status: 'unconfirmed', errorCode: 'HUB_STOPPED' });
+            context.clock.stop();
+            context.storage.commit();
+            await context.storage.waitUntilDurable();
+        },
+    };
+}
