@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../constants/theme';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+/** A screen's heading. With `onPress` it is a button, followed by `icon`. */
+export function HeaderTitle({ title, variant, numberOfLines, icon: Icon, label, onPress }) {
+    const heading = (
+        <Text role="heading" variant={variant} numberOfLines={numberOfLines} style={styles.heading}>
+            {title}
+        </Text>
+    );
+
+    if (!onPress) {
+        return heading;
+    }
+    return (
+        <PressableScale aria-label={label} hitSlop={spacing.gap} onPress={onPress} style={styles.button}>
+            {heading}
+            <View>
+                <Icon size={variant === 'display' ? sizes.icon : sizes.smallIcon} color={colors.mutedText} />
+            </View>
+        </PressableScale>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Negative letter spacing would otherwise clip the last glyph.
+    heading: { paddingRight: spacing.hairline },
+    button: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        gap: spacing.small,
+    },
+});

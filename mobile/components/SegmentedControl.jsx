@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, getContentColor, opacities, radii, sizes, spacing } from '../constants/theme';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+function Segment({ option, isSelected, isCompact, isDisabled, onPress }) {
+    const { label, icon: Icon, color = colors.accentFill } = option;
+    const contentColor = isSelected ? getContentColor(color) : colors.secondaryText;
+
+    return (
+        <PressableScale
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            haptic="selection"
+            isDisabled={isDisabled}
+            onPress={onPress}
+            style={styles.touchTarget}
+        >
+            <View style={[styles.segment, isSelected && { backgroundColor: color }]}>
+                {Icon && <Icon size={sizes.smallIcon} color={contentColor} />}
+                <Text
+                    variant={isCompact ? 'chip' : 'link'}
+                    weight={isSelected ? 'semiBold' : 'medium'}
+                    color={contentColor}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1.3}
+                >
+                    {label}
+                </Text>
+            </View>
+        </PressableScale>
+    );
+}
+
+export function SegmentedControl({ label, options, value, onChange, isCompact, isDisabled, style }) {
+    return (
+        <View role="radiogroup" aria-label={label} style={[styles.track, isDisabled && styles.disabled, style]}>
+            {options.map((option) => (
+                <Segment
+                    key={String(option.value)}
+                    option={option}
+                    isSelected={option.value === value}
+                    isCompact={isCompact}
+                    isDisabled={isDisabled}
+                    onPress={() => option.value !== value && onChange(option.value)}
+                />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: {
+        flexDirection: 'row',
+        paddingHorizontal: spacing.tiny,
+        borderRadius: radii.round,
+        backgroundColor: colors.controlBackground,
+    },
+    touchTarget: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.tiny },
+    segment: {
+        minHeight: 38,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 6,
+        paddingHorizontal: spacing.small,
+        borderRadius: radii.round,
+        overflow: 'hidden',
+    },
+    disabled: { opacity: opacities.disabled },
+});

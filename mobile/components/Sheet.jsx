@@ -1,0 +1,89 @@
+import { Portal } from '@gorhom/portal';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { colors, durations, spacing } from '../constants/theme';
+import { Column } from './Column';
+import { Row } from './Row';
+import { SheetPanel } from './SheetPanel';
+import { Text } from './Text';
+
+/** Returns a key that is new for each opening, or null once the closing animation has ended. */
+function usePanelKey(isOpen) {
+    const sheetId = useId();
+    const [state, setState] = useState({ wasOpen: isOpen, isClosing: false, openCount: 0 });
+
+    if (state.wasOpen !== isOpen) {
+        setState({ wasOpen: isOpen, isClosing: !isOpen, openCount: state.openCount + Number(isOpen) });
+    }
+
+    useEffect(() => {
+        if (!state.isClosing) {
+            return undefined;
+        }
+        const timeout = setTimeout(() => setState({ ...state, isClosing: false }), durations.stateChangeMs);
+        return () => clearTimeout(timeout);
+    }, [state]);
+
+    return isOpen || state.isClosing ? `${sheetId}-${state.openCount}` : null;
+}
+
+/** Closes an open sheet on Android back and when another screen covers the one that opened it. */
+function useDismissal(isOpen, onClose) {
+    const navigation = useContext(NavigationContext);
+    const closeSheet = useEffectEvent(() => onClose());
+
+    useEffect(() => {
+        if (!isOpen) {
+            return undefined;
+        }
+        Keyboard.dismiss();
+        const removeBlurListener = navigation?.addListener('blur', () => closeSheet());
+        const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            closeSheet();
+            return true;
+        });
+        return () => {
+            Keyboard.dismiss();
+            removeBlurListener?.();
+            backSubscription.remove();
+        };
+    }, [isOpen, navigation]);
+}
+
+/** A bottom sheet as high as its content. With `listProps` it is tall, and `children` head a virtualized list. */
+export function Sheet({ isOpen, onClose, title, subtitle, leading, isTitleCentered, ...panelProps }) {
+    const panelKey = usePanelKey(Boolean(isOpen));
+    useDismissal(Boolean(isOpen), onClose);
+
+    if (panelKey === null) {
+        return null;
+    }
+    const header = (
+        <Row>
+            {leading}
+            <Column gap={spacing.hairline} isFlexible>
+                <Text role="heading" aria-level={2} variant="title" isCentered={isTitleCentered}>
+                    {title}
+                </Text>
+                {Boolean(subtitle) && (
+                    <Text variant={leading ? 'caption' : 'body'} color={colors.mutedText} isCentered={isTitleCentered}>
+                        {subtitle}
+                    </Text>
+                )}
+            </Column>
+        </Row>
+    );
+    return (
+        <Portal>
+            <SheetPanel
+                key={panelKey}
+                isOpen={Boolean(isOpen)}
+                onClose={onClose}
+                label={title}
+                header={header}
+                {...panelProps}
+            />
+        </Portal>
+    );
+}

@@ -1,0 +1,151 @@
+import BottomSheet, {
+    BottomSheetBackdrop,
+    BottomSheetFlatList,
+    BottomSheetFooter,
+    BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { colors, durations, radii, sizes, spacing } from '../constants/theme';
+import { useScreenInsets } from '../hooks/useScreenInsets';
+import { SheetContext } from './SheetContext';
+
+const ANIMATION_CONFIG = { duration: durations.stateChangeMs, easing: Easing.out(Easing.cubic) };
+const LIST_SNAP_POINTS = ['92%'];
+
+function Backdrop(backdropProps) {
+    return (
+        <BottomSheetBackdrop
+            {...backdropProps}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={1}
+            accessibilityLabel="Dismiss"
+            accessibilityHint="Closes this sheet"
+            style={[backdropProps.style, styles.backdrop]}
+        />
+    );
+}
+
+function Background({ style }) {
+    return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+    return <View style={styles.handle} />;
+}
+
+// The footer's content comes from the context, because a new `footerComponent` would remount it on every render.
+function Footer({ animatedFooterPosition }) {
+    const { footer, onFooterLayout } = useContext(SheetContext);
+    const { bottom } = useScreenInsets();
+    return (
+        <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
+            <View onLayout={onFooterLayout} style={[styles.footer, { paddingBottom: bottom }]}>
+                {footer}
+            </View>
+        </BottomSheetFooter>
+    );
+}
+
+/** The visible part of a `Sheet`. It opens when mounted, and closes when `isOpen` becomes false. */
+export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, children }) {
+    const sheetRef = useRef(null);
+    const insets = useScreenInsets();
+    const { width, height } = useWindowDimensions();
+    const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
+    const contentStyle = { paddingHorizontal: spacing.gutter, paddingBottom: footer ? footerHeight : insets.bottom };
+    const context = { footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
+
+    useEffect(() => {
+        if (!isOpen) {
+            sheetRef.current.forceClose();
+        }
+    }, [isOpen]);
+
+    const content = (
+        <View style={styles.content}>
+            {header}
+            {children}
+        </View>
+    );
+
+    return (
+        <SheetContext value={context}>
+            <View
+                role="dialog"
+                aria-label={label}
+                aria-modal={isOpen}
+                aria-hidden={!isOpen}
+                onAccessibilityEscape={onClose}
+                style={[styles.overlay, !isOpen && styles.closing]}
+            >
+                <BottomSheet
+                    ref={sheetRef}
+                    accessible={false}
+                    accessibilityRole={null}
+                    accessibilityLabel={null}
+                    animationConfigs={ANIMATION_CONFIG}
+                    enableDynamicSizing={!listProps}
+                    snapPoints={listProps && LIST_SNAP_POINTS}
+                    maxDynamicContentSize={height - insets.top}
+                    topInset={insets.top}
+                    enablePanDownToClose
+                    enableBlurKeyboardOnGesture
+                    activeOffsetY={[-spacing.gap, spacing.gap]}
+                    keyboardBlurBehavior="restore"
+                    backdropComponent={Backdrop}
+                    backgroundComponent={Background}
+                    handleComponent={Handle}
+                    footerComponent={footer ? Footer : undefined}
+                    onClose={isOpen ? onClose : undefined}
+                    style={{ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }}
+                >
+                    {listProps ? (
+                        <BottomSheetFlatList
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={contentStyle}
+                            ListHeaderComponent={content}
+                            {...listProps}
+                        />
+                    ) : (
+                        <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+                            {content}
+                        </BottomSheetScrollView>
+                    )}
+                </BottomSheet>
+            </View>
+        </SheetContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+    closing: { pointerEvents: 'none' },
+    backdrop: { backgroundColor: colors.scrim },
+    background: {
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+        borderTopWidth: 1,
+        borderColor: colors.cardBorder,
+        backgroundColor: colors.cardBackground,
+        pointerEvents: 'none',
+    },
+    handle: {
+        alignSelf: 'center',
+        width: 36,
+        height: 4,
+        marginTop: 10,
+        marginBottom: spacing.gap,
+        borderRadius: radii.round,
+        backgroundColor: colors.sheetHandle,
+    },
+    content: { gap: spacing.gap, paddingVertical: spacing.tiny },
+    footer: {
+        gap: spacing.small,
+        paddingTop: spacing.gap,
+        paddingHorizontal: spacing.gutter,
+        backgroundColor: colors.cardBackground,
+    },
+});

@@ -1,0 +1,30 @@
+import { spacing } from '../constants/theme';
+import { Column } from './Column';
+import { HeaderTitle } from './HeaderTitle';
+import { ChevronDown } from './icons';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** The large slanted title of a top-level screen. `children` are its actions. */
+export function TabHeader({ eyebrow, title, titleLabel, onTitlePress, children }) {
+    return (
+        <Row gap={spacing.small}>
+            <Column gap={0} isFlexible>
+                {Boolean(eyebrow) && (
+                    <Text variant="caption" numberOfLines={1}>
+                        {eyebrow}
+                    </Text>
+                )}
+                <HeaderTitle
+                    title={title}
+                    variant="display"
+                    numberOfLines={1}
+                    icon={ChevronDown}
+                    label={titleLabel}
+                    onPress={onTitlePress}
+                />
+            </Column>
+            {children}
+        </Row>
+    );
+}

@@ -1,0 +1,20 @@
+// One import per icon: the package's barrel import adds 2.6 MB to the bundle.
+export { default as ChevronDown } from 'lucide-react-native/icons/chevron-down';
+export { default as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+export { default as Circle } from 'lucide-react-native/icons/circle';
+export { default as CircleAlert } from 'lucide-react-native/icons/circle-exclamation-point';
+export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
+export { default as Eye } from 'lucide-react-native/icons/eye';
+export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
+export { default as Info } from 'lucide-react-native/icons/info';
+export { default as KeyRound } from 'lucide-react-native/icons/key-round';
+export { default as Minus } from 'lucide-react-native/icons/minus';
+export { default as Pencil } from 'lucide-react-native/icons/pencil';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Search } from 'lucide-react-native/icons/search';
+export { default as Square } from 'lucide-react-native/icons/square';
+export { default as SquareCheck } from 'lucide-react-native/icons/square-check';
+export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-exclamation-point';
+export { default as Wrench } from 'lucide-react-native/icons/wrench';
+export { default as X } from 'lucide-react-native/icons/x';

@@ -1,0 +1,38 @@
+import { convertFromCelsius } from '@ingle/domain/temperature';
+import { getLocales } from 'expo-localization';
+
+// Constructing an Intl formatter is slow on Hermes.
+const numberFormats = new Map();
+
+export function formatNumber(value, maximumFractionDigits = 0, minimumFractionDigits = 0) {
+    const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
+    if (!numberFormats.has(key)) {
+        const [{ languageTag }] = getLocales();
+        numberFormats.set(key, new Intl.NumberFormat(languageTag, { minimumFractionDigits, maximumFractionDigits }));
+    }
+    // Intl prints "-0" for a small negative value.
+    const isZero = Number(value.toFixed(maximumFractionDigits)) === 0;
+    return numberFormats.get(key).format(isZero ? 0 : value);
+}
+
+export function formatPercent(percent) {
+    return `${formatNumber(percent)}%`;
+}
+
+/** Returns "21.0°" ("21°" when compact) for `unit` 'C', and whole degrees for 'F'. */
+export function formatTemperature(celsius, unit, { isCompact = false } = {}) {
+    const fractionDigits = unit === 'F' ? 0 : 1;
+    return `${formatNumber(convertFromCelsius(celsius, unit), fractionDigits, isCompact ? 0 : fractionDigits)}°`;
+}
+
+export function formatPower(powerW) {
+    const magnitudeW = Math.round(Math.abs(powerW));
+    if (magnitudeW >= 1000) {
+        return `${formatNumber(powerW / 1000, 2)} kW`;
+    }
+    return `${formatNumber(powerW, magnitudeW < 10 ? 1 : 0)} W`;
+}
+
+export function formatEnergy(energyKwh) {
+    return `${formatNumber(energyKwh, Math.abs(energyKwh) < 1 ? 2 : 1)} kWh`;
+}
