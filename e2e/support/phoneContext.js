@@ -1,0 +1,17 @@
+import { getDevPorts, LOOPBACK_HOST } from '../../dev/ports.js';
+
+export const TIME_ZONE = 'Europe/London';
+
+export const VIEWPORTS = {
+    phone: { width: 390, height: 844 },
+    narrow: { width: 320, height: 690 },
+    tablet: { width: 834, height: 1194 },
+};
+
+export const PHONE_CONTEXT_OPTIONS = {
+    baseURL: `http://${LOOPBACK_HOST}:${getDevPorts().preview}`,
+    viewport: VIEWPORTS.phone,
+    locale: 'en-GB',
+    timezoneId: TIME_ZONE,
+    permissions: ['clipboard-read', 'clipboard-write'],
+};
