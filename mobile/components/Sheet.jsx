@@ -1,8 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from 'expo-router/react-navigation';
 import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { colors, durations, spacing } from '../constants/theme';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { Column } from './Column';
 import { Row } from './Row';
 import { SheetPanel } from './SheetPanel';
@@ -32,6 +33,7 @@ function usePanelKey(isOpen) {
 function useDismissal(isOpen, onClose) {
     const navigation = useContext(NavigationContext);
     const closeSheet = useEffectEvent(() => onClose());
+    useAndroidBack(isOpen, onClose);
 
     useEffect(() => {
         if (!isOpen) {
@@ -39,14 +41,9 @@ function useDismissal(isOpen, onClose) {
         }
         Keyboard.dismiss();
         const removeBlurListener = navigation?.addListener('blur', () => closeSheet());
-        const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            closeSheet();
-            return true;
-        });
         return () => {
             Keyboard.dismiss();
             removeBlurListener?.();
-            backSubscription.remove();
         };
     }, [isOpen, navigation]);
 }

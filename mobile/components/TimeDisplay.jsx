@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatWallTime } from '../utils/formatTime';
+import { CalendarPicker } from './CalendarPicker';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
-import { TimePicker } from './TimePicker';
 
 /** A large `HH:mm` time that opens the time picker. */
 export function TimeDisplay({ label, value, caption, onChange }) {
@@ -12,8 +12,8 @@ export function TimeDisplay({ label, value, caption, onChange }) {
         <View>
             <PressableScale
                 aria-label={`${label}, ${formatWallTime(value)}`}
-                aria-expanded={isPicking}
-                onPress={() => setIsPicking(!isPicking)}
+
+                onPress={() => setIsPicking(true)}
             >
                 <Text variant="displayLarge" isCentered numberOfLines={1} adjustsFontSizeToFit>
                     {formatWallTime(value)}
@@ -24,7 +24,9 @@ export function TimeDisplay({ label, value, caption, onChange }) {
                     </Text>
                 )}
             </PressableScale>
-            {isPicking && <TimePicker value={value} onChange={onChange} onDismiss={() => setIsPicking(false)} />}
+            {isPicking && (
+                <CalendarPicker mode="time" value={value} onChange={onChange} onClose={() => setIsPicking(false)} />
+            )}
         </View>
     );
 }

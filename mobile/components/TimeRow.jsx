@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatWallTime } from '../utils/formatTime';
+import { CalendarPicker } from './CalendarPicker';
 import { ListRow } from './ListRow';
-import { TimePicker } from './TimePicker';
 
 /** A list row that edits an `HH:mm` time. */
 export function TimeRow({ value, onChange, ...rowProps }) {
@@ -11,11 +11,13 @@ export function TimeRow({ value, onChange, ...rowProps }) {
         <View>
             <ListRow
                 value={formatWallTime(value)}
-                aria-expanded={isPicking}
-                onPress={() => setIsPicking(!isPicking)}
+
+                onPress={() => setIsPicking(true)}
                 {...rowProps}
             />
-            {isPicking && <TimePicker value={value} onChange={onChange} onDismiss={() => setIsPicking(false)} />}
+            {isPicking && (
+                <CalendarPicker mode="time" value={value} onChange={onChange} onClose={() => setIsPicking(false)} />
+            )}
         </View>
     );
 }

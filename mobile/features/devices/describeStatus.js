@@ -1,0 +1,98 @@
+import { getValue, hasAttribute, hasCapability } from '@ingle/domain/resources';
+import { joinDetails } from '../../utils/formatText';
+import { formatElapsedTime, formatTimestamp } from '../../utils/formatTime';
+import { describeValue } from './describeValue';
+import { getPowerCapability, isTurnedOn } from './resourceState';
+
+/** The capabilities whose value names a resource's state, most important first. */
+const STATE_CAPABILITIES = ['lock', 'keypad', 'alarm', 'siren', 'zone', 'occupancy', 'button'];
+
+const FAULTS = [
+    { capability: 'alarm', attribute: 'active' },
+    { capability: 'siren', attribute: 'active' },
+    { capability: 'zone', attribute: 'tampered' },
+    { capability: 'lock', attribute: 'jammed' },
+];
+
+/** Returns the capability that names the state of a resource, or undefined for a switch or a plain sensor. */
+export function getStateCapability(resource) {
+    if (resource.category === 'motion' && hasCapability(resource, 'occupancy')) {
+        return 'occupancy';
+    }
+    // A `zone` capability may report nothing but tampering.
+    return STATE_CAPABILITIES.find((capability) =>
+        capability === 'zone' ? hasAttribute(resource, 'zone', 'triggered') : hasCapability(resource, capability),
+    );
+}
+
+/** Returns the current value of an attribute in the user's words, or undefined if it has not been reported. */
+export function describeReading(resource, { capability, attribute }, temperatureUnit) {
+    const value = getValue(resource, capability, attribute);
+    return value === undefined
+        ? undefined
+        : describeValue({ capability, attribute, value }, { resource, temperatureUnit });
+}
+
+/** Returns "Smoke detected", "Jammed" or the like, or undefined when nothing is wrong. */
+export function describeFault(resource) {
+    const faults = resource.category === 'intrusion' ? [{ capability: 'zone' }, ...FAULTS] : FAULTS;
+    const fault = faults.find(({ capability, attribute }) => getValue(resource, capability, attribute) === true);
+    return fault && describeReading(resource, fault);
+}
+
+function describePower(resource) {
+    if (getValue(resource, getPowerCapability(resource)) === undefined) {
+        return undefined;
+    }
+    const details = ['level', 'fan', 'meter'].map((capability) => describeReading(resource, { capability }));
+    return isTurnedOn(resource)
+        ? joinDetails(
+              'On',
+              details.find((detail) => detail && detail !== 'On'),
+          )
+        : 'Off';
+}
+
+function describeState(resource, nowMs) {
+    const capability = getStateCapability(resource);
+    const text = capability && describeReading(resource, { capability });
+    if (!text) {
+        return capability === 'button' ? 'Not pressed yet' : undefined;
+    }
+    const value = getValue(resource, capability);
+    const elapsedTime = formatElapsedTime(resource.changedAt[capability], nowMs);
+    if (capability === 'occupancy' && !value) {
+        return elapsedTime ? `Clear for ${elapsedTime}` : 'Clear';
+    }
+    return capability === 'zone' && value && elapsedTime ? `${text} for ${elapsedTime}` : text;
+}
+
+function describeMeasurements(resource, temperatureUnit) {
+    const describe = (capability, attribute) => describeReading(resource, { capability, attribute }, temperatureUnit);
+    const humidity = describe('humidity') && `${describe('humidity')} humidity`;
+    const readings = [
+        describe('temperature'),
+        humidity,
+        describe('illuminance'),
+        describe('meter') ?? describe('meter', 'energyKwh'),
+    ];
+    return (
+        joinDetails(...readings.filter(Boolean).slice(0, 2)) ||
+        describe('battery', 'powerSource') ||
+        describe('battery')
+    );
+}
+
+/** Returns a resource's state in one line: "On · 40%", "Clear for 6 min", "Last seen 14:10". */
+export function describeStatus(resource, { temperatureUnit, nowMs }) {
+    if (!resource.online) {
+        return resource.lastSeen ? `Last seen ${formatTimestamp(resource.lastSeen, nowMs)}` : 'Not seen yet';
+    }
+    return (
+        describeFault(resource) ??
+        describePower(resource) ??
+        describeState(resource, nowMs) ??
+        describeMeasurements(resource, temperatureUnit) ??
+        'No reading yet'
+    );
+}
