@@ -41,7 +41,7 @@ export function createRequestDispatcher({ bootId, requestRate, getMonotonicMs, l
             if (error instanceof IngleError) {
                 return serializeError(msgId, error);
             }
-            logger?.error({ err: error, method }, 'request handler failed');
+            logger?.error({ err: error, method }, 'Request handler failed');
             return serializeError(msgId, { code: 'INTERNAL_ERROR', message: `method=${method} failed` });
         }
     }

@@ -35,6 +35,7 @@ export function createServer({
     const { dispatchRequest } = createRequestDispatcher({ bootId, requestRate, getMonotonicMs, logger });
     const unauthenticatedPeerIds = new Map();
     const sessionClientIds = new Map();
+    let isClosed = false;
 
     function hasCapacity(peerId) {
         return (
@@ -54,6 +55,10 @@ export function createServer({
     }
 
     function acceptTransport(transport) {
+        if (isClosed) {
+            transport.close();
+            return;
+        }
         if (!hasCapacity(transport.peerId)) {
             transport.sendFrame(encodeRefusal('TOO_MANY_CONNECTIONS'));
             transport.close();
@@ -74,12 +79,13 @@ export function createServer({
         unauthenticatedPeerIds.set(connection, transport.peerId);
     }
 
-    /** Closes every connection and tells its client `errorCode`. */
-    function closeConnections(errorCode) {
+    /** Closes every connection, telling its client `errorCode`, and accepts no more. */
+    function close(errorCode) {
+        isClosed = true;
         for (const connection of [...unauthenticatedPeerIds.keys(), ...sessionClientIds.keys()]) {
             connection.close(errorCode);
         }
     }
 
-    return { acceptTransport, closeConnections };
+    return { acceptTransport, close };
 }

@@ -37,7 +37,7 @@ export function createServerConnection(options) {
     }
 
     function logClosure({ code, message }) {
-        logger?.debug({ peerId: transport.peerId, errorCode: code, reason: message }, 'connection closed');
+        logger?.debug({ peerId: transport.peerId, errorCode: code, reason: message }, 'Connection closed');
     }
 
     /** Sends nothing, so that the relay gets no document for a client that is gone. */
@@ -88,7 +88,7 @@ export function createServerConnection(options) {
             logClosure(error);
             close(error.code);
         } else {
-            logger?.error({ err: error, peerId: transport.peerId }, 'connection failed');
+            logger?.error({ err: error, peerId: transport.peerId }, 'Connection failed');
             close('INTERNAL_ERROR');
         }
     }

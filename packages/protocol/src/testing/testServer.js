@@ -52,7 +52,7 @@ export function createTestServer(testContext, { handleRequest = (_method, params
         pairing: { getPairingCode: () => null },
         ...serverOptions,
     });
-    testContext.after(() => server.closeConnections('HUB_STOPPED'));
+    testContext.after(() => server.close('HUB_STOPPED'));
 
     /** Returns the options with which `connectClient`, `pairWithCode` or `openRawChannel` reaches this server. */
     function openConnection(transportOptions) {

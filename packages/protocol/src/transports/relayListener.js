@@ -7,9 +7,10 @@ const MAX_DOCUMENT_AGE_MS = MINUTE_MS;
 
 /**
  * Listens for the relay documents addressed to `hubId`, and calls `onTransport(transport)` for each session that a
- * phone opens. `getServerTimeMs()` estimates Firestore's clock. Returns a function that unsubscribes.
+ * phone opens. `getServerTimeMs()` estimates Firestore's clock. `onReady()` follows each server snapshot.
+ * Returns a function that unsubscribes.
  */
-export function listenToRelay({ firestore, networkId, hubId, getServerTimeMs, onTransport, onError }) {
+export function listenToRelay({ firestore, networkId, hubId, getServerTimeMs, onTransport, onReady, onError }) {
     const sessions = new Map();
 
     function openSession(sessionKey, { sessionId, senderId }) {
@@ -38,7 +39,12 @@ export function listenToRelay({ firestore, networkId, hubId, getServerTimeMs, on
     }
 
     return subscribeWithRetry(query(getRelayCollection(firestore, networkId), where('recipientId', '==', hubId)), {
-        onNext: (snapshot) => readAddedDocuments(snapshot).forEach(routeDocument),
+        onNext(snapshot) {
+            readAddedDocuments(snapshot).forEach(routeDocument);
+            if (!snapshot.metadata.fromCache) {
+                onReady();
+            }
+        },
         onError,
     });
 }

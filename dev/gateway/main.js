@@ -1,0 +1,57 @@
+// The dev entry point of a gateway process. spawnGateway.js starts it, passes its options as JSON and controls it over IPC.
+import { createGatewayFeatures } from '@ingle/gateway/features';
+import { createLogger } from '@ingle/gateway/logger';
+import { createMdnsAdvertiser } from '@ingle/gateway/network/mdnsAdvertiser';
+import { exitWithError, runGateway } from '@ingle/gateway/runGateway';
+import { LOOPBACK_HOST } from '../ports.js';
+import { createAdjustableClock, createClockConfirmationFeature } from './adjustableClock.js';
+
+const { dataDirectory, host, port, emulatorPorts, startTimeMs, advertisesOnLan, logLevel } = JSON.parse(
+    process.argv[2],
+);
+const logger = createLogger(logLevel);
+const clock = startTimeMs === undefined ? undefined : createAdjustableClock(startTimeMs);
+let deadlineClockOffsetMs = 0;
+
+const controlHandlers = {
+    advanceClock: (durationMs) => clock.advanceClock(durationMs),
+    stepClock: (stepMs) => clock.stepClock(stepMs),
+    advanceDeadlineClock: (durationMs) => (deadlineClockOffsetMs += durationMs),
+    measureMemory() {
+        globalThis.gc();
+        return process.memoryUsage();
+    },
+};
+
+async function connectToEmulators() {
+    const { connectFirebase } = await import('@ingle/gateway/cloud/connectFirebase');
+    const { connectEmulators, EMULATOR_FIREBASE_CONFIG } = await import('../emulators/connectEmulators.js');
+    const firebase = connectFirebase(EMULATOR_FIREBASE_CONFIG);
+    connectEmulators(firebase, LOOPBACK_HOST, emulatorPorts);
+    return firebase;
+}
+
+process.on('message', async ({ callId, name, argument }) => {
+    try {
+        process.send({ callId, result: await controlHandlers[name](argument) });
+    } catch (error) {
+        process.send({ callId, errorText: error.stack });
+    }
+});
+process.on('disconnect', () => process.kill(process.pid, 'SIGTERM'));
+
+await runGateway({
+    dataDirectory,
+    host,
+    port,
+    logger,
+    clock,
+    features: [
+        ...(clock ? [createClockConfirmationFeature] : []),
+        ...createGatewayFeatures({ environment: {}, dataDirectory }),
+    ],
+    advertiser: advertisesOnLan ? createMdnsAdvertiser({ host, logger }) : null,
+    connectFirebase: connectToEmulators,
+    getDeadlineClockMs: () => performance.now() + deadlineClockOffsetMs,
+    onStatusChange: (status) => process.send({ status }),
+}).catch(exitWithError);

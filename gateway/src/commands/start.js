@@ -1,0 +1,43 @@
+import { formatCode } from '@ingle/domain/codes';
+import { readConfig } from '../config.js';
+import { createGatewayFeatures } from '../features.js';
+import { createLogger } from '../logger.js';
+import { createMdnsAdvertiser } from '../network/mdnsAdvertiser.js';
+import { runGateway } from '../runGateway.js';
+
+/** Prints to the terminal, not to the log, what the operator has to do next. */
+async function printInstructions({ pairingStatus, pairingCode, port }) {
+    if (pairingStatus === 'removed') {
+        console.log('This gateway was removed from its network. To pair it again: npm run gateway -- reset');
+    } else if (pairingCode) {
+        const { default: qrCode } = await import('qrcode');
+        console.log(await qrCode.toString(pairingCode, { type: 'terminal', small: true }));
+        console.log(`Pairing code: ${formatCode(pairingCode)}`);
+        console.log(`In the Ingle app, choose Add device, then Gateway. This gateway listens on port ${port}.`);
+    }
+}
+
+export async function startFromEnvironment(environment) {
+    const { firebase, dataDirectory, host, port, mdnsInterface, logLevel } = readConfig(environment);
+    const logger = createLogger(logLevel);
+    let isFirstStatus = true;
+
+    await runGateway({
+        dataDirectory,
+        host,
+        port,
+        logger,
+        features: createGatewayFeatures({ environment, dataDirectory }),
+        advertiser: createMdnsAdvertiser({ host, interfaceName: mdnsInterface, logger }),
+        async connectFirebase() {
+            const { connectFirebase } = await import('../cloud/connectFirebase.js');
+            return connectFirebase(firebase);
+        },
+        onStatusChange(status) {
+            if (isFirstStatus || status.pairingStatus === 'removed') {
+                printInstructions(status);
+            }
+            isFirstStatus = false;
+        },
+    });
+}

@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto';
+import { IngleError } from '@ingle/domain/errors';
+import { createHub } from '@ingle/hub/createHub';
+import { getDatabasePath } from './storage/dataDirectory.js';
+import { createSqliteStore } from './storage/sqliteStore.js';
+
+// Pairing replaces it with the phone's.
+const INITIAL_TIME_ZONE = 'UTC';
+
+/** Returns `{ hub, store }` for the database in `dataDirectory`. `hubOptions` are those of `createHub`. */
+export function openHub(dataDirectory, hubOptions) {
+    const databasePath = getDatabasePath(dataDirectory);
+    let store;
+    try {
+        store = createSqliteStore(databasePath);
+        const hostOptions = { kind: 'gateway', timeZone: INITIAL_TIME_ZONE, store, getRandomBytes: randomBytes };
+        return { hub: createHub({ ...hubOptions, ...hostOptions }), store };
+    } catch (error) {
+        store?.close();
+        if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) {
+            const remedy = 'Restore a backup, or move the file away to start with no devices.';
+            throw new IngleError('DATABASE_CORRUPT', `${databasePath} is corrupt and was left unchanged. ${remedy}`);
+        }
+        throw error;
+    }
+}
