@@ -6,9 +6,16 @@ import { exitWithError, runGateway } from '@ingle/gateway/runGateway';
 import { LOOPBACK_HOST } from '../ports.js';
 import { createAdjustableClock, createClockConfirmationFeature } from './adjustableClock.js';
 
-const { dataDirectory, host, port, emulatorPorts, startTimeMs, advertisesOnLan, logLevel } = JSON.parse(
-    process.argv[2],
-);
+const {
+    dataDirectory,
+    host,
+    port,
+    emulatorPorts,
+    startTimeMs,
+    advertisesOnLan,
+    logLevel,
+    environment = {},
+} = JSON.parse(process.argv[2]);
 const logger = createLogger(logLevel);
 const clock = startTimeMs === undefined ? undefined : createAdjustableClock(startTimeMs);
 let deadlineClockOffsetMs = 0;
@@ -48,7 +55,7 @@ await runGateway({
     clock,
     features: [
         ...(clock ? [createClockConfirmationFeature] : []),
-        ...createGatewayFeatures({ environment: {}, dataDirectory }),
+        ...createGatewayFeatures({ environment, dataDirectory }),
     ],
     advertiser: advertisesOnLan ? createMdnsAdvertiser({ host, logger }) : null,
     connectFirebase: connectToEmulators,

@@ -16,7 +16,7 @@ const environmentSchema = z.object({
 });
 
 /** A variable left blank in `.env` counts as unset. */
-function omitBlankValues(environment) {
+export function omitBlankValues(environment) {
     const entries = Object.entries(environment).map(([name, value]) => [name, value.trim()]);
     return Object.fromEntries(entries.filter(([, value]) => value !== ''));
 }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { IngleError } from '@ingle/domain/errors';
 import Database from 'better-sqlite3';
@@ -15,6 +15,12 @@ export function getDatabasePath(dataDirectory) {
 
 export function getIdentityPath(dataDirectory) {
     return path.join(dataDirectory, 'identity.json');
+}
+
+/** Replaces a file atomically and durably. Only its owner can read it. */
+export function writePrivateFile(filePath, text) {
+    writeFileSync(`${filePath}.tmp`, text, { mode: PRIVATE_FILE_MODE, flush: true });
+    renameSync(`${filePath}.tmp`, filePath);
 }
 
 /**

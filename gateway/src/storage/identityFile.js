@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { PAIRING_CODE_LENGTH, generateCode, pairingCodeSchema } from '@ingle/domain/codes';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, publicKeySchema } from '@ingle/domain/fields';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { createRandomId } from '@ingle/protocol/randomId';
 import { z } from 'zod';
-import { PRIVATE_FILE_MODE, getIdentityPath } from './dataDirectory.js';
+import { getIdentityPath, writePrivateFile } from './dataDirectory.js';
 
 const identitySchema = z.object({
     hubId: idSchema,
@@ -55,10 +55,8 @@ export function requireIdentity(dataDirectory) {
     return identity;
 }
 
-/** Replaces the identity file atomically and returns `identity`. */
+/** Stores and returns `identity`. */
 export function writeIdentity(dataDirectory, identity) {
-    const identityPath = getIdentityPath(dataDirectory);
-    writeFileSync(`${identityPath}.tmp`, JSON.stringify(identity), { mode: PRIVATE_FILE_MODE, flush: true });
-    renameSync(`${identityPath}.tmp`, identityPath);
+    writePrivateFile(getIdentityPath(dataDirectory), JSON.stringify(identity));
     return identity;
 }
