@@ -96,6 +96,8 @@ export function createHub({ features: featureFactories, ...options }) {
         isKeyAdmitted: (publicKey) => context.admission.findMembership(publicKey) !== undefined,
         confirmClock: (serverTimeMs) => context.settings.confirmClock('server', serverTimeMs),
         commit: context.storage.commit,
+        /** Counts the devices of a hub that was reset and paired again toward its new network's plan. */
+        reserveDeviceSlots: context.devices.reserveDeviceSlots,
 
         async start() {
             context.clock.start();

@@ -1,21 +1,11 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { getValue } from '@ingle/domain/resources';
-import { hasActiveAlarm, hasLowBattery } from '@ingle/domain/zoneHealth';
+import { ALARM_SOURCES, hasLowBattery, isAlarmSourceActive } from '@ingle/domain/zoneHealth';
 
 export const OFFLINE_ALERT_DELAY_MS = 5 * MINUTE_MS;
 // A battery's level wanders with temperature; only a level this high shows that it was replaced.
 const REPLACED_BATTERY_PERCENT = 40;
 const ALARM_CAPABILITIES = ['alarm', 'siren', 'zone'];
-
-function getAlarmReason(resource) {
-    if (getValue(resource, 'alarm', 'active')) {
-        return getValue(resource, 'alarm', 'type') ?? 'general';
-    }
-    if (getValue(resource, 'zone', 'tampered')) {
-        return 'tampered';
-    }
-    return getValue(resource, 'siren', 'active') ? 'siren' : 'intrusion';
-}
 
 /** Raises and resolves the low battery, alarm and offline alerts. */
 export function createDeviceAlertsFeature({ alerts, registry, clock, events }) {
@@ -38,17 +28,14 @@ export function createDeviceAlertsFeature({ alerts, registry, clock, events }) {
     }
 
     function checkAlarm(resource) {
-        // Tampering has its own key, so that an open cover does not mask a later smoke alarm.
-        const getKey = (reason) => `${reason === 'tampered' ? 'tampered' : 'alarm'}/${resource.id}`;
-        const reason = hasActiveAlarm(resource) ? getAlarmReason(resource) : null;
-        if (reason) {
-            alerts.raiseAlert({ type: 'alarm', reason, resourceId: resource.id, key: getKey(reason) });
-        }
-        if (reason === null || reason === 'tampered') {
-            alerts.resolveAlert(getKey('alarm'));
-        }
-        if (!getValue(resource, 'zone', 'tampered')) {
-            alerts.resolveAlert(getKey('tampered'));
+        for (const source of ALARM_SOURCES) {
+            const key = `${source}/${resource.id}`;
+            if (isAlarmSourceActive(resource, source)) {
+                const reason = source === 'detector' ? (getValue(resource, 'alarm', 'type') ?? 'general') : source;
+                alerts.raiseAlert({ type: 'alarm', reason, resourceId: resource.id, key });
+            } else {
+                alerts.resolveAlert(key);
+            }
         }
     }
 

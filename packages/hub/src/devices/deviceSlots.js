@@ -38,6 +38,15 @@ export function createDeviceSlots({ storage, cloud, clock, logger }) {
             storage.deleteDocument('unusedSlots', slotId);
         },
 
+        /** Reserves slots for devices that exist already. One that gets no slot is kept, as after a downgrade. */
+        async reserveExistingSlots(slotIds) {
+            for (const slotId of slotIds) {
+                await cloud
+                    .callFunction('reserveDeviceSlot', { slotId })
+                    .catch((error) => logger.warn({ slotId, code: error.code }, 'reserveDeviceSlot failed'));
+            }
+        },
+
         releaseUnusedSlots() {
             storage.listDocuments('unusedSlots').forEach(({ id }) => releaseSlot(id));
         },

@@ -89,6 +89,10 @@ export function createDevices(context) {
         removeDevice,
         requireDevice,
         releaseUnusedSlots: slots.releaseUnusedSlots,
+        reserveDeviceSlots() {
+            const countedDevices = registry.listDevices().filter(isCountedByPlan);
+            return slots.reserveExistingSlots(countedDevices.map(({ id }) => id));
+        },
         /** `prepareRemoval(device)` is awaited while the device can still be commanded. */
         addRemovalHook: (prepareRemoval) => removalHooks.push(prepareRemoval),
     };
