@@ -1,14 +1,21 @@
-/** Collects cleanup functions. `runAll()` runs each one once, the newest first. */
+/** Collects cleanup functions. `runAll()` runs each one once, the newest first, even if an earlier one throws. */
 export function createCleanupStack() {
     const cleanups = [];
+
+    async function runAll() {
+        if (cleanups.length > 0) {
+            try {
+                await cleanups.pop()();
+            } finally {
+                await runAll();
+            }
+        }
+    }
+
     return {
+        runAll,
         add(cleanup) {
             cleanups.push(cleanup);
-        },
-        async runAll() {
-            while (cleanups.length > 0) {
-                await cleanups.pop()();
-            }
         },
     };
 }

@@ -3,10 +3,11 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
 import { getDataDirectory } from './paths.js';
+import { CommandError } from './runCommand.js';
 
 /**
  * Starts a server and writes its output to `<name>.log` in the data directory. `ready` resolves when a line matches
- * `readyPattern`, and rejects if the process exits first. `exited` resolves to an Error that describes the exit.
+ * `readyPattern`, and rejects if the process exits first. `exited` resolves to an error that describes the exit.
  */
 export function startServerProcess({ name, command: [file, ...commandArguments], cwd, env, readyPattern, onLine }) {
     mkdirSync(getDataDirectory(), { recursive: true });
@@ -17,7 +18,9 @@ export function startServerProcess({ name, command: [file, ...commandArguments],
     const subprocess = execa(file, commandArguments, { ...options, reject: false });
     subprocess.all.pipe(createWriteStream(logPath));
 
-    const exited = subprocess.then(({ exitCode }) => new Error(`${name} exited with code ${exitCode}; see ${logPath}`));
+    const exited = subprocess.then(
+        ({ exitCode }) => new CommandError(`${name} exited with code ${exitCode}; see ${logPath}`),
+    );
     const ready = new Promise((resolve, reject) => {
         createInterface({ input: subprocess.all }).on('line', (line) => {
             onLine?.(line);

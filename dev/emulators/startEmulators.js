@@ -36,8 +36,7 @@ export async function startEmulators({ host = LOOPBACK_HOST } = {}) {
         name: 'emulators',
         command: ['firebase', 'emulators:start', '--only=auth,firestore,functions', `--project=${EMULATOR_PROJECT_ID}`],
         cwd: directory,
-        // The CLI finds other suites of the same project through a file in TMPDIR.
-        env: { METADATA_SERVER_DETECTION: 'none', TMPDIR: directory, FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+        env: { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
         readyPattern: /All emulators ready/,
     });
 }

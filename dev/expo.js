@@ -1,0 +1,29 @@
+import path from 'node:path';
+import { execa } from 'execa';
+import { ROOT_DIRECTORY } from './paths.js';
+import { getDevPorts } from './ports.js';
+import { startServerProcess } from './serverProcess.js';
+
+// Lets the Expo CLI run without internet, and keeps it from advertising itself or opening a browser.
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_BONJOUR: '0', BROWSER: 'none' };
+
+/** Starts Metro with the dev entry point, for the browser and for a development build. */
+export function startExpoServer({ isLan, onLine }) {
+    return startServerProcess({
+        name: 'expo',
+        command: ['expo', 'start', '--dev-client', isLan ? '--lan' : '--localhost', `--port=${getDevPorts().preview}`],
+        cwd: path.join(ROOT_DIRECTORY, 'dev'),
+        env: EXPO_ENVIRONMENT,
+        readyPattern: /Waiting on/,
+        onLine,
+    });
+}
+
+/** Exports the production-mode bundles of the Expo project in `projectName`, which is 'dev' or 'mobile'. */
+export async function exportBundles(projectName, outputDirectory, exportArguments) {
+    await execa('expo', ['export', `--output-dir=${outputDirectory}`, ...exportArguments], {
+        cwd: path.join(ROOT_DIRECTORY, projectName),
+        env: EXPO_ENVIRONMENT,
+        preferLocal: true,
+    });
+}
