@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { waitUntil } from '../../../dev/gateway/waitUntil.js';
 import {
     addMember,
     addPhone,
@@ -12,17 +13,6 @@ import {
     readDocument,
     signIn,
 } from '../testing/testFunctions.js';
-
-function waitForFieldChange(reference, fieldName, previousValue) {
-    return new Promise((resolve, reject) => {
-        const unsubscribe = reference.onSnapshot((snapshot) => {
-            if (snapshot.get(fieldName) !== previousValue) {
-                unsubscribe();
-                resolve(snapshot.get(fieldName));
-            }
-        }, reject);
-    });
-}
 
 test('createUserProfile takes the e-mail address from the sign-in and normalizes the name', async () => {
     const user = await createUser({ displayName: '  Alex   Reed ', email: 'other@example.com' });
@@ -42,11 +32,12 @@ test('a second createUserProfile cannot set isDeveloper', async () => {
 
 test('copyDisplayName copies a new name to the membership', async () => {
     const { owner, networkPath } = await createOwnedNetwork();
-    const membershipReference = firestore.doc(`${networkPath}/memberships/${owner.userId}`);
+    const readMemberName = async () => (await readDocument(`${networkPath}/memberships/${owner.userId}`)).displayName;
 
     await firestore.doc(`users/${owner.userId}`).update({ displayName: 'Alexandra' });
 
-    assert.equal(await waitForFieldChange(membershipReference, 'displayName', 'Alex'), 'Alexandra');
+    await waitUntil(async () => (await readMemberName()) !== 'Alex');
+    assert.equal(await readMemberName(), 'Alexandra');
 });
 
 test('deleteAccount deletes the sign-in, the profile and the owned networks', async () => {
