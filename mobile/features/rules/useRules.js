@@ -1,0 +1,7 @@
+import { ruleFieldsSchema } from '@ingle/domain/rules/ruleSchema';
+import { useValidDocuments } from './useValidDocuments';
+
+export function useRules() {
+    const { documents, invalidDocuments, isLoading } = useValidDocuments('rules', ruleFieldsSchema);
+    return { rules: documents, invalidRules: invalidDocuments, isLoading };
+}

@@ -1,0 +1,69 @@
+import { runActions } from '../scenes/runActions.js';
+import { createRuleChains } from './ruleChains.js';
+
+const isScheduledFiring = ({ entry }) => entry.type === 'fired' && entry.reason === 'schedule';
+
+/** Carries out the engine's outcomes: runs actions, notifies the owner and writes the log. Emits `ruleFired`. */
+export function createRuleExecutor(context, { records, log, saveState }) {
+    const { registry, commands, storage, alerts, clock, events } = context;
+    const chains = createRuleChains(context);
+
+    function publishEntry(rule, entry) {
+        log.putEntry(rule.id, entry);
+        log.announceChange(rule.id);
+    }
+
+    /** Dispatches before it returns, and resolves to the actions with their results. */
+    async function fireRule(rule, entry, chain) {
+        const cause = { type: 'rule', id: rule.id, chain };
+        const pendingActions = chains.dispatchInChain(chain, () => runActions(commands, rule.actions, cause));
+        // This version of the entry remains if the hub ends before the devices answer.
+        const sentActions = rule.actions.map((action) => ({ ...action, status: 'unconfirmed' }));
+        const storedEntry = log.putEntry(rule.id, { ...entry, actions: sentActions });
+        records.updateRecord(rule.id, { lastFiredAt: entry.at });
+        if (rule.shouldNotifyOwner) {
+            alerts.raiseAlert({ type: 'rule', reason: 'fired', details: { ruleId: rule.id, ruleName: rule.name } });
+        }
+        events.emit('ruleFired', { ruleId: rule.id, at: entry.at });
+        const actions = await pendingActions;
+        publishEntry(rule, { ...storedEntry, actions });
+        return actions;
+    }
+
+    function applyOutcome({ rule, entry }, parentChain) {
+        if (entry.type !== 'fired') {
+            publishEntry(rule, entry);
+            return;
+        }
+        const chain = chains.extendChain(rule, entry.reason === 'conditions' ? parentChain : undefined);
+        if (chain) {
+            fireRule(rule, entry, chain);
+        } else {
+            publishEntry(rule, { ...entry, type: 'skipped', reason: 'chainStopped' });
+        }
+    }
+
+    return {
+        /**
+         * A scheduled run is committed before its actions, so that a crash never repeats it.
+         * Any other firing is committed after them, so that a crash never loses it.
+         */
+        applyOutcomes(outcomes, update) {
+            const scheduledFirings = outcomes.filter(isScheduledFiring);
+            if (scheduledFirings.length > 0) {
+                scheduledFirings.forEach(({ rule }) => saveState(rule.id));
+                storage.commit();
+            }
+            const parentChain = update && chains.findChain(update);
+            registry.batchUpdates(() => outcomes.forEach((outcome) => applyOutcome(outcome, parentChain)));
+        },
+
+        /** Runs a rule's actions whatever its conditions, and leaves its armed state and timers as they are. */
+        runRuleNow(rule) {
+            const entry = { at: clock.getWallTimeMs(), type: 'fired', reason: 'manual', conditions: [] };
+            return new Promise((resolve) => {
+                registry.batchUpdates(() => resolve(fireRule(rule, entry, chains.extendChain(rule))));
+            });
+        },
+    };
+}
