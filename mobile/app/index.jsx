@@ -1,0 +1,1 @@
+export { NetworkListScreen as default } from '../features/networks/NetworkListScreen';

@@ -1,0 +1,26 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { colors } from '../../constants/theme';
+import { AlertNotifier } from '../alerts/AlertNotifier';
+import { AccountProvider } from '../auth/AccountProvider';
+import { PUBLIC_ROUTE_NAMES, useSignInRedirect } from '../auth/useSignInRedirect';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
+
+const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.screenBackground } };
+
+/** Every route needs an account unless it is listed as public. */
+function renderScreenLayout({ route, children }) {
+    return PUBLIC_ROUTE_NAMES.includes(route.name) ? children : <AccountProvider>{children}</AccountProvider>;
+}
+
+export function RootNavigator({ account }) {
+    useSignInRedirect(account);
+
+    return (
+        <ThemeProvider value={NAVIGATION_THEME}>
+            <Stack screenOptions={STACK_SCREEN_OPTIONS} screenLayout={renderScreenLayout} />
+            <AccountProvider>
+                <AlertNotifier />
+            </AccountProvider>
+        </ThemeProvider>
+    );
+}

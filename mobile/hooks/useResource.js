@@ -1,0 +1,5 @@
+import { useHubItem } from './useHubItem';
+
+export function useResource(resourceId) {
+    return useHubItem('resources', resourceId);
+}

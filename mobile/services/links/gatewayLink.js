@@ -1,0 +1,153 @@
+import { SECOND_MS } from '@ingle/domain/durations';
+import { createStore } from 'zustand';
+import { createReferenceCounter, waitForState } from '../scheduling';
+import { createGatewayPath } from './gatewayPath';
+import { isKeyRefusal } from './linkStatus';
+import { sendWithFailover } from './sendWithFailover';
+
+export const RELAY_DELAY_MS = SECOND_MS;
+export const OFFLINE_TIMEOUT_MS = 6 * SECOND_MS;
+const MAX_LOCAL_RETRY_DELAY_MS = 3 * SECOND_MS;
+
+const isSameAddress = (first, second) => first?.host === second?.host && first?.port === second?.port;
+
+/**
+ * Keeps the best path to one gateway open while the link is retained: its cached address and the one that mDNS
+ * reports at once, the relay after RELAY_DELAY_MS, and a local path whenever one answers.
+ * `store` holds `{ state, errorCode, address, lostAt }`; after the last release it keeps the last known state.
+ */
+export function createGatewayLink({ hubId, address, credentials, connectivity, transports, onEvent }) {
+    const store = createStore(() => ({ state: 'connecting', errorCode: null, address, lostAt: null }));
+    const relayPath = createPath({ openTransport: transports.openRelay });
+    let localPaths = [];
+    let client = null;
+    let offlineTimer;
+    let stopObserving = null;
+    let isStopped = false;
+
+    function createPath({ localAddress, ...options }) {
+        const onConnected = (newClient) => adoptClient(newClient, localAddress);
+        const handlers = { onConnected, onEvent, onClose: handleClose, onFailure: recordRefusal };
+        return { ...createGatewayPath({ ...options, ...handlers, credentials }), localAddress };
+    }
+
+    function createLocalPath({ host, port }) {
+        const localAddress = { host, port };
+        const openTransport = () => transports.openLocal(localAddress);
+        return createPath({ localAddress, openTransport, maxDelayMs: MAX_LOCAL_RETRY_DELAY_MS });
+    }
+
+    /** Anyone can advertise `hubId`, so the cached address stays a candidate until another completes a handshake. */
+    function listLocalAddresses() {
+        const { discoveredServices, isPermissionDenied } = connectivity.store.getState();
+        const cachedAddress = store.getState().address;
+        const service = discoveredServices.find((entry) => entry.id === hubId && !isSameAddress(entry, cachedAddress));
+        return isPermissionDenied ? [] : [cachedAddress, service].filter(Boolean);
+    }
+
+    function startLocalPaths() {
+        const findPath = (candidate) => localPaths.find((path) => isSameAddress(path.localAddress, candidate));
+        const paths = listLocalAddresses().map((candidate) => findPath(candidate) ?? createLocalPath(candidate));
+        localPaths.filter((path) => !paths.includes(path)).forEach((path) => path.stop());
+        localPaths = paths;
+        localPaths.forEach((path) => path.start());
+    }
+
+    function stopPaths() {
+        [relayPath, ...localPaths].forEach((path) => path.stop());
+    }
+
+    function replaceClient(newClient) {
+        clearTimeout(offlineTimer);
+        client?.close();
+        client = newClient;
+    }
+
+    function adoptClient(newClient, localAddress) {
+        replaceClient(newClient);
+        if (localAddress) {
+            stopPaths();
+            store.setState({ state: 'local', errorCode: null, address: localAddress });
+        } else {
+            relayPath.stop();
+            store.setState({ state: 'remote', errorCode: null });
+        }
+    }
+
+    function reconnect() {
+        replaceClient(null);
+        offlineTimer = setTimeout(() => store.setState({ state: 'offline' }), OFFLINE_TIMEOUT_MS);
+        startLocalPaths();
+        relayPath.start(connectivity.store.getState().isPermissionDenied ? 0 : RELAY_DELAY_MS);
+        store.setState({ state: 'connecting' });
+    }
+
+    function recordRefusal({ code }) {
+        if (isKeyRefusal(code)) {
+            store.setState({ errorCode: code });
+        }
+    }
+
+    function handleClose(error) {
+        reconnect();
+        store.setState({ lostAt: Date.now() });
+        recordRefusal(error);
+    }
+
+    function handleConnectivityChange({ hintCount, isPermissionDenied }, previous) {
+        if (store.getState().state !== 'local') {
+            startLocalPaths();
+        } else if (isPermissionDenied) {
+            reconnect();
+        }
+        if (!client && hintCount !== previous.hintCount) {
+            relayPath.start(RELAY_DELAY_MS);
+        }
+    }
+
+    function setActive(isActive) {
+        stopObserving?.();
+        if (!isActive || isStopped) {
+            stopPaths();
+            replaceClient(null);
+            return;
+        }
+        const cleanups = [connectivity.retainDiscovery(), connectivity.store.subscribe(handleConnectivityChange)];
+        stopObserving = () => cleanups.forEach((cleanUp) => cleanUp());
+        reconnect();
+    }
+
+    async function waitForClient() {
+        await waitForState(store, ({ state }) => state !== 'connecting', OFFLINE_TIMEOUT_MS);
+        return client;
+    }
+
+    const retain = createReferenceCounter(setActive);
+
+    function runRetained(operation) {
+        const release = retain();
+        return operation().finally(release);
+    }
+
+    return {
+        store,
+        retain,
+        hasSession: () => client !== null,
+        /** Connects for just long enough to learn the link state and receive a snapshot. */
+        probe: () => runRetained(waitForClient),
+        sendRequest: (method, params) => runRetained(() => sendWithFailover({ waitForClient, method, params })),
+        /** Shows an offline link as connecting while every path is tried again. */
+        retry: () =>
+            runRetained(() => {
+                if (store.getState().state === 'offline' && !isStopped) {
+                    reconnect();
+                }
+                return waitForClient();
+            }),
+        stop() {
+            isStopped = true;
+            setActive(false);
+            store.setState({ state: 'offline' });
+        },
+    };
+}

@@ -1,0 +1,33 @@
+const STATES_BY_PREFERENCE = ['local', 'remote', 'connecting', 'offline'];
+
+/** `errorCode` says why a link is offline, where that is known. */
+export const INITIAL_LINK_STATUS = { state: 'connecting', errorCode: null, lastSeenAt: null, hasSnapshot: false };
+
+export function isConnected({ state }) {
+    return state === 'local' || state === 'remote';
+}
+
+/** Both codes arrive inside the Noise session, so only the gateway itself can have sent them. */
+export function isKeyRefusal(errorCode) {
+    return errorCode === 'UNKNOWN_KEY' || errorCode === 'ACCESS_REVOKED';
+}
+
+/**
+ * Returns the status of one hub's link from a network session's state or, without `hubId`, that of the best link.
+ * A network with no hub has nothing to reach or wait for, so it counts as local.
+ */
+export function selectLinkStatus({ links, documents }, hubId) {
+    if (!documents.hubs) {
+        return { ...INITIAL_LINK_STATUS, hasHub: true };
+    }
+    if (hubId) {
+        return { ...(links[hubId] ?? { ...INITIAL_LINK_STATUS, state: 'offline' }), hasHub: hubId in links };
+    }
+    const statuses = documents.hubs.map(({ id }) => links[id] ?? INITIAL_LINK_STATUS);
+    if (statuses.length === 0) {
+        return { ...INITIAL_LINK_STATUS, state: 'local', hasSnapshot: true, hasHub: false };
+    }
+    const getRank = ({ state }) => STATES_BY_PREFERENCE.indexOf(state);
+    const [bestStatus] = statuses.sort((first, second) => getRank(first) - getRank(second));
+    return { ...bestStatus, hasSnapshot: statuses.some(({ hasSnapshot }) => hasSnapshot), hasHub: true };
+}

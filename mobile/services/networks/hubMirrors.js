@@ -1,0 +1,81 @@
+import { IngleError } from '@ingle/domain/errors';
+import { eraseEmbeddedHub } from '../links/embeddedHub';
+import { createTaskQueue } from '../scheduling';
+import { loadHubMirror } from './hubMirror';
+
+/** Keeps one mirror for each of a network's `hubs` documents. */
+export function createHubMirrors(context) {
+    const { networkStore, items, embeddedHubId, getHubCache } = context;
+    const mirrorsByHubId = new Map();
+    const releasesByHubId = new Map();
+    const enqueueTask = createTaskQueue();
+    let isActive = false;
+
+    function setActive(nextIsActive) {
+        isActive = nextIsActive;
+        for (const [hubId, { link }] of mirrorsByHubId) {
+            if (!isActive) {
+                releasesByHubId.get(hubId)?.();
+                releasesByHubId.delete(hubId);
+            } else if (!releasesByHubId.has(hubId)) {
+                releasesByHubId.set(hubId, link.retain());
+            }
+        }
+    }
+
+    async function addMirror(hub) {
+        mirrorsByHubId.set(hub.id, await loadHubMirror(context, hub));
+    }
+
+    async function eraseMirror(hubId) {
+        await mirrorsByHubId.get(hubId).stop();
+        mirrorsByHubId.delete(hubId);
+        releasesByHubId.delete(hubId);
+        items.replaceSnapshot(hubId, []);
+        networkStore.setState(({ links: { [hubId]: removedLink, ...links } }) => ({ links }));
+        await getHubCache(hubId).erase();
+        if (hubId === embeddedHubId) {
+            await eraseEmbeddedHub(context);
+        }
+    }
+
+    async function reconcileMirrors() {
+        const { hubs = [] } = networkStore.getState().documents;
+        const removedHubIds = [...mirrorsByHubId.keys()].filter((hubId) => !hubs.some(({ id }) => id === hubId));
+        const addedHubs = hubs.filter(({ id }) => !mirrorsByHubId.has(id));
+        await Promise.all([...removedHubIds.map(eraseMirror), ...addedHubs.map(addMirror)]);
+        setActive(isActive);
+    }
+
+    /** Calls `operation(mirror)` for each mirror, once pending additions and removals are done. */
+    async function runForEach(operation) {
+        const mirrors = await enqueueTask(() => [...mirrorsByHubId.values()]);
+        await Promise.all(mirrors.map(operation));
+    }
+
+    const unsubscribe = networkStore.subscribe(({ documents }, previous) => {
+        if (documents.hubs !== previous.documents.hubs) {
+            enqueueTask(reconcileMirrors);
+        }
+    });
+
+    return {
+        setActive,
+        runForEach,
+        load: () => enqueueTask(reconcileMirrors),
+        hasSession: (hubId) => mirrorsByHubId.get(hubId)?.link.hasSession() ?? false,
+
+        async sendRequest(hubId, method, params) {
+            const mirror = await enqueueTask(() => mirrorsByHubId.get(hubId));
+            if (!mirror) {
+                throw new IngleError('HUB_REMOVED', `hubId=${hubId} is not an active hub of the network`);
+            }
+            return mirror.link.sendRequest(method, params);
+        },
+
+        stop() {
+            unsubscribe();
+            return runForEach((mirror) => mirror.stop());
+        },
+    };
+}
