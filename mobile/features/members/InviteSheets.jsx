@@ -1,0 +1,78 @@
+import { inviteDetailsSchema } from '@ingle/domain/sharing/invites';
+import { MAX_NAME_LENGTH } from '@ingle/domain/fields';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconCircle } from '../../components/IconCircle';
+import { UserPlus } from '../../components/icons';
+import { TextField } from '../../components/TextField';
+import { useCloud } from '../../hooks/useCloud';
+import { useSheet } from '../../hooks/useSheet';
+import { AccessSheet } from './AccessSheet';
+import { InviteCodeSheet } from './InviteCodeSheet';
+
+/** The steps of one invite: choose its access, show its code, cancel it. A saved `invite` starts at its code. */
+export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
+    const { callFunction } = useCloud();
+    const [invite, setInvite] = useState(savedInvite);
+    const changeSheet = useSheet();
+    const revokeSheet = useSheet();
+    const { control, getValues } = useForm({ defaultValues: { label: savedInvite?.label ?? '' } });
+
+    async function saveInvite(grant) {
+        const details = inviteDetailsSchema.parse({ grant, label: getValues('label').trim() || null });
+        const result = invite
+            ? await callFunction('updateInvite', { ...details, code: invite.code })
+            : await callFunction('createInvite', details);
+        setInvite({ ...invite, ...result, ...grant, label: details.label });
+        changeSheet.close();
+    }
+
+    async function revokeInvite() {
+        await callFunction('revokeInvite', { code: invite.code });
+        onClose();
+    }
+
+    return (
+        <>
+            <AccessSheet
+                key={changeSheet.openCount}
+                isOpen={invite ? changeSheet.isOpen : isOpen}
+                onClose={invite ? changeSheet.close : onClose}
+                title={invite ? 'Change invite' : 'New invite'}
+                subtitle="They see only what you choose here"
+                leading={<IconCircle icon={UserPlus} />}
+                savedGrant={invite ?? {}}
+                saveLabel={invite ? 'Save invite' : 'Create invite'}
+                onSave={saveInvite}
+            >
+                <TextField
+                    control={control}
+                    name="label"
+                    label="Who is it for? (optional)"
+                    placeholder="Dog walker"
+                    maxLength={MAX_NAME_LENGTH}
+                    enterKeyHint="done"
+                />
+            </AccessSheet>
+            {invite && (
+                <InviteCodeSheet
+                    isOpen={isOpen && !changeSheet.isOpen && !revokeSheet.isOpen}
+                    onClose={onClose}
+                    invite={invite}
+                    onChangeAccess={changeSheet.open}
+                    onRevoke={revokeSheet.open}
+                />
+            )}
+            <ConfirmSheet
+                {...revokeSheet.sheetProps}
+                title="Cancel this invite?"
+                message="Its code and link stop working at once."
+                confirmLabel="Cancel invite"
+                cancelLabel="Keep it"
+                isDestructive
+                onConfirm={revokeInvite}
+            />
+        </>
+    );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { ListGroupItem } from '../../components/ListGroupItem';
+import { Note } from '../../components/Note';
+import { colors, spacing } from '../../constants/theme';
+import { formatCount } from '../../utils/formatText';
+import { matchesSearch } from '../../utils/search';
+import { useZoneNames } from '../zones/useZoneNames';
+import { getZoneIcon } from '../zones/zoneIcons';
+import { AccessLevelRow } from './AccessLevelRow';
+import { getAccessLevel, selectGrantItems, setAccessLevel } from './accessLevels';
+import { ResourceAccessRow } from './ResourceAccessRow';
+
+const MIN_SEARCHABLE_COUNT = 12;
+const ZONE_LEVELS = ['none', 'view', 'control'];
+
+/** Returns the `listProps` of the access sheet: one row for each zone or device whose level can be chosen. */
+export function useAccessList({ grant, home, isDisabled, onChange }) {
+    const getZoneName = useZoneNames();
+    const [searchText, setSearchText] = useState('');
+    const isZoneList = grant.accessMode === 'zones';
+    const hasLevels = grant.accessMode !== 'all' || grant.canControl;
+    const items = hasLevels ? selectGrantItems(grant, home) : [];
+
+    function listMatchingResources() {
+        return items
+            .map((resource) => ({ ...resource, zoneName: getZoneName(resource.zoneId) }))
+            .filter(({ name, zoneName }) => matchesSearch(searchText, name, zoneName))
+            .sort(
+                (first, second) =>
+                    first.zoneName.localeCompare(second.zoneName) || first.name.localeCompare(second.name),
+            );
+    }
+
+    const data = isZoneList ? items : listMatchingResources();
+
+    function renderItem({ item, index }) {
+        const level = getAccessLevel(grant, item.id);
+        const levelProps = {
+            level,
+            isDisabled,
+            onChange: (nextLevel) => onChange(setAccessLevel(grant, item.id, nextLevel)),
+        };
+        return (
+            <ListGroupItem isFirst={index === 0} isLast={index === data.length - 1}>
+                {isZoneList ? (
+                    <AccessLevelRow
+                        icon={getZoneIcon(item)}
+                        color={level === 'none' ? colors.mutedText : colors.accentText}
+                        title={item.name}
+                        subtitle={formatCount(
+                            home.resources.filter(({ zoneId }) => zoneId === item.id).length,
+                            'device',
+                        )}
+                        levels={ZONE_LEVELS}
+                        {...levelProps}
+                    />
+                ) : (
+                    <ResourceAccessRow
+                        resourceId={item.id}
+                        zoneName={item.zoneName}
+                        canHide={grant.accessMode === 'resources'}
+                        {...levelProps}
+                    />
+                )}
+            </ListGroupItem>
+        );
+    }
+
+    const emptyMessage =
+        items.length > 0
+            ? 'No device has that name.'
+            : `There are no ${isZoneList ? 'zones' : 'devices'} to choose from yet.`;
+
+    return {
+        isSearchable: !isZoneList && items.length >= MIN_SEARCHABLE_COUNT,
+        setSearchText,
+        listProps: {
+            data,
+            renderItem,
+            ListHeaderComponentStyle: { marginBottom: spacing.small },
+            ListEmptyComponent: hasLevels ? <Note isCentered>{emptyMessage}</Note> : null,
+        },
+    };
+}
