@@ -28,7 +28,8 @@ export const CAPABILITIES = {
         heatSetpointC: { type: 'number', min: 0, max: 100, step: 0.5, isWritable: true },
         coolSetpointC: { type: 'number', min: 0, max: 100, step: 0.5, isWritable: true },
         mode: { type: 'enum', values: THERMOSTAT_MODES, isWritable: true },
-        preset: { type: 'enum', values: ['home', 'sleep', 'away', 'program'], isWritable: true },
+        // 'manual' is only reported; a resource's constraints keep it from being commanded.
+        preset: { type: 'enum', values: ['home', 'sleep', 'away', 'program', 'manual'], isWritable: true },
         operatingState: { type: 'enum', values: ['idle', 'heating', 'cooling', 'fanOnly'] },
     },
     fan: { mode: { type: 'enum', values: ['off', 'low', 'medium', 'high', 'on', 'auto'], isWritable: true } },

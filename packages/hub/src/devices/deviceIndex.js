@@ -1,9 +1,4 @@
-/** The hub gives every thermostat presets, whether or not the device has any. */
-function addHubAttributes(constraints) {
-    return constraints.thermostat
-        ? { ...constraints, thermostat: { ...constraints.thermostat, preset: {} } }
-        : constraints;
-}
+import { addThermostatAttributes } from '@ingle/domain/climate/constraints';
 
 /** Returns the fields of a resource that follow from its device's configuration. */
 function getResourceConfiguration(device, entry) {
@@ -17,7 +12,7 @@ function getResourceConfiguration(device, entry) {
         zoneId: entry.zoneId === undefined ? device.zoneId : entry.zoneId,
         category: entry.category,
         capabilities: Object.keys(entry.constraints),
-        constraints: addHubAttributes(entry.constraints),
+        constraints: addThermostatAttributes(entry.constraints),
     };
 }
 
