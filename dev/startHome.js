@@ -14,7 +14,7 @@ export async function createEmptyHome({ owner, name, planTier }) {
         networkId,
         writeDocument,
         /** Returns the app route of a screen of this network. */
-        getPath: (subpath = '') => `/networks/${networkId}/${subpath}`,
+        getPath: (...subpaths) => ['/networks', networkId, ...subpaths].join('/'),
         addZone: (zoneName, fields) => writeDocument('zones', { name: zoneName, order: zoneCount++, ...fields }),
         addMember: (member, grant) => addMember(owner, networkId, member, grant),
         updateNetwork: (fields) => updateNetwork(networkId, fields),

@@ -1,0 +1,14 @@
+function getAlertSubpath({ type, reason, resourceId, hubId, details }) {
+    if (resourceId) {
+        return type === 'thermostat' ? `thermostats/${resourceId}` : `resources/${resourceId}`;
+    }
+    if (type === 'rule') {
+        return reason === 'invalid' ? 'rules' : `rule/${details.ruleId}`;
+    }
+    return type === 'newPhone' ? 'members' : `gateways/${hubId}`;
+}
+
+/** Returns the route of the screen on which the user can act on `alert`. */
+export function getAlertPath(networkId, alert) {
+    return `/networks/${networkId}/${getAlertSubpath(alert)}`;
+}

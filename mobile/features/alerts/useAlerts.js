@@ -1,0 +1,25 @@
+import { ALERT_TYPES } from '@ingle/domain/alerts';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../../hooks/useAccount';
+import { useHubItems } from '../../hooks/useHubItems';
+import { useNetworkSession } from '../../hooks/useNetworkSession';
+import { useServices } from '../../services/ServicesContext';
+import { getAlertMonitor } from './alertMonitor';
+
+export function useAlertMonitor() {
+    return getAlertMonitor({ account: useAccount(), session: useNetworkSession(), push: useServices().push });
+}
+
+/** Returns the alerts of the open network's hubs and those that the app raised about them, the newest first. */
+export function useAlerts() {
+    const hubAlerts = useHubItems('alerts');
+    const recordsByHubId = useStore(useAlertMonitor().store, (state) => state.recordsByHubId);
+
+    return useMemo(() => {
+        const outageAlerts = Object.values(recordsByHubId).flatMap(({ outageAlert }) => outageAlert ?? []);
+        return [...hubAlerts, ...outageAlerts]
+            .filter(({ type }) => ALERT_TYPES.includes(type))
+            .sort((first, second) => second.at - first.at);
+    }, [hubAlerts, recordsByHubId]);
+}
