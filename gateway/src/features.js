@@ -1,6 +1,7 @@
 import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
+import { createRadioFeatures } from './radios/radioFeatures.js';
 
 /** Returns every feature of a gateway's hub. Drivers come first, so that they stop last. */
-export function createGatewayFeatures() {
-    return [...STANDARD_FEATURES];
+export function createGatewayFeatures(options) {
+    return [...createRadioFeatures(options), ...STANDARD_FEATURES];
 }
