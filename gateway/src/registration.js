@@ -33,6 +33,8 @@ export function createRegistration(options) {
         if (isSynchronized && identity.pairingStatus === 'provisional') {
             hub.commit();
             updateIdentity({ pairingStatus: 'paired', pairingCode: null });
+            // Devices kept across a reset count toward the plan of the new network.
+            hub.reserveDeviceSlots();
         }
         onStatusChange();
     }

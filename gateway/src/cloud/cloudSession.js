@@ -45,8 +45,9 @@ export function startCloudSession({ firebase, identity, hub, logger, onRemoved, 
         failureCount = 0;
         attemptTimer = setTimeout(attemptSignIn, REFRESH_INTERVAL_MS);
         hub.confirmClock(getServerTimeMs());
-        const options = { firestore, networkId, hubId, replica: hub.replica, getServerTimeMs, logger, onRemoved };
-        stopListeners ??= startListeners({ ...options, ...listenerCallbacks });
+        const options = { firestore, networkId, hubId, replica: hub.replica, getServerTimeMs, logger };
+        // Removal makes the rules deny the listeners; createHubToken then reads the tombstone and answers HUB_REMOVED.
+        stopListeners ??= startListeners({ ...options, ...listenerCallbacks, onPermissionDenied: attemptSignIn });
     }
 
     function handleSignInError(error) {

@@ -7,14 +7,14 @@ const REPLICATED_COLLECTIONS = ['memberships', 'clientKeys', 'hubs', 'zones', 's
 const KEEPALIVE_INTERVAL_MS = 4 * MINUTE_MS;
 
 /**
- * Starts the gateway's Firestore listeners: the replica, its own tombstone and the relay. It is synchronized while
+ * Starts the gateway's Firestore listeners: the replica and the relay. The gateway is synchronized while
  * each listener's latest snapshot came from the server. Returns a function that stops them.
  */
 export function startListeners(options) {
     const { firestore, networkId, hubId, replica, getServerTimeMs, logger } = options;
-    const { onTransport, onSynchronizationChange, onRemoved } = options;
+    const { onTransport, onSynchronizationChange, onPermissionDenied } = options;
     const networkReference = doc(firestore, 'networks', networkId);
-    const staleNames = new Set(['network', 'registration', 'relay', ...REPLICATED_COLLECTIONS]);
+    const staleNames = new Set(['network', 'relay', ...REPLICATED_COLLECTIONS]);
 
     function markCurrent(name) {
         if (staleNames.delete(name) && staleNames.size === 0) {
@@ -32,12 +32,15 @@ export function startListeners(options) {
     function handleError(name, error) {
         logger.warn({ listener: name, errorCode: error.code }, 'Firestore listener failed and will be retried');
         markStale(name);
+        if (error.code === 'PERMISSION_DENIED') {
+            onPermissionDenied();
+        }
     }
 
-    function subscribe(name, reference, handleDocuments = (documents) => replica.replaceCollection(name, documents)) {
+    function replicateDocuments(name, reference) {
         return subscribeToServerSnapshots(reference, {
             onDocuments(documents) {
-                handleDocuments(documents);
+                replica.replaceCollection(name, documents);
                 markCurrent(name);
             },
             onStale: () => markStale(name),
@@ -53,13 +56,8 @@ export function startListeners(options) {
     }, KEEPALIVE_INTERVAL_MS);
 
     const unsubscribeFunctions = [
-        subscribe('network', networkReference),
-        ...REPLICATED_COLLECTIONS.map((name) => subscribe(name, collection(networkReference, name))),
-        subscribe('registration', doc(networkReference, 'hubs', hubId), ([registration]) => {
-            if (registration?.status === 'removed') {
-                onRemoved();
-            }
-        }),
+        replicateDocuments('network', networkReference),
+        ...REPLICATED_COLLECTIONS.map((name) => replicateDocuments(name, collection(networkReference, name))),
         listenToRelay({
             firestore,
             networkId,

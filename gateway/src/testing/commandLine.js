@@ -1,0 +1,24 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const ENTRY_POINT_PATH = path.join(import.meta.dirname, '../main.js');
+
+/** Runs the production entry point on loopback. The promise of `{ exitCode, stdout, stderr }` also has the `child`. */
+export function runGatewayCommand(commandArguments, environment) {
+    let child;
+    const completion = new Promise((resolve) => {
+        const env = { INGLE_HOST: '127.0.0.1', ...environment };
+        child = execFile(process.execPath, [ENTRY_POINT_PATH, ...commandArguments], { env }, (_, stdout, stderr) =>
+            resolve({ exitCode: child.exitCode, stdout, stderr }),
+        );
+    });
+    return Object.assign(completion, { child });
+}
+
+export async function createTemporaryDirectory(testContext) {
+    const directory = await mkdtemp(path.join(tmpdir(), 'ingle-test-'));
+    testContext.after(() => rm(directory, { recursive: true }));
+    return directory;
+}
