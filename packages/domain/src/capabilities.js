@@ -2,6 +2,9 @@ import { IngleError } from './errors.js';
 
 export const THERMOSTAT_MODES = ['off', 'heat', 'cool', 'heatCool', 'fanOnly', 'dry', 'emergencyHeat', 'deviceProgram'];
 
+/** The `colour.hex` of a light that shows a shade of white, which `colour.temperatureK` then gives. */
+export const WHITE_HEX = '#ffffff';
+
 /** Each attribute's type, widest range and writability. A capability's first attribute is its default. */
 export const CAPABILITIES = {
     onOff: { on: { type: 'boolean', isWritable: true } },
