@@ -8,7 +8,17 @@ function RowGap() {
 }
 
 /** A `Screen` whose content is a FlatList. With `isGrouped` the rows are drawn as one card. */
-export function ListScreen({ header, footer, hasTabBar, isWide, isGrouped, data, renderItem, ...listProps }) {
+export function ListScreen({
+    header,
+    footer,
+    hasTabBar,
+    isWide,
+    isGrouped,
+    data,
+    renderItem,
+    ListHeaderComponent: listHeader,
+    ...listProps
+}) {
     function renderGroupedItem(itemInfo) {
         return (
             <ListGroupItem isFirst={itemInfo.index === 0} isLast={itemInfo.index === data.length - 1}>
@@ -23,6 +33,13 @@ export function ListScreen({ header, footer, hasTabBar, isWide, isGrouped, data,
                 data={data}
                 renderItem={isGrouped ? renderGroupedItem : renderItem}
                 ItemSeparatorComponent={isGrouped ? undefined : RowGap}
+                ListHeaderComponent={
+                    <>
+                        {listHeader}
+                        {/* Adds a gap below the header only when the header renders something. */}
+                        <View />
+                    </>
+                }
                 ListHeaderComponentStyle={styles.listHeader}
                 ListFooterComponentStyle={styles.listFooter}
                 keyboardShouldPersistTaps="handled"
@@ -45,6 +62,6 @@ export function ListScreen({ header, footer, hasTabBar, isWide, isGrouped, data,
 
 const styles = StyleSheet.create({
     rowGap: { height: spacing.gap },
-    listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
+    listHeader: { gap: spacing.gap },
     listFooter: { gap: spacing.gap, paddingTop: spacing.gap },
 });

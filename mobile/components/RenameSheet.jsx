@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nameSchema } from '@ingle/domain/fields';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSheetAction } from '../hooks/useSheetAction';
 import { Button } from './Button';
@@ -17,12 +17,13 @@ function NameForm({
     autoFocus = true,
     onSubmit,
     onClose,
-    children,
+    renderDetails,
 }) {
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(z.object({ name: schema })),
         defaultValues: { name: initialName },
     });
+    const typedName = useWatch({ control, name: 'name' });
     const { run, isRunning, errorMessage } = useSheetAction(onSubmit, onClose);
     const submitForm = handleSubmit(({ name }) => run(name));
 
@@ -37,14 +38,14 @@ function NameForm({
                 enterKeyHint="done"
                 onSubmitEditing={isRunning ? undefined : submitForm}
             />
-            {children}
+            {renderDetails?.(typedName)}
             <InlineError message={errorMessage} />
             <Button label={submitLabel} isLoading={isRunning} onPress={submitForm} />
         </>
     );
 }
 
-/** Asks for one name. `children` go between the field and the button. */
+/** Asks for one name. `renderDetails(typedName)` returns what goes between the field and the button. */
 export function RenameSheet({ isOpen, onClose, title, subtitle, ...formProps }) {
     return (
         <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle}>

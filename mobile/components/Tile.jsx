@@ -63,7 +63,12 @@ export function Tile({
                 </Text>
             </Card>
             {onIconPress ? (
-                <PressableScale aria-label={iconLabel} onPress={onIconPress} style={styles.icon} {...iconProps}>
+                <PressableScale
+                    aria-label={iconLabel}
+                    onPress={onIconPress}
+                    style={[styles.icon, iconProps?.isDisabled && styles.passive]}
+                    {...iconProps}
+                >
                     {iconCircle}
                 </PressableScale>
             ) : (

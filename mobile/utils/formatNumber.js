@@ -25,6 +25,10 @@ export function formatTemperature(celsius, unit, { isCompact = false } = {}) {
     return `${formatNumber(convertFromCelsius(celsius, unit), fractionDigits, isCompact ? 0 : fractionDigits)}°`;
 }
 
+export function formatIlluminance(lux) {
+    return `${formatNumber(lux)} lux`;
+}
+
 export function formatPower(powerW) {
     const magnitudeW = Math.round(Math.abs(powerW));
     if (magnitudeW >= 1000) {

@@ -8,7 +8,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
 import { colors, gradients, opacities, radii, sizes, spacing } from '../../constants/theme';
-import { COLOUR_SHADES, getColourName, getWhiteName, WHITE_SHADES } from './colourNames';
+import { COLOUR_SHADES, describeColour, getColourName, getWhiteName, WHITE_SHADES } from './colourNames';
 
 function convertHueToHex(hue) {
     return colord({ h: hue, s: 100, v: 100 }).toHex();
@@ -50,7 +50,7 @@ function Swatch({ swatch, isSelected, isDisabled, onPress }) {
 export function ColourControl({ resource, hex, temperatureK, onChange, isDisabled }) {
     const hasHex = hasAttribute(resource, 'colour', 'hex');
     const whiteRange = getResourceAttribute(resource, 'colour', 'temperatureK');
-    const selectedName = hex ? getColourName(hex) : temperatureK && getWhiteName(temperatureK);
+    const selectedName = describeColour({ hex, temperatureK });
 
     return (
         <Column gap={spacing.tiny}>

@@ -18,6 +18,7 @@ import { matchesSearch } from '../../utils/search';
 import { groupByZone } from '../zones/zoneMembership';
 import { describeStatus } from './describeStatus';
 import { getCategoryAppearance, getResourceAppearance } from './resourceAppearance';
+import { compareResources } from './useResourceIds';
 
 function createRows(resources, zones, query) {
     return groupByZone(resources, zones).flatMap(({ zone, resources: zoneResources }) =>
@@ -50,7 +51,7 @@ export function ResourcePickerSheet({
     const { temperatureUnit } = usePreferences();
     const nowMs = useNow();
     const [query, setQuery] = useState('');
-    const candidates = resources.filter(filter);
+    const candidates = resources.filter(filter).sort(compareResources);
 
     function closeSheet() {
         setQuery('');

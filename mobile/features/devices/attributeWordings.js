@@ -1,4 +1,10 @@
-import { formatEnergy, formatNumber, formatPercent, formatPower, formatTemperature } from '../../utils/formatNumber';
+import {
+    formatEnergy,
+    formatIlluminance,
+    formatPercent,
+    formatPower,
+    formatTemperature,
+} from '../../utils/formatNumber';
 import { capitalizeFirst } from '../../utils/formatText';
 import { getColourName, getWhiteName } from './colourNames';
 import { getAlarmType } from './resourceAppearance';
@@ -118,7 +124,7 @@ const WORDINGS = {
     'zone.triggered': { label: 'Sensor', value: { true: 'Triggered', false: 'Clear' } },
     'zone.tampered': { label: 'Tampering', value: { true: 'Tampered with', false: 'Not tampered with' } },
     'temperature.celsius': { label: 'Temperature', value: formatTemperature },
-    'illuminance.lux': { label: 'Light level', value: (lux) => `${formatNumber(lux)} lux` },
+    'illuminance.lux': { label: 'Light level', value: formatIlluminance },
     'humidity.percent': { label: 'Humidity', value: formatPercent },
     'occupancy.occupied': {
         label: 'Motion',
@@ -142,9 +148,21 @@ const WORDINGS = {
     },
     'thermostat.preset': {
         label: 'Preset',
-        value: { home: 'Home', sleep: 'Sleep', away: 'Away', program: 'Schedule' },
-        action: { home: 'Set to Home', sleep: 'Set to Sleep', away: 'Set to Away', program: 'Resume the schedule' },
-        change: { home: 'Set to Home', sleep: 'Set to Sleep', away: 'Set to Away', program: 'Resumed the schedule' },
+        value: { home: 'Home', sleep: 'Sleep', away: 'Away', program: 'Schedule', manual: 'Custom temperature' },
+        action: {
+            home: 'Set to Home',
+            sleep: 'Set to Sleep',
+            away: 'Set to Away',
+            program: 'Resume the schedule',
+            manual: 'Hold the temperature',
+        },
+        change: {
+            home: 'Set to Home',
+            sleep: 'Set to Sleep',
+            away: 'Set to Away',
+            program: 'Resumed the schedule',
+            manual: 'Held a custom temperature',
+        },
     },
     'thermostat.operatingState': {
         label: 'Activity',

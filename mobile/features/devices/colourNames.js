@@ -1,3 +1,4 @@
+import { getValue } from '@ingle/domain/resources';
 import { colord } from 'colord';
 import { swatches } from '../../constants/theme';
 
@@ -14,7 +15,8 @@ export const COLOUR_SHADES = [
     { name: 'Turquoise', hex: swatches.turquoise },
 ];
 
-const MAX_WHITE_SATURATION = 12;
+const MAX_WHITE_SATURATION = 15;
+const MAX_WARM_WHITE_SATURATION = 90;
 const HUE_NAMES = [
     { maxHue: 14, name: 'Red' },
     { maxHue: 44, name: 'Orange' },
@@ -29,6 +31,23 @@ const HUE_NAMES = [
 
 export function getWhiteName(temperatureK) {
     return WHITE_SHADES.find(({ maxK }) => temperatureK <= maxK).name;
+}
+
+/** True for the pale and orange tints with which lights report a colour temperature as RGB. */
+function isShadeOfWhite(hex) {
+    const { h: hue, s: saturation } = colord(hex).toHsv();
+    return saturation <= MAX_WHITE_SATURATION || (hue >= 20 && hue <= 50 && saturation <= MAX_WARM_WHITE_SATURATION);
+}
+
+/** Returns `{ hex }` or `{ temperatureK }`, whichever a light shows. It keeps reporting the last value of the other. */
+export function getActiveColour(resource) {
+    const hex = getValue(resource, 'colour', 'hex');
+    const temperatureK = getValue(resource, 'colour', 'temperatureK');
+    return temperatureK && (!hex || isShadeOfWhite(hex)) ? { temperatureK } : { hex };
+}
+
+export function describeColour({ hex, temperatureK }) {
+    return hex ? getColourName(hex) : temperatureK && getWhiteName(temperatureK);
 }
 
 export function getColourName(hex) {

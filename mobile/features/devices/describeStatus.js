@@ -1,11 +1,23 @@
 import { getValue, hasAttribute, hasCapability } from '@ingle/domain/resources';
+import { LOW_BATTERY_PERCENT } from '@ingle/domain/zoneHealth';
 import { joinDetails } from '../../utils/formatText';
 import { formatElapsedTime, formatTimestamp } from '../../utils/formatTime';
-import { describeValue } from './describeValue';
+import { describeAttribute, describeValue } from './describeValue';
 import { getPowerCapability, isTurnedOn } from './resourceState';
 
 /** The capabilities whose value names a resource's state, most important first. */
 const STATE_CAPABILITIES = ['lock', 'keypad', 'alarm', 'siren', 'zone', 'occupancy', 'button'];
+
+const MEASUREMENT_CAPABILITIES = ['temperature', 'humidity', 'illuminance', 'meter'];
+
+/** What names the state of a resource that reports nothing else. */
+const MINOR_READINGS = [
+    { capability: 'meter', attribute: 'energyKwh' },
+    { capability: 'zone', attribute: 'tampered' },
+    { capability: 'battery', attribute: 'powerSource' },
+    { capability: 'battery', attribute: 'percent' },
+    { capability: 'battery', attribute: 'isLow' },
+];
 
 const FAULTS = [
     { capability: 'alarm', attribute: 'active' },
@@ -67,20 +79,30 @@ function describeState(resource, nowMs) {
     return capability === 'zone' && value && elapsedTime ? `${text} for ${elapsedTime}` : text;
 }
 
+/** Returns `[{ capability, label, text }]` for the numeric readings that a resource has reported. */
+export function listMeasurements(resource, temperatureUnit) {
+    return MEASUREMENT_CAPABILITIES.map((capability) => ({
+        capability,
+        label: describeAttribute({ capability }),
+        text: describeReading(resource, { capability }, temperatureUnit),
+    })).filter(({ text }) => text);
+}
+
 function describeMeasurements(resource, temperatureUnit) {
-    const describe = (capability, attribute) => describeReading(resource, { capability, attribute }, temperatureUnit);
-    const humidity = describe('humidity') && `${describe('humidity')} humidity`;
-    const readings = [
-        describe('temperature'),
-        humidity,
-        describe('illuminance'),
-        describe('meter') ?? describe('meter', 'energyKwh'),
-    ];
-    return (
-        joinDetails(...readings.filter(Boolean).slice(0, 2)) ||
-        describe('battery', 'powerSource') ||
-        describe('battery')
+    const texts = listMeasurements(resource, temperatureUnit).map(({ capability, text }) =>
+        capability === 'humidity' ? `${text} humidity` : text,
     );
+    return (
+        joinDetails(...texts.slice(0, 2)) ||
+        MINOR_READINGS.map((reference) => describeReading(resource, reference)).find(Boolean)
+    );
+}
+
+/** Returns "12%", or "low" for a device that warns of a low battery without updating its percentage. */
+export function describeLowBatteryLevel(resource) {
+    return getValue(resource, 'battery') < LOW_BATTERY_PERCENT
+        ? describeReading(resource, { capability: 'battery' })
+        : 'low';
 }
 
 /** Returns a resource's state in one line: "On · 40%", "Clear for 6 min", "Last seen 14:10". */

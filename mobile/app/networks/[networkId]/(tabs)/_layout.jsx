@@ -1,0 +1,1 @@
+export { NetworkTabs as default } from '../../../../features/zones/NetworkTabs';

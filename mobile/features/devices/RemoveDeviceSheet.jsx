@@ -1,0 +1,80 @@
+import { useNavigation } from 'expo-router';
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
+import { Note } from '../../components/Note';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHubRequest } from '../../hooks/useHubRequest';
+import { useHubSelector } from '../../hooks/useHubSelector';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { formatList } from '../../utils/formatText';
+import { goBack } from '../../utils/navigation';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { AutomationCleanupList } from '../rules/AutomationCleanupList';
+import { useAutomationCleanup } from '../rules/useAutomationCleanup';
+
+const RADIO_INSTRUCTIONS = {
+    zigbee: 'It will leave your Zigbee network. If it runs on a battery, press its button first to wake it.',
+    zwave: 'After you tap Remove, press the device’s pairing button within 60 seconds.',
+};
+
+const FORCIBLE_ERROR_CODES = ['REMOVAL_UNCONFIRMED', 'RADIO_UNAVAILABLE'];
+
+/** Removes the device of `resource`, after removing its resources from scenes and rules, and leaves its screen. */
+export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
+    const { hubId, deviceId, kind } = resource;
+    const navigation = useNavigation();
+    const sendRequest = useHubRequest();
+    const deviceResources = useHubSelector('resources', (resources) =>
+        resources.filter((candidate) => candidate.deviceId === deviceId).map(({ id, name }) => ({ id, name })),
+    );
+    const { scenes, rules, commitCleanup } = useAutomationCleanup(deviceResources.map(({ id }) => id));
+
+    const removal = useAsyncAction(async (isForced) => {
+        await commitCleanup();
+        await sendRequest(hubId, 'removeDevice', { deviceId, isForced });
+        showToast(`${resource.name} was removed.`, { tone: 'success' });
+        // A radio can take a minute, during which the user may have gone to another screen.
+        if (navigation.isFocused()) {
+            goBack();
+        }
+    });
+
+    const radioInstruction = RADIO_INSTRUCTIONS[kind];
+    const canForce =
+        Boolean(radioInstruction) && (!resource.online || FORCIBLE_ERROR_CODES.includes(removal.error?.code));
+    const siblingNames = deviceResources.filter(({ id }) => id !== resource.id).map(({ name }) => name);
+
+    function cancelRemoval() {
+        if (removal.isRunning && radioInstruction) {
+            sendRequest(hubId, 'stopInclusion', { kind }).catch(showErrorToast);
+        }
+        onClose();
+    }
+
+    const footer = (
+        <>
+            <Button
+                label={canForce ? 'Remove anyway' : 'Remove'}
+                variant="destructive"
+                isLoading={removal.isRunning}
+                onPress={() => removal.run(canForce)}
+            />
+            <Button label="Cancel" variant="secondary" onPress={cancelRemoval} />
+        </>
+    );
+
+    return (
+        <Sheet isOpen={isOpen} onClose={cancelRemoval} title={`Remove ${resource.name}?`} footer={footer}>
+            <Text>
+                Its history is deleted with it.
+                {siblingNames.length > 0 && ` This also removes ${formatList(siblingNames)}, on the same device.`}
+            </Text>
+            {radioInstruction && !canForce && <Text>{radioInstruction}</Text>}
+            <AutomationCleanupList scenes={scenes} rules={rules} />
+            <InlineError message={removal.error && getErrorMessage(removal.error)} />
+            {canForce && <Note>Ingle can forget it without its answer. Reset the device before you add it again.</Note>}
+        </Sheet>
+    );
+}

@@ -1,0 +1,35 @@
+import { Banner } from '../../../components/Banner';
+import { ErrorState } from '../../../components/ErrorState';
+import { History } from '../../../components/icons';
+import { SkeletonList } from '../../../components/SkeletonList';
+import { colors } from '../../../constants/theme';
+import { useLink } from '../../../hooks/useLink';
+import { useNetwork } from '../../../hooks/useNetwork';
+
+/** The loading, offline, error or empty state of a `history` that has no entries. */
+export function HistoryPlaceholder({ history, hubId }) {
+    const { hasFullAccess } = useNetwork();
+    const link = useLink(hubId);
+
+    if (history.data) {
+        const message = hasFullAccess
+            ? 'Changes appear here, with who or what made them.'
+            : 'What you do with this device appears here.';
+        return <Banner icon={History} color={colors.mutedText} title="Nothing yet" message={message} />;
+    }
+    if (link.state === 'offline') {
+        return (
+            <Banner
+                icon={History}
+                color={colors.mutedText}
+                title="History is kept at home"
+                message="It comes back when your home can be reached."
+            />
+        );
+    }
+    return history.error ? (
+        <ErrorState isCompact title="Couldn’t load the history" error={history.error} onRetry={history.refetch} />
+    ) : (
+        <SkeletonList />
+    );
+}
