@@ -36,18 +36,12 @@ function loadHistory(history, rule, fromMs, toMs) {
     const readings = listInputSeries(rule).flatMap((series) => {
         const { capability, attribute } = series;
         const resource = resourcesById.get(series.resourceId);
-        applyReading({ resource, capability, attribute, value: history.getValueAt(series, fromMs) });
-        return history
-            .getReadings(series, fromMs, toMs + 1)
-            .map(({ at, sequence, value }) => ({
-                at,
-                sequence,
-                resource,
-                capability,
-                attribute,
-                value,
-                isChanged: true,
-            }));
+        const initialValue = history.getValueAt(series, fromMs);
+        applyReading({ resource, capability, attribute, value: initialValue });
+        return history.getReadings(series, fromMs, toMs + 1).map(({ at, sequence, value }, index, rows) => {
+            const previousValue = index === 0 ? initialValue : rows[index - 1].value;
+            return { at, sequence, resource, capability, attribute, value, previousValue };
+        });
     });
     return { resourcesById, readings: readings.sort(compareRows) };
 }

@@ -1,3 +1,18 @@
+import { compareReading, isButtonCondition } from '@ingle/domain/rules/conditions';
+
+/** Most readings stay on one side of a threshold and its deadband, and need no evaluation. */
+function canChangeComparison(condition, { capability, attribute, value, previousValue }) {
+    if (condition.capability !== capability || condition.attribute !== attribute) {
+        return false;
+    }
+    return (
+        previousValue === undefined ||
+        isButtonCondition(condition) ||
+        compareReading(condition, value, false) !== compareReading(condition, previousValue, false) ||
+        compareReading(condition, value, true) !== compareReading(condition, previousValue, true)
+    );
+}
+
 /** Sorts by code unit, which is the same in every locale. */
 export function sortByRuleId(activeRules) {
     return [...activeRules].sort((first, second) => (first.rule.id < second.rule.id ? -1 : 1));
@@ -26,13 +41,19 @@ export function createRuleIndex() {
             );
         },
 
-        /** Returns the set of rules that read a resource whose value or availability changed in an update. */
+        /** Returns the set of rules for which an update can change a comparison. */
         findAffectedRules({ values, availability }) {
             const affectedRules = new Set();
-            const addReaders = ({ id }) =>
+            for (const change of values) {
+                rulesByResourceId.get(change.resource.id)?.forEach((activeRule) => {
+                    if (activeRule.rule.conditions.some((condition) => canChangeComparison(condition, change))) {
+                        affectedRules.add(activeRule);
+                    }
+                });
+            }
+            for (const { id } of availability) {
                 rulesByResourceId.get(id)?.forEach((activeRule) => affectedRules.add(activeRule));
-            values.forEach(({ resource, isChanged }) => isChanged && addReaders(resource));
-            availability.forEach(addReaders);
+            }
             return affectedRules;
         },
     };
