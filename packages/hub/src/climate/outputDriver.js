@@ -1,0 +1,176 @@
+import { listOutputIds, OUTPUT_SETTING_NAMES } from '@ingle/domain/climate/settings';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
+import { getValue } from '@ingle/domain/resources';
+import { COMMAND_TIMEOUT_MS } from '../devices/pendingCommands.js';
+
+const DEVICE_TIMEOUT_SECONDS = 30 * 60;
+const RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
+const RETRY_DELAY_MS = 30 * SECOND_MS;
+const STORED_START_COUNT = 6;
+const OUTPUT_SETTINGS = Object.entries(OUTPUT_SETTING_NAMES);
+
+/**
+ * Switches a virtual thermostat's outputs and tracks when each one changed. An output counts as on from the moment
+ * that it is told to turn on until it reports off.
+ *
+ * Its times are uptime: they advance only while the hub runs. No clock change or restart can then shorten a minimum
+ * off time, also on a gateway that has no real-time clock.
+ */
+export function createOutputDriver({ clock, commands, history, registry, storage }, thermostat) {
+    const { record } = thermostat;
+    record.outputs ??= { uptimeMs: 0, statesById: {} };
+    const { statesById } = record.outputs;
+    const uptimeOffsetMs = record.outputs.uptimeMs - clock.getMonotonicMs();
+    const getUptimeMs = () => Math.floor(clock.getMonotonicMs() + uptimeOffsetMs);
+    const lastCommandsById = new Map();
+    let suspendedUntilMs = -Infinity;
+
+    function createOutputState(resource) {
+        const isOn = getValue(resource, 'onOff') === true;
+        const series = { resourceId: resource.id, capability: 'onOff', attribute: 'on' };
+        const changedAt = resource.changedAt.onOff ?? 0;
+        const wasEverOn = isOn || history.getValueAt(series, changedAt) === true;
+        const ageMs = wasEverOn ? Math.max(clock.getWallTimeMs() - changedAt, 0) : DAY_MS;
+        return { isOn, changedAt: getUptimeMs() - ageMs, startTimes: [] };
+    }
+
+    function getOutputState(resource) {
+        statesById[resource.id] ??= createOutputState(resource);
+        return statesById[resource.id];
+    }
+
+    function recordSwitch(resource, isOn) {
+        const state = getOutputState(resource);
+        if (isOn && !state.isOn) {
+            state.startTimes = [...state.startTimes, getUptimeMs()].slice(-STORED_START_COUNT);
+        }
+        Object.assign(state, { isOn, changedAt: getUptimeMs() });
+    }
+
+    function listOutputs() {
+        return OUTPUT_SETTINGS.filter(([, settingName]) => record.settings[settingName]).map(([role, settingName]) => ({
+            role,
+            resource: registry.getResource(record.settings[settingName]),
+        }));
+    }
+
+    function isFaulty(resource) {
+        return !resource.online || lastCommandsById.get(resource.id)?.hasFailed === true;
+    }
+
+    async function switchOutput(resource, isOn) {
+        const previousCommand = lastCommandsById.get(resource.id);
+        const command = { isOn, sentAtMs: getUptimeMs(), isAnswered: false, hasFailed: previousCommand?.hasFailed };
+        lastCommandsById.set(resource.id, command);
+        const isStarting = isOn && !getOutputState(resource).isOn;
+        if (isStarting) {
+            // A crash right after the command must not lose the fact that the output may be on.
+            recordSwitch(resource, true);
+            thermostat.saveRecord();
+            storage.commit();
+        }
+        const options =
+            isOn && resource.constraints.onOff.on.supportsTimeout ? { timeoutSeconds: DEVICE_TIMEOUT_SECONDS } : {};
+        const action = { resourceId: resource.id, capability: 'onOff', value: isOn };
+        const { status } = await commands.sendToDevice(action, { type: 'thermostat', id: record.id }, options);
+        if (status !== 'confirmed' && lastCommandsById.get(resource.id) === command) {
+            command.hasFailed = true;
+            thermostat.requestEvaluation();
+        }
+    }
+
+    function getCommandDelayMs(resource, isOn) {
+        const command = lastCommandsById.get(resource.id);
+        const ageMs = command?.isOn === isOn ? getUptimeMs() - command.sentAtMs : Infinity;
+        const isAsDesired = getValue(resource, 'onOff') === isOn && getOutputState(resource).isOn === isOn;
+        if (!resource.online) {
+            return Infinity;
+        }
+        if (command && !command.isAnswered) {
+            return RETRY_DELAY_MS - ageMs;
+        }
+        if (!isAsDesired) {
+            return 0;
+        }
+        return isOn && resource.constraints.onOff.on.supportsTimeout ? RENEWAL_INTERVAL_MS - ageMs : Infinity;
+    }
+
+    function turnOffOutputs(outputIds) {
+        const resources = outputIds
+            .map(registry.getResource)
+            .filter((resource) => resource && getOutputState(resource).isOn);
+        return Promise.all(resources.reverse().map((resource) => switchOutput(resource, false)));
+    }
+
+    return {
+        getResult: () => ({ status: 'confirmed' }),
+        findRunningOutput: () => listOutputs().find(({ resource }) => getOutputState(resource).isOn)?.resource,
+
+        getFault() {
+            const output = listOutputs().find(({ resource }) => isFaulty(resource));
+            return output ? { outputName: output.resource.name } : null;
+        },
+
+        /** Returns the outputs by role, as `decideThermostat` reads them, with their times on the wall clock. */
+        readOutputs(nowMs) {
+            const offsetMs = nowMs - getUptimeMs();
+            const outputs = {};
+            for (const { role, resource } of listOutputs()) {
+                const { isOn, changedAt, startTimes } = getOutputState(resource);
+                outputs[role] = {
+                    id: resource.id,
+                    isOn,
+                    isOnline: resource.online,
+                    isRunning: resource.online && getValue(resource, 'onOff') === true,
+                    isFaulty: isFaulty(resource),
+                    changedAt: changedAt + offsetMs,
+                    startTimes: startTimes.map((startMs) => startMs + offsetMs),
+                };
+            }
+            return outputs;
+        },
+
+        /** Sends what is due, and returns the delay until it should be called again. */
+        applyState({ outputs }) {
+            record.outputs.uptimeMs = getUptimeMs();
+            const delaysMs = listOutputs().map(({ role, resource }) => {
+                const isOn = outputs[role] && getUptimeMs() >= suspendedUntilMs;
+                if (getCommandDelayMs(resource, isOn) <= 0) {
+                    switchOutput(resource, isOn);
+                }
+                return getCommandDelayMs(resource, isOn);
+            });
+            return Math.min(...[...delaysMs, suspendedUntilMs - getUptimeMs()].filter((delayMs) => delayMs > 0));
+        },
+
+        recordOutputReport({ resource, value, isChanged }) {
+            const command = lastCommandsById.get(resource.id);
+            if (command?.isOn === value) {
+                // A relay that confirms off but ignores on is still faulty, until an on command succeeds.
+                Object.assign(command, { isAnswered: true, hasFailed: command.hasFailed && !value && !isChanged });
+            }
+            // A repeated report of the old state can cross a command that is still on its way.
+            const isCrossing = command?.isAnswered === false && getUptimeMs() - command.sentAtMs < COMMAND_TIMEOUT_MS;
+            if (isChanged || (!isCrossing && value !== getOutputState(resource).isOn)) {
+                recordSwitch(resource, value);
+            }
+        },
+
+        /** Turns every output off and keeps it off for `durationMs`. Resolves when each has answered or timed out. */
+        suspendOutputs(durationMs) {
+            record.outputs.uptimeMs = getUptimeMs();
+            suspendedUntilMs = getUptimeMs() + durationMs;
+            return turnOffOutputs(listOutputIds(record.settings));
+        },
+
+        /** Turns off and forgets the outputs that the settings no longer list. */
+        releaseUnusedOutputs() {
+            const unusedIds = Object.keys(statesById).filter((id) => !listOutputIds(record.settings).includes(id));
+            turnOffOutputs(unusedIds);
+            for (const id of unusedIds) {
+                delete statesById[id];
+                lastCommandsById.delete(id);
+            }
+        },
+    };
+}

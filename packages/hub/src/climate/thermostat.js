@@ -1,0 +1,228 @@
+import { getThermostatTraits } from '@ingle/domain/climate/constraints';
+import { decideThermostat } from '@ingle/domain/climate/decideThermostat';
+import { applyExpirations } from '@ingle/domain/climate/requestedState';
+import { isHeatingMode } from '@ingle/domain/climate/setpoints';
+import { MINUTE_MS } from '@ingle/domain/durations';
+import isEqual from 'fast-deep-equal';
+import { createAlertTracker } from './alertTracker.js';
+import { createChangeLog } from './changeLog.js';
+import { createDeviceWriter } from './deviceWriter.js';
+import { createOutputDriver } from './outputDriver.js';
+import { publishDecision } from './publishDecision.js';
+import { createReadingsCollector } from './readings.js';
+import { recordOperatingState } from './runHistory.js';
+
+const STATE_STORE_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** The state is stored often, the much larger configuration only when it changes. */
+function splitRecord({ type, settings, requestedState, ...state }) {
+    return { configuration: { id: state.id, type, settings, requestedState }, state };
+}
+
+/**
+ * Runs one thermostat: feeds `decideThermostat` and carries out its decision.
+ * `record` is the stored `{ id, type, settings, requestedState, memory }`, to which each part adds its own state.
+ */
+export function createThermostat(context, record, { thermostatsById, onHeatDemandChange }) {
+    const { clock, registry, sessions, settings, storage } = context;
+    const resource = registry.getResource(record.id);
+    const changeLog = createChangeLog(context, record);
+    const updateAlerts = createAlertTracker(context, record.id);
+    let isStarted = false;
+    let isEvaluationQueued = false;
+    let alertsEnabledAtMs;
+    let changeCause = null;
+    let resultWaiters = [];
+    let lastStored = null;
+    let cancelTimer;
+
+    const getTime = () => ({ nowMs: clock.getWallTimeMs(), timeZone: settings.getTimeZone() });
+
+    function readTraits() {
+        const { constraints } = registry.getDevice(resource.deviceId).resources.find(({ id }) => id === record.id);
+        return getThermostatTraits(constraints);
+    }
+
+    function takeCause({ nowMs }) {
+        const isOffTimerDue = (record.requestedState.offAt ?? Infinity) <= nowMs;
+        const cause = changeCause ?? (isOffTimerDue ? { type: 'thermostat', id: record.id } : { type: 'program' });
+        changeCause = null;
+        return cause;
+    }
+
+    function rememberDecision({ memory, operatingState }, nowMs) {
+        if (operatingState !== record.operatingState) {
+            recordOperatingState(context, record.id, operatingState, nowMs);
+        }
+        Object.assign(record, { memory, operatingState, evaluatedAt: nowMs });
+    }
+
+    /** Most evaluations only follow the room's temperature, which is not worth a write to the gateway's flash. */
+    function storeState({ reason, operatingState, target, writeStatus }) {
+        const summary = { reason: reason.code, operatingState, target, writeStatus };
+        const nowMs = clock.getMonotonicMs();
+        if (!isEqual(summary, lastStored?.summary) || nowMs - lastStored.atMs >= STATE_STORE_INTERVAL_MS) {
+            lastStored = { summary, atMs: nowMs };
+            storage.putDeferredDocument('thermostatStates', splitRecord(record).state);
+        }
+    }
+
+    function updateStatus({ target, reason, operatingState, roomTemperatureC }, { humidityPercent }) {
+        const { requestedState } = record;
+        const writeStatus = thermostat.equipment.getResult()?.status ?? 'pending';
+        const status = {
+            requestedState,
+            target,
+            reason,
+            operatingState,
+            roomTemperatureC,
+            humidityPercent,
+            writeStatus,
+        };
+        if (requestedState !== thermostat.status?.requestedState || !isEqual(target, thermostat.status.target)) {
+            sessions.markChanged('thermostatConfigurations', record.id);
+        }
+        if (!isEqual(status, thermostat.status)) {
+            thermostat.status = status;
+            sessions.markChanged('thermostats', record.id);
+        }
+    }
+
+    function updateHeatDemand({ effectiveState, operatingState, memory: { isFrostActive } }) {
+        const needsHeat = operatingState === 'heating' && isHeatingMode(effectiveState.mode);
+        if (!isEqual({ needsHeat, isFrostActive }, thermostat.heatDemand)) {
+            thermostat.heatDemand = { needsHeat, isFrostActive };
+            onHeatDemandChange(record.id);
+        }
+    }
+
+    function resolveResultWaiters() {
+        resultWaiters = resultWaiters.filter(({ fields, resolve }) => {
+            const result = isStarted
+                ? thermostat.equipment.getResult(fields)
+                : { status: 'unconfirmed', errorCode: 'HUB_STOPPED' };
+            if (result) {
+                resolve(result);
+            }
+            return !result;
+        });
+    }
+
+    function runEvaluation() {
+        const time = getTime();
+        const cause = takeCause(time);
+        const requestedState = applyExpirations(record.requestedState, time);
+        if (requestedState !== record.requestedState) {
+            record.requestedState = requestedState;
+            thermostat.saveRecord();
+        }
+        const { type, memory } = record;
+        const readings = collectReadings(time.nowMs);
+        thermostat.isMissingSource = readings.isMissingSource;
+        const decision = decideThermostat({
+            type,
+            requestedState,
+            settings: record.settings,
+            traits: thermostat.traits,
+            readings,
+            memory,
+            ...time,
+        });
+
+        const equipmentDelayMs = thermostat.equipment.applyState(decision.effectiveState, cause);
+        const alertDelayMs = alertsEnabledAtMs - clock.getMonotonicMs();
+        const delayMs = Math.min(
+            decision.nextEvaluationAt - time.nowMs,
+            equipmentDelayMs,
+            alertDelayMs > 0 ? alertDelayMs : Infinity,
+        );
+        cancelTimer?.();
+        cancelTimer = clock.startWallTimer(time.nowMs + delayMs, requestEvaluation);
+
+        publishDecision(context, thermostat, decision, cause);
+        changeLog.logDecision(decision, cause);
+        rememberDecision(decision, time.nowMs);
+        updateStatus(decision, readings);
+        storeState(thermostat.status);
+        updateHeatDemand(decision);
+        if (alertDelayMs <= 0) {
+            updateAlerts(decision, thermostat.equipment.getFault());
+        }
+    }
+
+    /** Evaluates now, or after the update in progress, so that a decision never reads half of an update. */
+    function requestEvaluation() {
+        if (isEvaluationQueued) {
+            return;
+        }
+        isEvaluationQueued = true;
+        registry.batchUpdates(() => {
+            isEvaluationQueued = false;
+            if (isStarted) {
+                runEvaluation();
+            }
+            resolveResultWaiters();
+        });
+    }
+
+    const thermostat = {
+        record,
+        resource,
+        traits: readTraits(),
+        status: null,
+        isMissingSource: false,
+        heatDemand: { needsHeat: false, isFrostActive: false },
+        getTime,
+        requestEvaluation,
+        addLogEntry: changeLog.addEntry,
+
+        saveRecord() {
+            const { configuration, state } = splitRecord(record);
+            storage.putDocument('thermostats', configuration);
+            storage.putDocument('thermostatStates', state);
+        },
+
+        /** Alerts wait for `alertDelayMs`. */
+        start(alertDelayMs = 0) {
+            if (record.evaluatedAt !== undefined) {
+                // What the equipment did while the hub was down is unknown, so it does not count as runtime.
+                rememberDecision({ memory: record.memory, operatingState: 'idle' }, record.evaluatedAt);
+            }
+            if (record.type !== 'device') {
+                registry.setDeviceOnline(resource.deviceId, true, clock.getWallTimeMs());
+            }
+            isStarted = true;
+            alertsEnabledAtMs = clock.getMonotonicMs() + alertDelayMs;
+            requestEvaluation();
+        },
+
+        stop() {
+            isStarted = false;
+            cancelTimer?.();
+            resolveResultWaiters();
+        },
+
+        reloadTraits() {
+            thermostat.traits = readTraits();
+            requestEvaluation();
+        },
+
+        setRequestedState(requestedState, cause) {
+            record.requestedState = requestedState;
+            changeCause = cause;
+            thermostat.saveRecord();
+            requestEvaluation();
+        },
+
+        /** Resolves to the command result once the equipment has answered for `fields`. The latest waiter goes first. */
+        waitForResult(fields) {
+            return new Promise((resolve) => {
+                resultWaiters.unshift({ fields, resolve });
+                requestEvaluation();
+            });
+        },
+    };
+    const collectReadings = createReadingsCollector(context, thermostat, thermostatsById);
+    thermostat.equipment = (record.type === 'device' ? createDeviceWriter : createOutputDriver)(context, thermostat);
+    return thermostat;
+}

@@ -1,0 +1,104 @@
+import { createVirtualConstraints } from '@ingle/domain/climate/constraints';
+import { createMemory } from '@ingle/domain/climate/decideThermostat';
+import { applyChange } from '@ingle/domain/climate/requestedState';
+import { listLinkedIds, listOutputIds } from '@ingle/domain/climate/settings';
+import { createThermostat } from './thermostat.js';
+
+const NO_WATCHERS = [];
+
+export function createVirtualResources(type, settings) {
+    return [{ category: 'thermostat', constraints: createVirtualConstraints(type, settings) }];
+}
+
+/** Holds the running thermostats, and finds in one lookup those that a resource's report concerns. */
+export function createThermostatIndex(context) {
+    const { devices, registry, sessions, storage } = context;
+    const thermostatsById = new Map();
+    const watchersByResourceId = new Map();
+    const ownersByOutputId = new Map();
+
+    const listWatchers = (resourceId) => watchersByResourceId.get(resourceId) ?? NO_WATCHERS;
+
+    function notifyWatchers(resourceId) {
+        for (const thermostat of listWatchers(resourceId)) {
+            thermostat.requestEvaluation();
+        }
+    }
+
+    function rebuildLookups() {
+        watchersByResourceId.clear();
+        ownersByOutputId.clear();
+        for (const thermostat of thermostatsById.values()) {
+            const { id, type, settings } = thermostat.record;
+            for (const resourceId of new Set([...listLinkedIds(settings), ...(type === 'device' ? [id] : [])])) {
+                watchersByResourceId.set(resourceId, [...listWatchers(resourceId), thermostat]);
+            }
+            listOutputIds(settings).forEach((outputId) => ownersByOutputId.set(outputId, thermostat));
+        }
+    }
+
+    function loadThermostat(record) {
+        thermostatsById.set(
+            record.id,
+            createThermostat(context, record, { thermostatsById, onHeatDemandChange: notifyWatchers }),
+        );
+        return thermostatsById.get(record.id);
+    }
+
+    /** A virtual thermostat's modes follow from its outputs. If its mode is no longer among them, it turns off. */
+    function updateVirtualDevice(thermostat) {
+        const { record, resource } = thermostat;
+        thermostat.equipment.releaseUnusedOutputs();
+        devices.updateDevice(resource.deviceId, { resources: createVirtualResources(record.type, record.settings) });
+        const modes = resource.constraints.thermostat.mode.values;
+        if (!modes.includes(record.requestedState.mode)) {
+            const mode = record.requestedState.mode === 'heatCool' && modes.includes('heat') ? 'heat' : 'off';
+            const requestedState = applyChange(record.requestedState, 'mode', mode, thermostat.getTime());
+            thermostat.setRequestedState(requestedState, { type: 'device' });
+        }
+    }
+
+    const statesById = new Map(storage.listDocuments('thermostatStates').map((state) => [state.id, state]));
+    for (const configuration of storage.listDocuments('thermostats')) {
+        loadThermostat({ ...configuration, ...statesById.get(configuration.id) });
+    }
+    rebuildLookups();
+
+    return {
+        listWatchers,
+        notifyWatchers,
+        getThermostat: (resourceId) => thermostatsById.get(resourceId),
+        getOutputOwner: (resourceId) => ownersByOutputId.get(resourceId),
+        listThermostats: () => [...thermostatsById.values()],
+
+        addThermostat({ id, type, settings, requestedState }) {
+            const thermostat = loadThermostat({ id, type, settings, requestedState, memory: createMemory(type) });
+            thermostat.saveRecord();
+            rebuildLookups();
+            return thermostat;
+        },
+
+        updateSettings(thermostat, settings) {
+            thermostat.record.settings = settings;
+            thermostat.saveRecord();
+            rebuildLookups();
+            registry.batchUpdates(() => {
+                if (thermostat.record.type !== 'device') {
+                    updateVirtualDevice(thermostat);
+                }
+                thermostat.requestEvaluation();
+            });
+            sessions.markChanged('thermostatConfigurations', thermostat.record.id);
+        },
+
+        deleteThermostat(resourceId) {
+            thermostatsById.get(resourceId).stop();
+            thermostatsById.delete(resourceId);
+            storage.deleteDocument('thermostats', resourceId);
+            storage.deleteDocument('thermostatStates', resourceId);
+            sessions.markChanged('thermostats', resourceId);
+            sessions.markChanged('thermostatConfigurations', resourceId);
+            rebuildLookups();
+        },
+    };
+}
