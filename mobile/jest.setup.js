@@ -12,6 +12,12 @@ jest.mock('expo-localization', () => {
     return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
 
+jest.mock('expo-network', () => ({
+    ...jest.requireActual('expo-network'),
+    getNetworkStateAsync: async () => ({ type: 'WIFI', isConnected: true, isInternetReachable: true }),
+    addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
 // expo-router's testing library installs Reanimated's mock, which lacks what the sheet and reorderable list call.
 jest.mock('react-native-reanimated/mock', () => {
     const { useState } = require('react');
