@@ -1,13 +1,13 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
-/** An elliptical glow that fills the box which `style` positions. */
-export function RadialGlow({ color, opacity = 1, style }) {
+/** A glow behind its parent's content. `ellipse` is `{ cx, cy, rx, ry }`, in points or percentages of the parent. */
+export function RadialGlow({ color, opacity = 1, ellipse }) {
     const gradientId = useId();
     return (
-        <View aria-hidden style={[styles.glow, style]}>
-            <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <View aria-hidden style={styles.glow}>
+            <Svg width="100%" height="100%">
                 <Defs>
                     <RadialGradient id={gradientId}>
                         <Stop offset={0} stopColor={color} stopOpacity={opacity} />
@@ -15,12 +15,12 @@ export function RadialGlow({ color, opacity = 1, style }) {
                         <Stop offset={1} stopColor={color} stopOpacity={0} />
                     </RadialGradient>
                 </Defs>
-                <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+                <Ellipse {...ellipse} fill={`url(#${gradientId})`} />
             </Svg>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    glow: { position: 'absolute', pointerEvents: 'none' },
+    glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -3,6 +3,9 @@ import { colors, sizes, spacing } from '../constants/theme';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { RadialGlow } from './RadialGlow';
 
+const HEADER_GLOW = { cx: '50%', cy: 0, rx: '100%', ry: 240 };
+const CONTENT_GLOW = { cx: '50%', cy: 250, rx: 260, ry: 260 };
+
 /** The background, header and footer of `Screen` and `ListScreen`. `renderContent` receives the content's style. */
 export function ScreenFrame({ header, footer, hasTabBar, isWide, glowColor, renderContent }) {
     const insets = useScreenInsets();
@@ -11,8 +14,8 @@ export function ScreenFrame({ header, footer, hasTabBar, isWide, glowColor, rend
 
     return (
         <View style={styles.screen}>
-            <RadialGlow color={colors.headerGradient} style={styles.headerGlow} />
-            {Boolean(glowColor) && <RadialGlow color={glowColor} opacity={0.22} style={styles.contentGlow} />}
+            <RadialGlow color={colors.headerGradient} ellipse={HEADER_GLOW} />
+            {Boolean(glowColor) && <RadialGlow color={glowColor} opacity={0.22} ellipse={CONTENT_GLOW} />}
             <KeyboardAvoidingView behavior="padding" style={[styles.body, { paddingTop: insets.top }]}>
                 {Boolean(header) && <View style={[columnStyle, styles.header]}>{header}</View>}
                 {renderContent([columnStyle, styles.content, { paddingBottom: footer ? spacing.gap : bottomInset }])}
@@ -25,9 +28,7 @@ export function ScreenFrame({ header, footer, hasTabBar, isWide, glowColor, rend
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1, backgroundColor: colors.screenBackground, overflow: 'hidden' },
-    headerGlow: { top: -240, height: 480, left: '-40%', right: '-40%' },
-    contentGlow: { top: -10, height: 520, left: '-15%', right: '-15%' },
+    screen: { flex: 1, backgroundColor: colors.screenBackground },
     body: { flex: 1 },
     column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.gutter },
     header: { gap: spacing.gap, paddingBottom: spacing.small },

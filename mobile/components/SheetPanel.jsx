@@ -55,7 +55,7 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
     const insets = useScreenInsets();
     const { width, height } = useWindowDimensions();
     const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
-    const contentStyle = { paddingHorizontal: spacing.gutter, paddingBottom: footer ? footerHeight : insets.bottom };
+    const bottomSpacer = <View style={{ height: footer ? footerHeight : insets.bottom }} />;
     const context = { footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
 
     useEffect(() => {
@@ -105,13 +105,18 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
                     {listProps ? (
                         <BottomSheetFlatList
                             keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={contentStyle}
+                            contentContainerStyle={styles.scrollContent}
+                            ListFooterComponent={bottomSpacer}
                             ListHeaderComponent={content}
                             {...listProps}
                         />
                     ) : (
-                        <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+                        <BottomSheetScrollView
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={styles.scrollContent}
+                        >
                             {content}
+                            {bottomSpacer}
                         </BottomSheetScrollView>
                     )}
                 </BottomSheet>
@@ -141,6 +146,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.round,
         backgroundColor: colors.sheetHandle,
     },
+    scrollContent: { paddingHorizontal: spacing.gutter },
     content: { gap: spacing.gap, paddingVertical: spacing.tiny },
     footer: {
         gap: spacing.small,

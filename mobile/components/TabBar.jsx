@@ -34,10 +34,9 @@ function CenterTabContent({ options, isFocused }) {
     );
 }
 
-/** The floating tab bar, for the `tabBar` prop of `Tabs`. The middle tab is drawn as a circle. */
+/** The floating tab bar, for the `tabBar` prop of `Tabs`. The index route's tab is drawn as a circle. */
 export function TabBar({ state, descriptors, navigation }) {
     const { bottom } = useScreenInsets();
-    const centerIndex = Math.floor(state.routes.length / 2);
 
     function selectTab(route) {
         const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -54,6 +53,7 @@ export function TabBar({ state, descriptors, navigation }) {
                 {state.routes.map((route, index) => {
                     const { options } = descriptors[route.key];
                     const isFocused = index === state.index;
+                    const isCenter = route.name === 'index';
                     return (
                         <PressableScale
                             key={route.key}
@@ -62,9 +62,9 @@ export function TabBar({ state, descriptors, navigation }) {
                             aria-selected={isFocused}
                             haptic="selection"
                             onPress={() => selectTab(route)}
-                            style={index !== centerIndex && [styles.tab, styles.content]}
+                            style={!isCenter && [styles.tab, styles.content]}
                         >
-                            {index === centerIndex ? (
+                            {isCenter ? (
                                 <CenterTabContent options={options} isFocused={isFocused} />
                             ) : (
                                 <TabContent

@@ -53,14 +53,18 @@ export function ChartFrame({ label, height, valueTicks, formatAxisValue, xTicks,
     const getY = (value) => bottom - ((value - valueTicks[0]) / (valueTicks.at(-1) - valueTicks[0])) * (bottom - top);
     const plot = { left, right, top, bottom, getX, getY };
 
-    const selectTouch = ({ x }) => onSelect(clampNumber((x - left) / (right - left), 0, 1));
+    const getTouchFraction = ({ x }) => clampNumber((x - left) / (right - left), 0, 1);
+    const isOnSelection = ({ x }) => readout && Math.abs(x - getX(readout.fraction)) < spacing.tiny;
     const pan = Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX([-spacing.small, spacing.small])
         .failOffsetY([-spacing.card, spacing.card])
-        .onUpdate(selectTouch)
+        .onUpdate((event) => onSelect(getTouchFraction(event)))
         .onEnd(() => onSelect(null));
-    const tap = Gesture.Tap().runOnJS(true).maxDistance(spacing.small).onStart(selectTouch);
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(spacing.small)
+        .onStart((event) => onSelect(isOnSelection(event) ? null : getTouchFraction(event)));
 
     return (
         <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">

@@ -73,10 +73,11 @@ function describeState(resource, nowMs) {
     }
     const value = getValue(resource, capability);
     const elapsedTime = formatElapsedTime(resource.changedAt[capability], nowMs);
-    if (capability === 'occupancy' && !value) {
-        return elapsedTime ? `Clear for ${elapsedTime}` : 'Clear';
+    const duration = elapsedTime ? ` for ${elapsedTime}` : '';
+    if (capability === 'occupancy') {
+        return value ? 'Motion detected' : `Clear${duration}`;
     }
-    return capability === 'zone' && value && elapsedTime ? `${text} for ${elapsedTime}` : text;
+    return capability === 'zone' && value ? text + duration : text;
 }
 
 /** Returns `[{ capability, label, text }]` for the numeric readings that a resource has reported. */

@@ -14,6 +14,8 @@ import { HEALTH_APPEARANCES } from './zoneProblems';
 
 export const ZONE_CARD_HEIGHT = 136;
 
+const CORNER_GLOW = { cx: '100%', cy: '100%', rx: '100%', ry: '105%' };
+
 export const ZoneCard = memo(function ZoneCard({ zone, health, temperature, status }) {
     const { getPath } = useNetwork();
     const { icon: Icon, tint } = getZoneAppearance(zone);
@@ -21,7 +23,7 @@ export const ZoneCard = memo(function ZoneCard({ zone, health, temperature, stat
 
     return (
         <Card aria-label={label} onPress={() => router.push(getPath(`zones/${zone.id}`))} style={styles.card}>
-            <RadialGlow color={tint} opacity={0.3} style={styles.glow} />
+            <RadialGlow color={tint} opacity={0.3} ellipse={CORNER_GLOW} />
             <View style={styles.watermark}>
                 <Icon size={54} strokeWidth={1.8} color={tint} />
             </View>
@@ -43,6 +45,5 @@ export const ZoneCard = memo(function ZoneCard({ zone, health, temperature, stat
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, minHeight: ZONE_CARD_HEIGHT, justifyContent: 'space-between', padding: 14 },
-    glow: { width: 380, height: 320, right: -190, bottom: -160 },
-    watermark: { position: 'absolute', top: 42, right: spacing.tiny, opacity: 0.25 },
+    watermark: { position: 'absolute', top: 42, right: spacing.tiny, opacity: 0.22 },
 });

@@ -44,11 +44,17 @@ export function ChartCard({ hubId, label, value, period, onPeriodChange, query, 
     return (
         <Card>
             <Row gap={spacing.small} justify="space-between" isWrapping>
-                <Column accessible gap={0}>
+                <Column accessible gap={0} style={styles.value}>
                     <Text variant="caption">{label}</Text>
                     <Text variant="title">{value}</Text>
                 </Column>
-                <PeriodControl label={`Period of ${label}`} value={period} onChange={onPeriodChange} isCompact />
+                <PeriodControl
+                    label={`Period of ${label}`}
+                    value={period}
+                    onChange={onPeriodChange}
+                    isCompact
+                    style={styles.period}
+                />
             </Row>
             {renderBody()}
         </Card>
@@ -56,5 +62,8 @@ export function ChartCard({ hubId, label, value, period, onPeriodChange, query, 
 }
 
 const styles = StyleSheet.create({
+    // The control keeps its width beside the value, and fills the row when it wraps below it.
+    value: { flexGrow: 100 },
+    period: { flexGrow: 1, minWidth: 180 },
     message: { minHeight: CHART_HEIGHT, justifyContent: 'center' },
 });
