@@ -44,8 +44,15 @@ export function createCloud({ firebase: { auth, firestore, functions }, getRando
         }
     }
 
+    /** Reopens Firestore's streams with the current token, without waiting for the SDK's backoff. */
+    async function reconnect() {
+        await disableNetwork(firestore);
+        await enableNetwork(firestore);
+    }
+
     return {
         ...createCloudAuth(auth),
+        reconnect,
         callFunction: (name, data) => callFunction(functions, name, data),
         openRelayTransport: (options) => openRelayTransport({ ...options, firestore, getRandomBytes }),
 
@@ -57,14 +64,13 @@ export function createCloud({ firebase: { auth, firestore, functions }, getRando
             try {
                 await runTransaction(firestore, (transaction) => applyWrites(transaction, writes), TRANSACTION_OPTIONS);
             } catch (error) {
-                throw convertFirebaseError(error);
+                const convertedError = convertFirebaseError(error);
+                if (convertedError.code === 'CLOUD_UNREACHABLE') {
+                    // An open stream takes much longer than a new one to report that it is offline.
+                    reconnect();
+                }
+                throw convertedError;
             }
-        },
-
-        /** Reopens Firestore's streams with the current token, without waiting for the SDK's backoff. */
-        async reconnect() {
-            await disableNetwork(firestore);
-            await enableNetwork(firestore);
         },
     };
 }

@@ -3,6 +3,9 @@ import { createThrottle } from '../scheduling';
 // A collection's listeners each scan all its items, so a burst of reports must not call them once per report.
 export const COLLECTION_NOTIFY_INTERVAL_MS = 100;
 
+// While a device moves from the embedded hub to a gateway, both report it.
+const MOVABLE_COLLECTIONS = ['devices', 'resources', 'thermostats'];
+
 function getOrCreate(map, key, createValue) {
     if (!map.has(key)) {
         map.set(key, createValue());
@@ -35,6 +38,10 @@ export function createItemStore(filterItem) {
     const getCollection = (name) => getOrCreate(collections, name, createCollection);
     const getFilteredItem = (name, item) => getOrCreate(filteredItems, item, () => filterItem(name, item));
 
+    function findItem(name, id) {
+        return [...getCollection(name).itemsByHubId.values()].find((items) => items.has(id))?.get(id);
+    }
+
     function writeChange(hubId, { collection: name, id, item }) {
         const collection = getCollection(name);
         const items = getOrCreate(collection.itemsByHubId, hubId, createMap);
@@ -60,8 +67,8 @@ export function createItemStore(filterItem) {
 
         /** Returns the item from the first hub that has it, or undefined. */
         getItem(name, id) {
-            const items = [...getCollection(name).itemsByHubId.values()].find((hubItems) => hubItems.has(id));
-            return (items && getFilteredItem(name, items.get(id))) ?? undefined;
+            const item = findItem(name, id);
+            return (item && getFilteredItem(name, item)) ?? undefined;
         },
 
         /** Returns the items of all hubs, as the same array until one changes. */
@@ -69,6 +76,7 @@ export function createItemStore(filterItem) {
             const collection = getCollection(name);
             collection.visibleItems ??= [...collection.itemsByHubId.values()]
                 .flatMap((items) => [...items.values()])
+                .filter((item) => !MOVABLE_COLLECTIONS.includes(name) || findItem(name, item.id) === item)
                 .map((item) => getFilteredItem(name, item))
                 .filter(Boolean);
             return collection.visibleItems;

@@ -1,0 +1,1 @@
+export { GatewayPairingScreen as default } from '../../../../features/add-device/GatewayPairingScreen';

@@ -1,0 +1,1 @@
+export { NetworkSettingsScreen as default } from '../../../features/networks/NetworkSettingsScreen';

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { colors } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useSheet } from '../../hooks/useSheet';
+import { LocalNetworkBanner } from '../networks/LocalNetworkBanner';
+import { AddressSheet } from './AddressSheet';
+import { formatAddress } from './parseAddress';
+
+/** Lists the unpaired services of `serviceRole` and offers manual entry. `onSelect` receives `{ host, port, id? }`. */
+export function DiscoveryList({ serviceRole, icon, title, defaultPort, onSelect }) {
+    const { connectivity } = useAccount();
+    const { discoveredServices, isPermissionDenied } = useStore(connectivity.store);
+    const addressSheet = useSheet();
+
+    useEffect(() => connectivity.retainDiscovery(), [connectivity]);
+
+    function selectAddress(address) {
+        addressSheet.close();
+        onSelect(address);
+    }
+
+    if (isPermissionDenied) {
+        return <LocalNetworkBanner consequence="Ingle can’t look for anything on your Wi-Fi." />;
+    }
+    const services = discoveredServices.filter(({ role, isPaired }) => role === serviceRole && !isPaired);
+    return (
+        <>
+            <SectionHeader title="On your Wi-Fi" />
+            <ListGroup>
+                {services.map(({ id, host, port }) => (
+                    <ListRow
+                        key={id}
+                        icon={icon}
+                        color={colors.coolAccent}
+                        title={title}
+                        subtitle={formatAddress({ host, port })}
+                        onPress={() => onSelect({ id, host, port })}
+                    />
+                ))}
+                <ListRow
+                    leading={<IconCircle color={colors.mutedText} isLoading />}
+                    title={services.length > 0 ? 'Looking for more…' : 'Looking…'}
+                    subtitle="Keep this phone on the same Wi-Fi"
+                />
+            </ListGroup>
+            <Button variant="text" label="Enter an address instead" onPress={addressSheet.open} />
+            <AddressSheet {...addressSheet.sheetProps} defaultPort={defaultPort} onSubmit={selectAddress} />
+        </>
+    );
+}

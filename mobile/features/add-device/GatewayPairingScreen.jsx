@@ -1,0 +1,119 @@
+import { DEFAULT_GATEWAY_PORT } from '@ingle/protocol/discovery';
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Router, Smartphone } from '../../components/icons';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
+import { PageHeader } from '../../components/PageHeader';
+import { RenameSheet } from '../../components/RenameSheet';
+import { Screen } from '../../components/Screen';
+import { colors } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useHubs } from '../../hooks/useHubs';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useSheet } from '../../hooks/useSheet';
+import { isConnected } from '../../services/links/linkStatus';
+import { goBack } from '../../utils/navigation';
+import { PlanLimitNotice } from '../plans/PlanLimitNotice';
+import { usePlanUsage } from '../plans/usePlanUsage';
+import { DiscoveryList } from './DiscoveryList';
+import { GatewaySetupProgress } from './GatewaySetupProgress';
+import { PairingCodeForm } from './PairingCodeForm';
+import { formatAddress } from './parseAddress';
+import { MOVE_CONSEQUENCES } from './useDeviceMove';
+import { useGatewayPairing } from './useGatewayPairing';
+
+/** The first site takes the network's name; the user names each further one. */
+function FindStep({ onSelect }) {
+    const { network, editDisabledReason } = useNetwork();
+    const isFirstSite = useHubs().gateways.length === 0;
+    const { isReached: isLimitReached } = usePlanUsage().sites;
+    const siteSheet = useSheet();
+    const isBlocked = isLimitReached || Boolean(editDisabledReason);
+
+    return (
+        <>
+            <EmptyState
+                icon={Router}
+                isInactive={isBlocked}
+                title={isFirstSite ? 'Find your gateway' : 'Add another site'}
+                message={editDisabledReason ?? 'Switch the new gateway on and connect it to the router.'}
+            />
+            <PlanLimitNotice limitName="sites" />
+            {!isBlocked && (
+                <DiscoveryList
+                    serviceRole="gateway"
+                    icon={Router}
+                    title="Ingle gateway"
+                    defaultPort={DEFAULT_GATEWAY_PORT}
+                    onSelect={isFirstSite ? (address) => onSelect({ address, siteName: network.name }) : siteSheet.open}
+                />
+            )}
+            <RenameSheet
+                {...siteSheet.sheetProps}
+                title="Name this site"
+                subtitle="Each gateway looks after one place."
+                label="Site name"
+                placeholder="Workshop"
+                submitLabel="Continue"
+                onSubmit={(siteName) => onSelect({ address: siteSheet.value, siteName })}
+            />
+        </>
+    );
+}
+
+function CodeStep({ candidate, onPaired }) {
+    const { embeddedHub } = useHubs();
+    const pairGateway = useGatewayPairing();
+
+    return (
+        <>
+            <ListGroup>
+                <ListRow
+                    icon={Router}
+                    color={colors.coolAccent}
+                    title={`Gateway for ${candidate.siteName}`}
+                    subtitle={formatAddress(candidate.address)}
+                />
+            </ListGroup>
+            <PairingCodeForm
+                hint="The gateway prints its code, and a QR code, when it starts."
+                submitLabel="Pair gateway"
+                onSubmit={async ({ pairingCode }) => onPaired(await pairGateway({ ...candidate, pairingCode }))}
+            />
+            {embeddedHub && (
+                <Note icon={Smartphone}>
+                    {isConnected(embeddedHub.link)
+                        ? `The devices on this phone will move to the gateway. ${MOVE_CONSEQUENCES}`
+                        : `To move the devices on ${embeddedHub.phoneName}, open this network’s settings on that phone.`}
+                </Note>
+            )}
+        </>
+    );
+}
+
+export function GatewayPairingScreen() {
+    const [{ stepNumber, candidate, hubId }, setProgress] = useState({ stepNumber: 1 });
+    const returnToFirstStep = () => setProgress({ stepNumber: 1 });
+    useAndroidBack(stepNumber === 2, returnToFirstStep);
+
+    const header = (
+        <PageHeader
+            title="Add a gateway"
+            subtitle={`Step ${stepNumber} of 3`}
+            onBack={stepNumber === 2 ? returnToFirstStep : goBack}
+        />
+    );
+    return (
+        <Screen header={header}>
+            {stepNumber === 1 && (
+                <FindStep onSelect={(selection) => setProgress({ stepNumber: 2, candidate: selection })} />
+            )}
+            {stepNumber === 2 && (
+                <CodeStep candidate={candidate} onPaired={(id) => setProgress({ stepNumber: 3, hubId: id })} />
+            )}
+            {stepNumber === 3 && <GatewaySetupProgress hubId={hubId} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,70 @@
+import { Cpu, Flame, FlaskConical, Radio, RadioTower, Router } from '../../components/icons';
+import { colors } from '../../constants/theme';
+
+const DEVICE_OPTIONS = [
+    {
+        subpath: 'radio?kind=zigbee',
+        icon: Radio,
+        color: colors.lightingAccent,
+        title: 'Zigbee device',
+        description: 'Lights, sensors, valves and more',
+        needsGateway: true,
+    },
+    {
+        subpath: 'radio?kind=zwave',
+        icon: RadioTower,
+        color: colors.statusInfo,
+        title: 'Z-Wave device',
+        description: 'Locks, thermostats, sirens and more',
+        needsGateway: true,
+    },
+    {
+        subpath: 'kit',
+        icon: Cpu,
+        color: colors.statusGood,
+        title: 'Kit device',
+        description: 'Made for Ingle, on your Wi-Fi',
+    },
+    {
+        subpath: 'thermostat',
+        icon: Flame,
+        color: colors.heatAccent,
+        title: 'Make a thermostat',
+        description: 'From a sensor and a switch you have',
+        needsGateway: true,
+        isOutsidePlan: true,
+    },
+    {
+        subpath: 'simulated',
+        icon: FlaskConical,
+        color: colors.accentText,
+        title: 'Simulated device',
+        description: 'Try anything without hardware',
+        needsDeveloper: true,
+    },
+];
+
+function getUnavailableReason(option, { hasGateway, isLimitReached }) {
+    if (option.needsGateway && !hasGateway) {
+        return 'Needs a gateway';
+    }
+    return isLimitReached && !option.isOutsidePlan ? 'Your plan has no room for more' : undefined;
+}
+
+/** Returns the kinds of device that the user can choose from, each with an `unavailableReason` where one applies. */
+export function listDeviceOptions({ isDeveloper, ...networkState }) {
+    return DEVICE_OPTIONS.filter(({ needsDeveloper }) => isDeveloper || !needsDeveloper).map((option) => ({
+        ...option,
+        unavailableReason: getUnavailableReason(option, networkState),
+    }));
+}
+
+export function getGatewayOption({ hasGateway }) {
+    return {
+        subpath: 'gateway',
+        icon: Router,
+        color: colors.coolAccent,
+        title: 'Gateway',
+        description: hasGateway ? 'Add another site, such as a shop' : 'Runs your home, with or without internet',
+    };
+}

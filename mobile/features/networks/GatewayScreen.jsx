@@ -1,0 +1,138 @@
+import { useLocalSearchParams } from 'expo-router';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { HeroIcon } from '../../components/HeroIcon';
+import { Router, Tag } from '../../components/icons';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PageHeader } from '../../components/PageHeader';
+import { RenameSheet } from '../../components/RenameSheet';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/SkeletonList';
+import { Text } from '../../components/Text';
+import { colors, spacing } from '../../constants/theme';
+import { useCloud } from '../../hooks/useCloud';
+import { useHubs } from '../../hooks/useHubs';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useSheet } from '../../hooks/useSheet';
+import { isConnected } from '../../services/links/linkStatus';
+import { goBack } from '../../utils/navigation';
+import { showToast } from '../../utils/toast';
+import { RadioStatusRows } from '../inclusion/RadioStatusRows';
+import { GatewayLocationRow } from '../rules/GatewayLocationRow';
+import { ConnectionBanner } from './ConnectionBanner';
+import { LinkChip } from './LinkChip';
+import { NoGatewayNote } from './NoGatewayNote';
+import { TimeZoneRow } from './TimeZoneRow';
+import { useHubSummary } from './useHubSummary';
+
+const HERO_SIZE = 140;
+
+const HEADLINES_BY_LINK_STATE = {
+    connecting: 'Connecting…',
+    local: 'Connected directly',
+    remote: 'Connected over the internet',
+    offline: 'Out of reach',
+};
+
+function HubDetails({ hub }) {
+    const { id: hubId, kind, siteName, link } = hub;
+    const { isOwner, canEdit, editDisabledReason } = useNetwork();
+    const { callFunction } = useCloud();
+    const { icon, title, statusText } = useHubSummary(hub);
+    const renameSheet = useSheet();
+    const removeSheet = useSheet();
+    const isGateway = kind === 'gateway';
+
+    async function removeHub() {
+        await callFunction('removeHub', { hubId });
+        showToast(isGateway ? 'Gateway removed' : 'Devices removed', { tone: 'success' });
+        goBack();
+    }
+
+    const header = (
+        <PageHeader title={title} subtitle={isGateway ? 'Gateway' : 'Standing in for a gateway'}>
+            <LinkChip hubId={hubId} />
+        </PageHeader>
+    );
+    return (
+        <Screen header={header}>
+            <ConnectionBanner hubId={hubId} />
+            <Column align="center" gap={spacing.tiny}>
+                <HeroIcon icon={icon} size={HERO_SIZE} isInactive={!isConnected(link)} />
+                <Text variant="title" isCentered>
+                    {HEADLINES_BY_LINK_STATE[link.state]}
+                </Text>
+                <Text color={colors.mutedText}>{statusText}</Text>
+            </Column>
+            <SectionHeader title="Site" />
+            <ListGroup>
+                {isGateway && (
+                    <ListRow
+                        icon={Tag}
+                        title="Site name"
+                        value={siteName}
+                        onPress={canEdit ? renameSheet.open : undefined}
+                    />
+                )}
+                <TimeZoneRow hubId={hubId} />
+                {isOwner && <GatewayLocationRow hubId={hubId} />}
+            </ListGroup>
+            {isGateway ? <RadioStatusRows hubId={hubId} /> : <NoGatewayNote />}
+            {isOwner && (
+                <Button
+                    variant="destructiveText"
+                    label={isGateway ? 'Remove gateway' : 'Remove phone and its devices'}
+                    disabledReason={editDisabledReason}
+                    onPress={removeSheet.open}
+                />
+            )}
+            <RenameSheet
+                {...renameSheet.sheetProps}
+                title="Rename site"
+                label="Site name"
+                initialName={siteName}
+                onSubmit={(name) => callFunction('renameSite', { hubId, siteName: name })}
+            />
+            <ConfirmSheet
+                {...removeSheet.sheetProps}
+                isDestructive
+                title={isGateway ? `Remove the gateway at ${siteName}?` : 'Remove this phone’s devices?'}
+                message="Its devices leave this network, and the scenes and rules that use them stop working."
+                confirmLabel="Remove"
+                onConfirm={removeHub}
+            >
+                {isGateway && <Text>To pair the gateway again, reset it first.</Text>}
+            </ConfirmSheet>
+        </Screen>
+    );
+}
+
+export function GatewayScreen() {
+    const { hubId } = useLocalSearchParams();
+    const { hubs, isLoading } = useHubs();
+    const hub = hubs.find(({ id }) => id === hubId);
+
+    if (hub) {
+        return <HubDetails hub={hub} />;
+    }
+    return (
+        <Screen header={<PageHeader title="Gateway" />}>
+            {isLoading ? (
+                <SkeletonList rowCount={3} />
+            ) : (
+                <EmptyState
+                    isInactive
+                    icon={Router}
+                    title="This gateway was removed"
+                    message="It’s no longer part of the network."
+                    actionLabel="Go back"
+                    onAction={goBack}
+                />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TextInput } from 'react-native';
+import { createBackgroundTasksFake } from '../../dev/app/createBackgroundTasksFake';
+import { createBiometricsFake } from '../../dev/app/createBiometricsFake';
+import { createCameraFake } from '../../dev/app/createCameraFake';
+import { createPushFake } from '../../dev/app/createPushFake';
+import { unavailableBilling } from '../features/plans/unavailableBilling';
+import { createAppServices } from '../services/createAppServices';
+import { createCloudFake } from './cloudFake';
+import { createDiscoveryFake } from './discoveryFake';
+
+export const TEST_LOGIN = { email: 'alex@example.com', password: 'a long password' };
+
+function createSecureStoreFake() {
+    const values = new Map();
+    return {
+        values,
+        getItem: async (key) => values.get(key) ?? null,
+        setItem: async (key, value) => values.set(key, value),
+        deleteItem: async (key) => values.delete(key),
+    };
+}
+
+/** Runs the timers that fall due within `durationMs`, and every promise that is ready. */
+export function advanceTime(durationMs = 0) {
+    return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Returns a signed-out phone with empty storage, on fake timers. Its `services` hold the real data layer. */
+export async function createTestPhone() {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    await AsyncStorage.clear();
+    const cloud = createCloudFake();
+    const entryServices = {
+        phoneName: 'Test phone',
+        getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
+        secureStore: createSecureStoreFake(),
+        discovery: createDiscoveryFake(),
+        backgroundTasks: createBackgroundTasksFake(),
+        biometrics: createBiometricsFake(),
+        camera: createCameraFake(),
+        push: createPushFake(),
+        billing: unavailableBilling,
+        sharing: { shareText: jest.fn(), shareFile: jest.fn() },
+        DateTimePicker: () => null,
+        SheetTextInput: TextInput,
+    };
+
+    const phone = {
+        cloud,
+        services: createAppServices(entryServices, cloud),
+        getAccount: () => phone.services.sessionManager.store.getState().account,
+
+        /** Starts the data layer afresh on the same storage. Render again afterwards. */
+        async restartApp(runWhileStopped) {
+            await phone.services.sessionManager.stop();
+            await runWhileStopped?.();
+            phone.services = createAppServices(entryServices, cloud);
+            await phone.services.sessionManager.start();
+        },
+    };
+    await phone.services.sessionManager.start();
+    return phone;
+}
