@@ -8,6 +8,7 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useResource } from '../../hooks/useResource';
 import { formatTimestamp } from '../../utils/formatTime';
+import { getResourceAppearance } from '../devices/resourceAppearance';
 import { ALERT_TYPE_APPEARANCE } from './alertAppearance';
 import { describeAlert } from './describeAlert';
 import { getAlertPath } from './getAlertPath';
@@ -21,7 +22,7 @@ export function AlertRow({ alert, isNew, nowMs }) {
 
     return (
         <ListRow
-            icon={icon}
+            icon={alert.type === 'alarm' && resource ? getResourceAppearance(resource).icon : icon}
             color={alert.resolvedAt === null ? color : colors.mutedText}
             title={title}
             subtitle={body}

@@ -65,6 +65,7 @@ export function AlertsScreen() {
             data={listAlertRows(alerts)}
             keyExtractor={({ alert }) => alert.id}
             renderItem={renderRow}
+            ItemSeparatorComponent={null}
             ListHeaderComponent={
                 <>
                     <ConnectionBanner />

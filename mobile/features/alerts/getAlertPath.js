@@ -1,9 +1,9 @@
-function getAlertSubpath({ type, reason, resourceId, hubId, details }) {
+function getAlertSubpath({ type, resourceId, hubId, details }) {
     if (resourceId) {
         return type === 'thermostat' ? `thermostats/${resourceId}` : `resources/${resourceId}`;
     }
     if (type === 'rule') {
-        return reason === 'invalid' ? 'rules' : `rule/${details.ruleId}`;
+        return `rule/${details.ruleId}`;
     }
     return type === 'newPhone' ? 'members' : `gateways/${hubId}`;
 }
