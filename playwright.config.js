@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/chromium.js';
-import { PHONE_CONTEXT_OPTIONS } from './e2e/support/phoneContext.js';
+import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './e2e/support/phoneContext.js';
 
 export default defineConfig({
     testDir: 'e2e',
@@ -14,7 +13,7 @@ export default defineConfig({
         ...PHONE_CONTEXT_OPTIONS,
         actionTimeout: 20_000,
         screenshot: 'only-on-failure',
-        launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+        launchOptions: LAUNCH_OPTIONS,
     },
     projects: [
         { name: 'e2e', testMatch: '*.spec.js' },

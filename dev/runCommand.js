@@ -1,8 +1,19 @@
 import { constants } from 'node:os';
+import { parseArgs } from 'node:util';
 import { createCleanupStack } from './cleanupStack.js';
 
 /** A failure that the user can fix. It is printed as one line, without a stack trace. */
 export class CommandError extends Error {}
+
+/** Returns those of `knownNames` that the command line lists, or all of them if it lists none. */
+export function parseNameArguments(noun, knownNames) {
+    const { positionals } = parseArgs({ allowPositionals: true });
+    const unknownName = positionals.find((name) => !knownNames.includes(name));
+    if (unknownName) {
+        throw new CommandError(`Unknown ${noun} "${unknownName}". Choose from: ${knownNames.join(', ')}.`);
+    }
+    return knownNames.filter((name) => positionals.length === 0 || positionals.includes(name));
+}
 
 /**
  * Runs `runMain(cleanupStack)` as the whole program. However it ends, by a result, an error or a signal, the cleanups

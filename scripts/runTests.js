@@ -1,8 +1,7 @@
 import { availableParallelism } from 'node:os';
-import { parseArgs } from 'node:util';
 import { globSync } from 'tinyglobby';
 import { ROOT_DIRECTORY } from '../dev/paths.js';
-import { CommandError, runCommand } from '../dev/runCommand.js';
+import { parseNameArguments, runCommand } from '../dev/runCommand.js';
 import { startTestStack } from '../dev/testStack.js';
 import { runTool } from './runTool.js';
 
@@ -24,15 +23,6 @@ const SUITES = [
     { name: 'e2e', needsServers: true, command: ['playwright', 'test', '--project=e2e'] },
 ];
 
-function selectSuites(requestedNames) {
-    const knownNames = SUITES.map(({ name }) => name);
-    const unknownName = requestedNames.find((name) => !knownNames.includes(name));
-    if (unknownName) {
-        throw new CommandError(`Unknown suite "${unknownName}". Choose from: ${knownNames.join(', ')}.`);
-    }
-    return SUITES.filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name));
-}
-
 async function runSuite({ name, command }) {
     console.log(`\n=== ${name} tests ===\n`);
     const startMs = performance.now();
@@ -41,13 +31,17 @@ async function runSuite({ name, command }) {
 }
 
 await runCommand(async (cleanupStack) => {
-    const suites = selectSuites(parseArgs({ allowPositionals: true }).positionals);
+    const suiteNames = parseNameArguments(
+        'suite',
+        SUITES.map(({ name }) => name),
+    );
+    const suites = SUITES.filter(({ name }) => suiteNames.includes(name));
     const firstServerSuite = suites.find(({ needsServers }) => needsServers);
     const results = [];
     for (const suite of suites) {
         if (suite === firstServerSuite) {
             console.log('\nStarting the test servers...');
-            await startTestStack(cleanupStack, { hasPreview: suites.some(({ name }) => name === 'e2e') });
+            await startTestStack(cleanupStack, { hasPreview: suiteNames.includes('e2e') });
         }
         results.push(await runSuite(suite));
     }

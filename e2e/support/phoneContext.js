@@ -1,6 +1,9 @@
+import { findChromium } from '../../dev/chromium.js';
 import { getDevPorts, LOOPBACK_HOST } from '../../dev/ports.js';
 
 export const TIME_ZONE = 'Europe/London';
+
+export const LAUNCH_OPTIONS = { executablePath: findChromium(), args: ['--disable-gpu'] };
 
 export const VIEWPORTS = {
     phone: { width: 390, height: 844 },
