@@ -1,0 +1,115 @@
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/test.js';
+
+const LONG_DEVICE_NAME = 'Grandmother’s reading lamp by the window';
+
+function getButton(page, name) {
+    return page.getByRole('button', { name, exact: true });
+}
+
+async function openLivingRoomWithProblems({ demoHome, app, page }) {
+    await demoHome.setOnline('floorFan', false);
+    await demoHome.setValue('livingRoomMotion', 'battery', 12);
+    await demoHome.setValue('frontDoor', 'battery', 12);
+    await app.signIn(demoHome.owner, demoHome.getPath(''));
+    await expect(getButton(page, /^Living room, Alert/)).toBeVisible();
+}
+
+test('home, zone dashboard and groups', async ({ demoHome, app, page }) => {
+    await openLivingRoomWithProblems({ demoHome, app, page });
+    await captureScreen(page, 'zones-home', { hasAllSizes: true });
+
+    await getButton(page, /networks and settings$/).click();
+    await captureScreen(page, 'zones-network-menu');
+    await page.getByRole('radio', { checked: true }).click();
+
+    await getButton(page, /^Living room, Alert/).click();
+    await expect(page.getByRole('img', { name: 'Energy used each hour' })).toBeVisible();
+    await captureScreen(page, 'zones-dashboard', { hasAllSizes: true, isFullLength: true });
+    for (const period of ['Week', 'Month']) {
+        await page.getByRole('radio', { name: period }).click();
+        await page.getByRole('img', { name: 'Energy used each day' }).click();
+        await captureScreen(page, `zones-energy-${period.toLowerCase()}`);
+    }
+
+    await getButton(page, /^Floor fan is offline/).click();
+    await captureScreen(page, 'zones-group-problems');
+    for (const groupName of ['lights', 'power']) {
+        await app.navigateTo(demoHome.getPath(`groups/${groupName}`));
+        await captureScreen(page, `zones-group-${groupName}`);
+    }
+
+    await demoHome.setValue('smokeAlarm', 'alarm', true);
+    await demoHome.setValue('doorSensor', 'zone', true);
+    for (const zoneId of ['hallway', 'kitchen']) {
+        await app.navigateTo(demoHome.getPath(`zones/${zoneId}`));
+        await captureScreen(page, `zones-dashboard-${zoneId}`);
+    }
+});
+
+test('zone editing', async ({ demoHome, app, page }) => {
+    await app.signIn(demoHome.owner, demoHome.getPath('zones/edit'));
+    await expect(getButton(page, 'Edit Kitchen')).toContainText('6 devices');
+    await captureScreen(page, 'zones-edit', { hasAllSizes: true });
+
+    await getButton(page, 'Delete Kitchen').click();
+    await captureScreen(page, 'zones-delete');
+    await getButton(page, 'Cancel').click();
+
+    await getButton(page, 'Edit Kitchen').click();
+    await captureScreen(page, 'zones-form', { hasAllSizes: true });
+    await page.getByRole('textbox', { name: 'Zone name' }).fill('');
+    await getButton(page, 'Save').click();
+    await captureScreen(page, 'zones-form-invalid');
+});
+
+test('empty states', async ({ home, app, page }) => {
+    await app.signIn(home.owner, home.getPath(''));
+    await expect(getButton(page, 'Add your first device')).toBeVisible();
+    await captureScreen(page, 'zones-home-empty');
+
+    await home.addDevice('dimmer', { name: LONG_DEVICE_NAME });
+    await expect(getButton(page, /^Unassigned/)).toBeVisible();
+    await captureScreen(page, 'zones-home-unassigned');
+
+    await home.addZone('Conservatory and garden office');
+    await getButton(page, /^Conservatory/).click();
+    await captureScreen(page, 'zones-dashboard-empty');
+    await app.navigateTo(home.getPath('zones/unassigned'));
+    await captureScreen(page, 'zones-unassigned', { hasAllSizes: true });
+    await app.navigateTo(home.getPath('zones/deleted'));
+    await captureScreen(page, 'zones-missing');
+});
+
+test('offline home', async ({ demoHome, app, page }) => {
+    await app.signIn(demoHome.owner, demoHome.getPath(''));
+    await expect(getButton(page, /^Living room, (Good|Warning|Alert)/)).toBeVisible();
+    await demoHome.gateway.stop();
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await captureScreen(page, 'zones-home-offline');
+    await getButton(page, /^Living room, (Good|Warning|Alert)/).click();
+    await captureScreen(page, 'zones-dashboard-offline');
+    await app.navigateTo(demoHome.getPath('resources/frontDoor'));
+    await captureScreen(page, 'devices-lock-unreachable');
+});
+
+test('members with partial access', async ({ home, createAccount, app, page }) => {
+    const lock = await home.addDevice('lock', { name: 'Front door' });
+    const light = await home.addDevice('dimmer', { name: 'Hall light' });
+    const member = await createAccount({ displayName: 'Dog walker' });
+    await home.addMember(member, { resourceIds: [lock.id, light.id], canControl: true, viewOnlyIds: [light.id] });
+    await app.signIn(member, home.getPath(''));
+    await expect(getButton(page, /^Front door/)).toBeVisible();
+    await captureScreen(page, 'zones-home-shared');
+    await getButton(page, /^Hall light/).click();
+    await captureScreen(page, 'devices-view-only');
+});
+
+test('a member outside their hours', async ({ home, createAccount, app, page }) => {
+    const member = await createAccount({ displayName: 'Cleaner' });
+    const accessWindow = { startTime: '09:00', endTime: '12:00', days: [(new Date().getDay() + 3) % 7] };
+    await home.addMember(member, { accessMode: 'all', accessWindow });
+    await app.signIn(member, home.getPath(''));
+    await expect(page.getByRole('heading', { name: 'Outside your hours' })).toBeVisible();
+    await captureScreen(page, 'zones-home-outside-hours');
+});
