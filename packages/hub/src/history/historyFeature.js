@@ -19,7 +19,9 @@ const ENERGY_STEP_KWH = 0.001;
 
 /** Measurements would bury the actions in a list, so they are listed only for a resource that has nothing else. */
 function listHistorySeries(resource) {
-    const series = listSeries(resource).filter(({ capability }) => capability !== 'battery');
+    const series = listSeries(resource).filter(
+        ({ capability, attribute }) => capability !== 'battery' && attribute !== 'type',
+    );
     const eventSeries = series.filter(({ capability, attribute }) => {
         const { type, isWritable } = getAttributeDefinition(capability, attribute);
         return type !== 'number' || isWritable;
