@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../constants/theme';
 import { useServices } from '../services/ServicesContext';
@@ -6,7 +6,7 @@ import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Eye, EyeOff } from './icons';
 import { InlineError } from './InlineError';
-import { useIsInSheet, useSurfaceColor } from './SheetContext';
+import { SheetContext, useSurfaceColor } from './SheetContext';
 import { Text } from './Text';
 
 const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false };
@@ -20,16 +20,30 @@ export function InputField({
     errorMessage,
     isPassword,
     trailing,
+    autoFocus,
+    ref,
     onFocus,
     onBlur,
     style,
     ...inputProps
 }) {
     const { SheetTextInput } = useServices();
-    const Input = useIsInSheet() ? SheetTextInput : TextInput;
+    const sheet = useContext(SheetContext);
+    const inputRef = useRef(null);
+    const Input = sheet ? SheetTextInput : TextInput;
     const backgroundColor = useSurfaceColor();
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
+
+    useImperativeHandle(ref, () => inputRef.current, []);
+
+    // A field that takes the focus while its sheet is still below the screen displaces the sheet.
+    const shouldFocusInSheet = autoFocus && sheet?.hasOpened;
+    useEffect(() => {
+        if (shouldFocusInSheet) {
+            inputRef.current.focus();
+        }
+    }, [shouldFocusInSheet]);
 
     function handleFocus(event) {
         setIsFocused(true);
@@ -53,6 +67,8 @@ export function InputField({
             >
                 {Icon && <Icon size={sizes.icon} color={colors.mutedText} />}
                 <Input
+                    ref={inputRef}
+                    autoFocus={autoFocus && !sheet}
                     aria-label={label}
                     aria-invalid={Boolean(errorMessage)}
                     placeholderTextColor={colors.mutedText}

@@ -55,14 +55,24 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
     const insets = useScreenInsets();
     const { width, height } = useWindowDimensions();
     const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
+    const [hasOpened, setHasOpened] = useState(false);
+    const [dismissalCount, setDismissalCount] = useState(0);
     const bottomSpacer = <View style={{ height: footer ? footerHeight : insets.bottom }} />;
-    const context = { footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
+    const context = { hasOpened, footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
 
     useEffect(() => {
         if (!isOpen) {
             sheetRef.current.forceClose();
+        } else if (dismissalCount > 0) {
+            // The owner kept the sheet open after a swipe or a tap on the backdrop, for example to ask about changes.
+            sheetRef.current.expand();
         }
-    }, [isOpen]);
+    }, [isOpen, dismissalCount]);
+
+    function handleDismissal() {
+        onClose();
+        setDismissalCount(dismissalCount + 1);
+    }
 
     const content = (
         <View style={styles.content}>
@@ -99,7 +109,8 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
                     backgroundComponent={Background}
                     handleComponent={Handle}
                     footerComponent={footer ? Footer : undefined}
-                    onClose={isOpen ? onClose : undefined}
+                    onChange={() => setHasOpened(true)}
+                    onClose={isOpen ? handleDismissal : undefined}
                     style={{ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }}
                 >
                     {listProps ? (

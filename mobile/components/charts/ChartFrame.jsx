@@ -47,7 +47,7 @@ function Readout({ title, lines, fraction, plot }) {
 export function ChartFrame({ label, height, valueTicks, formatAxisValue, xTicks, readout, onSelect, renderPlot }) {
     const [width, handleLayout] = useElementWidth();
     const valueLabels = valueTicks.map((tick) => formatAxisValue(tick));
-    const left = Math.max(...valueLabels.map((text) => text.length)) * LABEL_CHARACTER_WIDTH + spacing.small;
+    const left = Math.max(...valueLabels.map((text) => text.length)) * LABEL_CHARACTER_WIDTH + spacing.gap;
     const [right, top, bottom] = [width - spacing.tiny, LABEL_HEIGHT / 2, height - LABEL_HEIGHT - spacing.small];
     const getX = (fraction) => left + fraction * (right - left);
     const getY = (value) => bottom - ((value - valueTicks[0]) / (valueTicks.at(-1) - valueTicks[0])) * (bottom - top);

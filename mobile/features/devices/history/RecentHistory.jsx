@@ -3,13 +3,19 @@ import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { useNow } from '../../../hooks/useNow';
-import { formatTimestamp } from '../../../utils/formatTime';
+import { formatTime, formatTimestamp } from '../../../utils/formatTime';
 import { getEntryKey } from './historyEntries';
 import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { HistoryRow } from './HistoryRow';
 import { useResourceHistory } from './useResourceHistory';
 
 const RECENT_ENTRY_COUNT = 3;
+
+/** Returns "17:47" for today, and otherwise "Thu 17:47". */
+function formatEntryTime(timeMs, nowMs) {
+    const [timestamp, time] = [formatTimestamp(timeMs, nowMs), formatTime(timeMs)];
+    return timestamp === time ? time : `${timestamp} ${time}`;
+}
 
 export function RecentHistory({ resource }) {
     const { getPath } = useNetwork();
@@ -31,7 +37,7 @@ export function RecentHistory({ resource }) {
                         key={getEntryKey(entry)}
                         entry={entry}
                         resource={resource}
-                        time={formatTimestamp(entry.at, nowMs)}
+                        time={formatEntryTime(entry.at, nowMs)}
                     />
                 ))}
             </ListGroup>

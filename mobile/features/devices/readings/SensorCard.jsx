@@ -1,10 +1,12 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
+import { getMean } from '@ingle/domain/numbers';
 import { convertFromCelsius } from '@ingle/domain/temperature';
 import { useState } from 'react';
 import { LineChart } from '../../../components/charts/LineChart';
 import { colors } from '../../../constants/theme';
 import { useHubQuery } from '../../../hooks/useHubQuery';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { splitIntoChunks } from '../../../utils/arrays';
 import { formatIlluminance, formatNumber, formatPercent, formatPower } from '../../../utils/formatNumber';
 import { CHART_HEIGHT, ChartCard } from './ChartCard';
 
@@ -14,6 +16,16 @@ const CHART_STYLES = {
     illuminance: { color: colors.lightingAccent, formatValue: formatIlluminance, formatAxisValue: formatNumber },
     meter: { color: colors.coolAccent, formatValue: formatPower, formatAxisValue: formatNumber },
 };
+
+const POINTS_PER_HALF_HOUR = 6;
+
+/** A sensor reports less often than the hub samples a day, so the samples alone would be drawn as steps. */
+function averageHalfHours(readings) {
+    return splitIntoChunks(readings, POINTS_PER_HALF_HOUR).map((chunk) => ({
+        at: getMean(chunk.map(({ at }) => at)),
+        value: getMean(chunk.map(({ value }) => value)),
+    }));
+}
 
 /** The current value and chart of one of `listMeasurements(resource)`. */
 export function SensorCard({ resource, measurement: { capability, label, text } }) {
@@ -27,7 +39,13 @@ export function SensorCard({ resource, measurement: { capability, label, text } 
     );
     const { color, ...formatProps } = CHART_STYLES[capability];
     const convertValue = (value) => (capability === 'temperature' ? convertFromCelsius(value, temperatureUnit) : value);
-    const points = query.data?.points.map(({ at, value }) => ({ timeMs: at, value: convertValue(value) })) ?? [];
+    const readings = query.data?.points ?? [];
+    const isSmoothed = period === 'day' && capability !== 'meter';
+    const points =
+        (isSmoothed ? averageHalfHours(readings) : readings).map(({ at, value }) => ({
+            timeMs: at,
+            value: convertValue(value),
+        })) ?? [];
 
     const chart = points.length > 0 && (
         <LineChart
