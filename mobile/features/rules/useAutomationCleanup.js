@@ -1,8 +1,6 @@
 import { removeResourcesFromAutomations } from '@ingle/domain/rules/resourceRemoval';
 import { sceneSchema } from '@ingle/domain/scenes/sceneSchema';
-import { useCloud } from '../../hooks/useCloud';
-import { useNetwork } from '../../hooks/useNetwork';
-import { createDocumentWrite } from './documentWrites';
+import { useAutomationStore } from './useAutomationStore';
 import { useRules } from './useRules';
 import { useValidDocuments } from './useValidDocuments';
 
@@ -11,18 +9,13 @@ import { useValidDocuments } from './useValidDocuments';
  * which stores those versions. Await it before removing the device.
  */
 export function useAutomationCleanup(resourceIds) {
-    const { networkId } = useNetwork();
-    const { writeDocuments } = useCloud();
+    const { saveAutomations } = useAutomationStore();
     const automations = { scenes: useValidDocuments('scenes', sceneSchema).documents, rules: useRules().rules };
     const { scenes, rules } = removeResourcesFromAutomations(automations, resourceIds);
 
     async function commitCleanup() {
-        const writes = [
-            ...scenes.map((scene) => createDocumentWrite('scenes', scene, networkId)),
-            ...rules.map((rule) => createDocumentWrite('rules', rule, networkId)),
-        ];
-        if (writes.length > 0) {
-            await writeDocuments(writes);
+        if (scenes.length > 0 || rules.length > 0) {
+            await saveAutomations({ scenes, rules });
         }
     }
 

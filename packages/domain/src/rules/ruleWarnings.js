@@ -85,7 +85,8 @@ function canTriggerRule(source, target) {
 export function findTriggerLoop(rule, otherRules) {
     const pathsByRule = new Map([[rule, []]]);
     for (const [source, path] of pathsByRule) {
-        if (canTriggerRule(source, rule)) {
+        // Only a false result rearms a rule, so its own actions cannot fire it again.
+        if (source !== rule && canTriggerRule(source, rule)) {
             return path;
         }
         otherRules

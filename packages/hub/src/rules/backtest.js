@@ -21,8 +21,10 @@ function listInputSeries({ conditions }) {
         .filter((series, index, allSeries) => allSeries.findIndex((other) => hasSameTarget(series, other)) === index);
 }
 
+const isAvailability = ({ capability }) => capability === AVAILABILITY_SERIES.capability;
+
 function applyReading({ resource, capability, attribute, value }) {
-    if (capability === AVAILABILITY_SERIES.capability) {
+    if (isAvailability({ capability })) {
         resource.online = value !== false;
     } else {
         resource.state[capability] ??= {};
@@ -68,7 +70,10 @@ function replayRule({ history, location }, rule, fromMs, toMs) {
             clock.runTimersUntil(reading.at - 1);
             clock.skipTo(reading.at);
             values.forEach(applyReading);
-            engine.handleUpdate({ values, availability: [] });
+            engine.handleUpdate({
+                values,
+                availability: values.filter(isAvailability).map(({ resource }) => resource),
+            });
             values = [];
         }
     });

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchX } from '../../components/icons';
+import { PageHeader } from '../../components/PageHeader';
+import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/SkeletonList';
+import { useLink } from '../../hooks/useLink';
+import { goBack } from '../../utils/navigation';
+import { SnapshotGate } from '../devices/SnapshotGate';
+
+/**
+ * Calls `renderScreen(document)` once a scene or rule and the devices are loaded. With `keepsDeleted`, a document
+ * that is deleted meanwhile stays on screen, so that an editor does not lose its draft.
+ */
+export function AutomationGate({ noun, document, isLoading, keepsDeleted, renderScreen }) {
+    const { hasSnapshot } = useLink();
+    const [firstDocument, setFirstDocument] = useState(document);
+    if (document && !firstDocument) {
+        setFirstDocument(document);
+    }
+
+    const shownDocument = document ?? (keepsDeleted && firstDocument);
+    if (shownDocument && hasSnapshot) {
+        return renderScreen(shownDocument);
+    }
+    return (
+        <Screen header={<PageHeader />}>
+            <SnapshotGate skeleton={<SkeletonList />}>
+                {isLoading ? (
+                    <SkeletonList />
+                ) : (
+                    <EmptyState
+                        icon={SearchX}
+                        isInactive
+                        title={`This ${noun} isn’t here`}
+                        message="It may have been deleted, or it isn’t shared with you."
+                        actionLabel="Go back"
+                        onAction={goBack}
+                    />
+                )}
+            </SnapshotGate>
+        </Screen>
+    );
+}

@@ -1,0 +1,75 @@
+import { roundToStep } from '@ingle/domain/numbers';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { MapPin, ShieldCheck } from '../../components/icons';
+import { InlineError } from '../../components/InlineError';
+import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { colors } from '../../constants/theme';
+import { useHubItem } from '../../hooks/useHubItem';
+import { useHubRequest } from '../../hooks/useHubRequest';
+import { useSheet } from '../../hooks/useSheet';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { coordinatesTextSchema } from './parseCoordinates';
+
+const locationFormSchema = z.object({ coordinates: coordinatesTextSchema });
+
+function formatCoordinates({ latitude, longitude }) {
+    return [latitude, longitude].map((degrees) => roundToStep(degrees, 0.01)).join(', ');
+}
+
+function LocationForm({ hubId, initialText, onSaved }) {
+    const sendRequest = useHubRequest();
+    const { control, submitForm, isSubmitting, submitError } = useSubmitForm({
+        schema: locationFormSchema,
+        defaultValues: { coordinates: initialText },
+        onSubmit: (settings) => sendRequest(hubId, 'updateHubSettings', settings).then(onSaved),
+    });
+
+    return (
+        <>
+            <TextField
+                control={control}
+                name="coordinates"
+                label="Latitude and longitude"
+                placeholder="51.51, -0.13"
+                hint="In a map app, press and hold your town, then copy the two numbers."
+                keyboardType="numbers-and-punctuation"
+                autoCorrect={false}
+                autoFocus
+                enterKeyHint="done"
+                onSubmitEditing={submitForm}
+            />
+            <Note icon={ShieldCheck} color={colors.statusGood}>
+                It stays in your home. Members and add-ons never see it.
+            </Note>
+            <InlineError message={submitError?.message} />
+            <Button label="Save location" isLoading={isSubmitting} onPress={submitForm} />
+        </>
+    );
+}
+
+/** Shows and edits the coordinates from which a hub computes sunrise and sunset. */
+export function GatewayLocationRow({ hubId }) {
+    const coordinates = useHubItem('hubStatus', hubId)?.coordinates;
+    const text = coordinates ? formatCoordinates(coordinates) : '';
+    const sheet = useSheet();
+
+    return (
+        <View>
+            <ListRow
+                icon={MapPin}
+                title="Location"
+                subtitle="For sunrise and sunset"
+                value={text || 'Not set'}
+                onPress={sheet.open}
+            />
+            <Sheet {...sheet.sheetProps} title="Location" subtitle="To work out sunrise and sunset">
+                <LocationForm hubId={hubId} initialText={text} onSaved={sheet.close} />
+            </Sheet>
+        </View>
+    );
+}

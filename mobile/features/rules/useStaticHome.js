@@ -1,0 +1,29 @@
+import { useHubSelector } from '../../hooks/useHubSelector';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useZoneNames } from '../zones/useZoneNames';
+
+function selectDescriptions(resources) {
+    return resources.map(({ id, hubId, name, zoneId, category, capabilities, constraints }) => ({
+        id,
+        hubId,
+        name,
+        zoneId,
+        category,
+        capabilities,
+        constraints,
+        state: {},
+    }));
+}
+
+/** Returns every resource without its live state, which is enough to word any rule and does not render on reports. */
+export function useStaticHome() {
+    const resources = useHubSelector('resources', selectDescriptions);
+    const resourcesById = new Map(resources.map((resource) => [resource.id, resource]));
+
+    return {
+        resources,
+        getResource: (resourceId) => resourcesById.get(resourceId),
+        getZoneName: useZoneNames(),
+        temperatureUnit: usePreferences().temperatureUnit,
+    };
+}

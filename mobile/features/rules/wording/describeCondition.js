@@ -1,0 +1,120 @@
+import { getValue } from '@ingle/domain/resources';
+import { getRequiredDurationMs, isButtonCondition } from '@ingle/domain/rules/conditions';
+import { formatTemperature } from '../../../utils/formatNumber';
+import { capitalizeFirst } from '../../../utils/formatText';
+import { formatDuration } from '../../../utils/formatTime';
+import { describeAttribute, describeValue } from '../../devices/describeValue';
+import { getResourceName } from '../../scenes/actions/getResourceName';
+import { emphasizeName, emphasizeValue, formatSentence, lowercaseFirst } from './sentenceParts';
+
+// `home` is `{ getResource, getZoneName, temperatureUnit }`.
+
+const OPERATOR_WORDS = { lt: 'below ', gt: 'above ' };
+const ROOM_CAPABILITIES = ['occupancy', 'temperature', 'humidity', 'illuminance'];
+const GENERIC_SENSOR_NAME = /^(motion|room|temperature|light)? ?(sensor)?$/;
+
+// Measurements that need their name to be understood: "has humidity above 70%".
+const NAMED_MEASUREMENTS = [
+    'humidity.percent',
+    'illuminance.lux',
+    'battery.percent',
+    'meter.powerW',
+    'meter.energyKwh',
+    'thermostat.heatSetpointC',
+    'thermostat.coolSetpointC',
+];
+
+const VERBS = {
+    'occupancy.occupied': 'has',
+    'button.event': 'has',
+    'colour.hex': 'is set to',
+    'colour.temperatureK': 'is set to',
+    'fan.mode': 'is set to',
+    'thermostat.mode': 'is set to',
+    'thermostat.preset': 'is set to',
+    'battery.isLow': 'reports',
+    'alarm.active': 'reports',
+    'alarm.type': 'reports',
+};
+
+/** A sensor named only for its room, such as "Office motion", reads better as the room. */
+function getSubject({ capability }, resource, { getZoneName }) {
+    if (!resource?.zoneId || !ROOM_CAPABILITIES.includes(capability)) {
+        return getResourceName(resource);
+    }
+    const zoneName = getZoneName(resource.zoneId);
+    const ownName = resource.name.toLowerCase().replace(zoneName.toLowerCase(), '').trim();
+    return GENERIC_SENSOR_NAME.test(ownName) ? zoneName : resource.name;
+}
+
+/** Returns `{ verb, state }`, such as "is" and "below 4°". Without `op`, `value` is a reading. */
+function getPredicate({ capability, attribute, op, value }, resource, { temperatureUnit }) {
+    const reference = { capability, attribute, value: op === 'absentFor' ? false : value };
+    const valueText =
+        capability === 'temperature'
+            ? formatTemperature(value, temperatureUnit, { isCompact: true })
+            : lowercaseFirst(describeValue(reference, { resource, temperatureUnit }));
+    const key = `${capability}.${attribute}`;
+    if (NAMED_MEASUREMENTS.includes(key)) {
+        return {
+            verb: 'has',
+            state: `${lowercaseFirst(describeAttribute(reference))} ${OPERATOR_WORDS[op] ?? 'at '}${valueText}`,
+        };
+    }
+    if (capability !== 'occupancy' && /^no | detected$/.test(valueText)) {
+        return { verb: 'detects', state: valueText.replace(' detected', '') };
+    }
+    return { verb: VERBS[key] ?? 'is', state: `${OPERATOR_WORDS[op] ?? ''}${valueText.replace(/^door /, '')}` };
+}
+
+function describeDuration(condition, hysteresisMin) {
+    const durationMs = getRequiredDurationMs(condition, { hysteresisMin });
+    return durationMs > 0 ? ` for ${formatDuration(durationMs)}` : '';
+}
+
+/** Returns the parts of "Office has no motion for 10 min". */
+export function getConditionClause(condition, hysteresisMin, home) {
+    const resource = home.getResource(condition.resourceId);
+    const { verb, state } = getPredicate(condition, resource, home);
+    return [
+        emphasizeName(getSubject(condition, resource, home)),
+        ` ${verb} `,
+        emphasizeValue(state + describeDuration(condition, hysteresisMin)),
+    ];
+}
+
+/** Returns "No motion for 10 min". */
+export function describeCondition(condition, hysteresisMin, home) {
+    const { state } = getPredicate(condition, home.getResource(condition.resourceId), home);
+    return capitalizeFirst(state) + describeDuration(condition, hysteresisMin);
+}
+
+/** Returns "Office has no motion", without any duration. */
+export function describeComparison(condition, home) {
+    const comparison = condition.op === 'absentFor' ? { ...condition, op: 'eq', value: false } : condition;
+    return formatSentence(getConditionClause(comparison, 0, home));
+}
+
+/** Returns a reading as "no motion" or "19.5°". */
+export function describeReadingValue({ resourceId, capability, attribute, value }, { getResource, temperatureUnit }) {
+    return lowercaseFirst(
+        describeValue({ capability, attribute, value }, { resource: getResource(resourceId), temperatureUnit }),
+    );
+}
+
+/** Returns what a condition reads at present: "19.5° now" or "offline". A button has no lasting value. */
+export function describeCurrentReading(condition, home) {
+    const resource = home.getResource(condition.resourceId);
+    if (!resource?.online) {
+        return resource && 'offline';
+    }
+    if (isButtonCondition(condition)) {
+        return undefined;
+    }
+    const value = getValue(resource, condition.capability, condition.attribute);
+    if (value === undefined) {
+        return 'no reading yet';
+    }
+    const isClear = condition.capability === 'occupancy' && !value;
+    return `${isClear ? 'clear' : describeReadingValue({ ...condition, value }, home)} now`;
+}
