@@ -16,8 +16,8 @@ export const PROGRAM_TEMPLATES = {
     workplace: createTransitions(WEEKDAYS, { '08:00': 'home', '18:00': 'away' }),
 };
 
-export function removeTransition(transitions, { day, time }) {
-    return transitions.filter((transition) => transition.day !== day || transition.time !== time);
+export function removeTransitions(transitions, days, time) {
+    return transitions.filter((transition) => !days.includes(transition.day) || transition.time !== time);
 }
 
 /** Replaces the transitions of each of `targetDays` with those of `sourceDay`. */

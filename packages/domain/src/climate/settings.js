@@ -95,3 +95,9 @@ export function getSettingsErrors(type, settings) {
     }
     return errors;
 }
+
+/** Returns the errors that a change adds. A thermostat that lost devices to a removal can be repaired step by step. */
+export function listNewSettingsErrors(type, previousSettings, settings) {
+    const previousMessages = previousSettings ? Object.values(getSettingsErrors(type, previousSettings)) : [];
+    return Object.values(getSettingsErrors(type, settings)).filter((message) => !previousMessages.includes(message));
+}

@@ -126,7 +126,7 @@ export function getThermostatChart(context, { record, getTime }, period) {
             setpointPoints: getSetpointPoints(states, direction),
             intervals: period === 'day' ? visibleRuns : summarizeRuns(visibleRuns, range, BAND_BUCKETS_MS[period]),
             dailyRuntimes: days
-                .slice(-dayCount)
+                .slice(-Math.max(dayCount, USUAL_DAY_COUNT))
                 .map((day) => ({ at: day.startMs, runtimeMs: getOverlapMs(runs[direction], day) })),
             usualRuntimeMs: getUsualRuntimeMs(runs[direction], days, time.nowMs),
         };

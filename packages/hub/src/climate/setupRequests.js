@@ -1,10 +1,10 @@
 import { createRequestedState } from '@ingle/domain/climate/requestedState';
 import {
     DEFAULT_SETTINGS,
-    getSettingsErrors,
     LINK_FILTERS,
     LINK_NAMES_BY_TYPE,
     listLinkedIds,
+    listNewSettingsErrors,
     listOutputIds,
     settingsChangesSchema,
 } from '@ingle/domain/climate/settings';
@@ -41,8 +41,7 @@ export function createSetupRequests({ createId, devices, hubKind, registry }, in
         }
     }
 
-    /** `previousErrors` stay allowed: a thermostat that lost a device to a removal can be repaired step by step. */
-    function assertValidSettings(record, settings, previousErrors = {}) {
+    function assertValidSettings(record, settings) {
         for (const settingName of Object.keys(LINK_FILTERS)) {
             listLinkedIds(settings, [settingName]).forEach((linkedId) =>
                 assertValidLink(record, settingName, linkedId),
@@ -54,10 +53,9 @@ export function createSetupRequests({ createId, devices, hubKind, registry }, in
                 throw createOutputInUseError(outputId, owner.resource.name);
             }
         }
-        for (const [settingName, message] of Object.entries(getSettingsErrors(record.type, settings))) {
-            if (previousErrors[settingName] !== message) {
-                throw new IngleError('INVALID_THERMOSTAT_SETTINGS', `${settingName}: ${message}`);
-            }
+        const [message] = listNewSettingsErrors(record.type, record.settings, settings);
+        if (message) {
+            throw new IngleError('INVALID_THERMOSTAT_SETTINGS', `settings do not fit type=${record.type}: ${message}`);
         }
     }
 
@@ -85,7 +83,7 @@ export function createSetupRequests({ createId, devices, hubKind, registry }, in
         const thermostat = requireThermostat(index, viewer, resourceId, 'control');
         const { record } = thermostat;
         const settings = { ...record.settings, ...changes };
-        assertValidSettings(record, settings, getSettingsErrors(record.type, record.settings));
+        assertValidSettings(record, settings);
         thermostat.addLogEntry({ type: 'settings' }, viewer.cause);
         index.updateSettings(thermostat, settings);
     }

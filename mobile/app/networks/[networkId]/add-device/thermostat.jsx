@@ -1,0 +1,1 @@
+export { MakeThermostatScreen as default } from '../../../../features/climate/settings/MakeThermostatScreen';

@@ -1,0 +1,1 @@
+export { ThermostatListScreen as default } from '../../../../features/climate/ThermostatListScreen';

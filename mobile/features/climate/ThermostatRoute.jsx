@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { EmptyState } from '../../components/EmptyState';
+import { EyeOff } from '../../components/icons';
+import { PageHeader } from '../../components/PageHeader';
+import { Screen } from '../../components/Screen';
+import { goBack } from '../../utils/navigation';
+import { MissingResourceScreen } from '../devices/MissingResourceScreen';
+import { useThermostat } from './useThermostat';
+
+/** Renders `screen` with the route's thermostat. `householdTitle` names a screen that needs full access. */
+export function ThermostatRoute({ screen: ScreenComponent, householdTitle }) {
+    const { resourceId } = useLocalSearchParams();
+    const thermostat = useThermostat(resourceId);
+
+    if (!thermostat) {
+        return <MissingResourceScreen />;
+    }
+    if (householdTitle && !thermostat.configuration) {
+        return (
+            <Screen header={<PageHeader title={householdTitle} subtitle={thermostat.resource.name} />}>
+                <EmptyState
+                    icon={EyeOff}
+                    isInactive
+                    title="This isn’t shared with you"
+                    message="It shows when people are home, so only members with access to the whole network can see it."
+                    actionLabel="Go back"
+                    onAction={goBack}
+                />
+            </Screen>
+        );
+    }
+    return <ScreenComponent thermostat={thermostat} />;
+}
