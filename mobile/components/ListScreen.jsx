@@ -30,6 +30,7 @@ export function ListScreen({
     function renderContent(contentStyle) {
         return (
             <FlatList
+                tabIndex={0}
                 data={data}
                 renderItem={isGrouped ? renderGroupedItem : renderItem}
                 ItemSeparatorComponent={isGrouped ? undefined : RowGap}

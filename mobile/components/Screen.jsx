@@ -9,6 +9,7 @@ export function Screen({ isScrollable = true, style, children, ...frameProps }) 
         }
         return (
             <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[contentStyle, styles.content, style]}
             >

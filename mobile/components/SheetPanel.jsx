@@ -123,6 +123,7 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
                         />
                     ) : (
                         <BottomSheetScrollView
+                            tabIndex={0}
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={styles.scrollContent}
                         >

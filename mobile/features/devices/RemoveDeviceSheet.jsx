@@ -19,7 +19,7 @@ const RADIO_INSTRUCTIONS = {
     zwave: 'After you tap Remove, press the device’s pairing button within 60 seconds.',
 };
 
-const FORCIBLE_ERROR_CODES = ['REMOVAL_UNCONFIRMED', 'RADIO_UNAVAILABLE'];
+const FORCIBLE_ERROR_CODES = ['REMOVAL_UNCONFIRMED', 'RADIO_UNAVAILABLE', 'OUTPUT_STILL_ON'];
 
 /** Removes the device of `resource`, after removing its resources from scenes and rules, and leaves its screen. */
 export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
@@ -42,8 +42,8 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
     });
 
     const radioInstruction = RADIO_INSTRUCTIONS[kind];
-    const canForce =
-        Boolean(radioInstruction) && (!resource.online || FORCIBLE_ERROR_CODES.includes(removal.error?.code));
+    const isOfflineRadioDevice = Boolean(radioInstruction) && !resource.online;
+    const canForce = isOfflineRadioDevice || FORCIBLE_ERROR_CODES.includes(removal.error?.code);
     const siblingNames = deviceResources.filter(({ id }) => id !== resource.id).map(({ name }) => name);
 
     function cancelRemoval() {
@@ -74,7 +74,9 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
             {radioInstruction && !canForce && <Text>{radioInstruction}</Text>}
             <AutomationCleanupList scenes={scenes} rules={rules} />
             <InlineError message={removal.error && getErrorMessage(removal.error)} />
-            {canForce && <Note>Ingle can forget it without its answer. Reset the device before you add it again.</Note>}
+            {radioInstruction && canForce && (
+                <Note>Ingle can forget it without its answer. Reset the device before you add it again.</Note>
+            )}
         </Sheet>
     );
 }

@@ -1,36 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { ErrorState } from '../../../components/ErrorState';
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { ListScreen } from '../../../components/ListScreen';
-import { Note } from '../../../components/Note';
 import { PageHeader } from '../../../components/PageHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SkeletonList } from '../../../components/SkeletonList';
 import { spacing } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 import { useResource } from '../../../hooks/useResource';
 import { formatTime } from '../../../utils/formatTime';
 import { MissingResourceScreen } from '../MissingResourceScreen';
 import { getEntryKey, groupEntriesByDay } from './historyEntries';
+import { HistoryFooter } from './HistoryFooter';
 import { HistoryPlaceholder } from './HistoryPlaceholder';
 import { HistoryRow } from './HistoryRow';
 import { useResourceHistory } from './useResourceHistory';
 
 const PAGE_SIZE = 30;
-
-function HistoryFooter({ history }) {
-    if (history.isFetchNextPageError) {
-        return (
-            <ErrorState
-                isCompact
-                title="Couldn’t load earlier changes"
-                error={history.error}
-                onRetry={history.loadMore}
-            />
-        );
-    }
-    return history.hasNextPage ? <SkeletonList rowCount={1} /> : <Note isCentered>No earlier changes.</Note>;
-}
 
 function HistoryList({ resource }) {
     const history = useResourceHistory(resource, PAGE_SIZE);

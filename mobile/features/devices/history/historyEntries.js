@@ -1,4 +1,5 @@
-import { getAttributeDefinition } from '@ingle/domain/capabilities';
+import { getAttributeDefinition, WHITE_HEX } from '@ingle/domain/capabilities';
+import { SECOND_MS } from '@ingle/domain/durations';
 import { Wifi, WifiOff } from '../../../components/icons';
 import { colors } from '../../../constants/theme';
 import { capitalizeFirst } from '../../../utils/formatText';
@@ -47,6 +48,13 @@ export function groupEntriesByDay(entries, nowMs) {
         isFirst: dayTitles[index] !== dayTitles[index - 1],
         isLast: dayTitles[index] !== dayTitles[index + 1],
     }));
+}
+
+/** A light reports a shade of white both as a colour temperature and as WHITE_HEX. One entry is enough. */
+export function removeRedundantEntries(entries) {
+    const hasTemperatureEntry = ({ at }) =>
+        entries.some((entry) => entry.attribute === 'temperatureK' && Math.abs(entry.at - at) < SECOND_MS);
+    return entries.filter((entry) => entry.value !== WHITE_HEX || !hasTemperatureEntry(entry));
 }
 
 export function getEntryKey({ at, sequence }) {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useHubPages } from '../../../hooks/useHubPages';
+import { removeRedundantEntries } from './historyEntries';
 
 /** Pages through a resource's history, and fetches it again when the resource changes. */
 export function useResourceHistory(resource, pageSize) {
@@ -13,5 +14,5 @@ export function useResourceHistory(resource, pageSize) {
         refetch();
     }, [refetch, lastChangedAt, resource.online]);
 
-    return history;
+    return { ...history, entries: removeRedundantEntries(history.entries) };
 }

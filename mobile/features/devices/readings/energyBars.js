@@ -5,7 +5,8 @@ import { formatDate, formatDayOfMonth, formatHour, formatTime, formatWeekday } f
 const AXIS_INTERVAL_MINUTES = 360;
 const MONDAY = 1;
 
-function getBarLabels(timeMs, period, timeZone) {
+/** Returns `{ label, axisLabel }` for the bar of an hour (period 'day') or of a day. */
+export function getBarLabels(timeMs, period, timeZone) {
     const { weekday, minuteOfDay } = getLocalTime(timeMs, timeZone);
     if (period === 'day') {
         return {
