@@ -1,9 +1,9 @@
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, ThemeProvider } from 'expo-router';
 import { colors } from '../../constants/theme';
 import { AlertNotifier } from '../alerts/AlertNotifier';
 import { AccountProvider } from '../auth/AccountProvider';
 import { PUBLIC_ROUTE_NAMES, useSignInRedirect } from '../auth/useSignInRedirect';
-import { STACK_SCREEN_OPTIONS } from './stackOptions';
+import { PlainStack } from './PlainStack';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.screenBackground } };
 
@@ -17,7 +17,7 @@ export function RootNavigator({ account }) {
 
     return (
         <ThemeProvider value={NAVIGATION_THEME}>
-            <Stack screenOptions={STACK_SCREEN_OPTIONS} screenLayout={renderScreenLayout} />
+            <PlainStack screenLayout={renderScreenLayout} />
             <AccountProvider>
                 <AlertNotifier />
             </AccountProvider>

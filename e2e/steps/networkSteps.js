@@ -1,0 +1,38 @@
+import { spawnGateway } from '../../dev/gateway/spawnGateway.js';
+import { expect } from '../support/test.js';
+
+/** Screens lower in the stack stay in the DOM, hidden. A string must match the whole text. */
+export function getVisibleText(page, text) {
+    return page.getByText(text, { exact: true }).filter({ visible: true }).first();
+}
+
+export function expectText(page, text) {
+    return expect(getVisibleText(page, text)).toBeVisible();
+}
+
+export function pressButton(page, name) {
+    return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(page, name, text) {
+    return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Toggles the tile `name`, and waits until the device has confirmed `isOn`. */
+export async function switchTile(page, name, isOn) {
+    const toggle = page.getByRole('switch', { name });
+    await expect(toggle).toBeChecked({ checked: !isOn });
+    await toggle.click();
+    await expect(toggle).toBeChecked({ checked: isOn });
+}
+
+export async function spawnUnpairedGateway(cleanupStack) {
+    const gateway = await spawnGateway();
+    cleanupStack.add(() => gateway.dispose());
+    return gateway;
+}
+
+export async function submitPairingCode(page, pairingCode) {
+    await fillField(page, 'Pairing code', pairingCode);
+    await pressButton(page, 'Pair gateway');
+}

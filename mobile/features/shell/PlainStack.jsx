@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import { colors } from '../../constants/theme';
+
+const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.screenBackground } };
+
+/** A stack whose screens draw their own headers. */
+export function PlainStack({ screenLayout }) {
+    return <Stack screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout} />;
+}

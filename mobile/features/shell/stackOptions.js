@@ -1,3 +1,0 @@
-import { colors } from '../../constants/theme';
-
-export const STACK_SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.screenBackground } };
