@@ -75,6 +75,7 @@ test('pending, failed, offline and removed devices', async ({ home, localNetwork
 
     await app.navigateTo(home.getPath(`resources/${dimmer.id}`));
     await expect(page.getByText('Turned off')).toBeVisible();
+    app.setFirebaseFault('stall');
     localNetwork.setFault('stall');
     await page.getByRole('switch', { name: 'Power' }).click();
     await captureScreen(page, 'devices-command-pending');

@@ -7,16 +7,12 @@ function getButton(page, name) {
     return page.getByRole('button', { name, exact: true });
 }
 
-async function openLivingRoomWithProblems({ demoHome, app, page }) {
+test('home, zone dashboard and groups', async ({ demoHome, app, page }) => {
     await demoHome.setOnline('floorFan', false);
     await demoHome.setValue('livingRoomMotion', 'battery', 12);
     await demoHome.setValue('frontDoor', 'battery', 12);
     await app.signIn(demoHome.owner, demoHome.getPath(''));
     await expect(getButton(page, /^Living room, Alert/)).toBeVisible();
-}
-
-test('home, zone dashboard and groups', async ({ demoHome, app, page }) => {
-    await openLivingRoomWithProblems({ demoHome, app, page });
     await captureScreen(page, 'zones-home', { hasAllSizes: true });
 
     await getButton(page, /networks and settings$/).click();

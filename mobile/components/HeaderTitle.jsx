@@ -4,9 +4,16 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 /** A screen's heading. With `onPress` it is a button, followed by `icon`. */
-export function HeaderTitle({ title, variant, numberOfLines, icon: Icon, label, onPress }) {
+export function HeaderTitle({ title, variant, icon: Icon, label, onPress }) {
+    const isDisplay = variant === 'display';
     const heading = (
-        <Text role="heading" variant={variant} numberOfLines={numberOfLines} style={styles.heading}>
+        <Text
+            role="heading"
+            variant={variant}
+            numberOfLines={isDisplay ? 1 : 2}
+            adjustsFontSizeToFit={isDisplay}
+            style={styles.heading}
+        >
             {title}
         </Text>
     );
@@ -18,7 +25,7 @@ export function HeaderTitle({ title, variant, numberOfLines, icon: Icon, label, 
         <PressableScale aria-label={label} hitSlop={spacing.gap} onPress={onPress} style={styles.button}>
             {heading}
             <View>
-                <Icon size={variant === 'display' ? sizes.icon : sizes.smallIcon} color={colors.mutedText} />
+                <Icon size={isDisplay ? sizes.icon : sizes.smallIcon} color={colors.mutedText} />
             </View>
         </PressableScale>
     );

@@ -7,6 +7,8 @@ import { ChevronLeft, Pencil, X } from './icons';
 import { Row } from './Row';
 import { Text } from './Text';
 
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 /** The header of a pushed screen. `children` are its actions. */
 export function PageHeader({ title, subtitle, isModal, onBack = goBack, titleLabel, onTitlePress, children }) {
     return (
@@ -16,8 +18,8 @@ export function PageHeader({ title, subtitle, isModal, onBack = goBack, titleLab
                 {Boolean(title) && (
                     <HeaderTitle
                         title={title}
-                        variant="title"
-                        numberOfLines={2}
+                        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+
                         icon={Pencil}
                         label={titleLabel ?? `Rename ${title}`}
                         onPress={onTitlePress}

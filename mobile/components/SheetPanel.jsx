@@ -102,6 +102,8 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
                     maxDynamicContentSize={height - insets.top}
                     topInset={insets.top}
                     enablePanDownToClose
+                    enableOverDrag={false}
+                    overDragResistanceFactor={0}
                     enableBlurKeyboardOnGesture
                     activeOffsetY={[-spacing.gap, spacing.gap]}
                     keyboardBlurBehavior="restore"

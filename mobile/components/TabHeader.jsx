@@ -5,6 +5,8 @@ import { ChevronDown } from './icons';
 import { Row } from './Row';
 import { Text } from './Text';
 
+const MAX_DISPLAY_TITLE_LENGTH = 11;
+
 /** The large slanted title of a top-level screen. `children` are its actions. */
 export function TabHeader({ eyebrow, title, titleLabel, onTitlePress, children }) {
     return (
@@ -17,8 +19,7 @@ export function TabHeader({ eyebrow, title, titleLabel, onTitlePress, children }
                 )}
                 <HeaderTitle
                     title={title}
-                    variant="display"
-                    numberOfLines={1}
+                    variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
                     icon={ChevronDown}
                     label={titleLabel}
                     onPress={onTitlePress}

@@ -45,13 +45,14 @@ function ResourceDetails({ resource }) {
     const command = useCommand(resource.id);
     const getZoneName = useZoneNames();
     const optionsSheet = useSheet();
+    const hasOptions = isOwner && link.state !== 'offline';
     const isSwitchable = getPowerCapability(resource) !== undefined;
     const heroCapability = isSwitchable ? undefined : getStateCapability(resource);
 
     const header = (
         <PageHeader title={resource.name} subtitle={getZoneName(resource.zoneId)}>
-            {link.state !== 'local' && <LinkChip hubId={resource.hubId} />}
-            {isOwner && <IconButton icon={Ellipsis} label="Device options" onPress={optionsSheet.open} />}
+            {hasOptions && <IconButton icon={Ellipsis} label="Device options" onPress={optionsSheet.open} />}
+            {!hasOptions && link.state !== 'local' && <LinkChip hubId={resource.hubId} />}
         </PageHeader>
     );
 

@@ -12,14 +12,17 @@ const ACTIVE_APPEARANCES_BY_CATEGORY = {
     keypad: { icon: ShieldCheck },
 };
 
+const FAULT_APPEARANCE = { color: colors.statusAlert, gradient: gradients.alert, isActive: true };
+
 /** Returns `{ icon, color, gradient, isActive }` for a resource in its current state. */
 export function getStateAppearance(resource) {
-    const appearance = { ...getResourceAppearance(resource), gradient: gradients.brand, isActive: false };
+    const appearance = { ...getResourceAppearance(resource), gradient: gradients.brand, isActive: isActive(resource) };
+    const activeAppearance = appearance.isActive && ACTIVE_APPEARANCES_BY_CATEGORY[resource.category];
     if (hasActiveAlarm(resource) || getValue(resource, 'lock', 'jammed')) {
-        return { ...appearance, color: colors.statusAlert, gradient: gradients.alert, isActive: true };
+        return { ...appearance, ...activeAppearance, ...FAULT_APPEARANCE };
     }
-    if (isActive(resource)) {
-        return { ...appearance, ...ACTIVE_APPEARANCES_BY_CATEGORY[resource.category], isActive: true };
+    if (appearance.isActive) {
+        return { ...appearance, ...activeAppearance };
     }
     return getPowerCapability(resource) ? { ...appearance, color: colors.secondaryText } : appearance;
 }

@@ -4,9 +4,9 @@ import { Lock } from '../../../components/icons';
 import { isWritable } from '../resourceState';
 import { SlideToConfirm } from './SlideToConfirm';
 
-/** Unlocking takes a slide and locking a tap. A lock that has not reported its state gets both controls. */
+/** Unlocking takes a slide and locking a tap. A lock that is jammed or has not reported gets both controls. */
 export function LockControl({ resource, command }) {
-    const isLocked = getValue(resource, 'lock');
+    const isLocked = getValue(resource, 'lock', 'jammed') ? undefined : getValue(resource, 'lock');
     const pendingValue = command.getPendingValue('lock');
     const isDisabled = Boolean(command.disabledReason) || !isWritable(resource, 'lock');
     const setLocked = (value) => command.sendCommand({ capability: 'lock', value });
