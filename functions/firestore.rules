@@ -224,8 +224,6 @@ service cloud.firestore {
             }
 
             match /hubs/{hubId} {
-                // A removed hub still reads its own tombstone.
-                allow get: if hasHubToken(networkId) && request.auth.token.hubId == hubId;
                 allow read: if isHub(networkId) || isMember(networkId);
             }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { ruleSchema } from '@ingle/domain/rules/ruleSchema';
 import { doc, setDoc, updateDoc } from 'firebase/firestore';
 import { createRulesFixture, isAllowed } from '../testing/rulesFixture.js';
 
@@ -67,6 +68,7 @@ testShapes('scene', (fields) => writeNetworkDocument('scenes', { name: 'Leaving'
 testShapes('rule', (fields) => writeNetworkDocument('rules', { ...rule, ...fields }), {
     accepts: {
         'a delay of 1440 minutes and a window': { delayMin: 1440, hysteresisMin: 0, schedule: null, activeWindow },
+        'the defaults of ruleSchema': ruleSchema.parse({ ...rule, schedule: { sunEvent: 'sunrise', days: [1] } }),
         'only a schedule': { conditions: [], schedule },
         'a sun event instead of a time': { schedule: { sunEvent: 'sunset', offsetMinutes: -30, days: [0] } },
         'only a notification': { actions: [], shouldNotifyOwner: true },
