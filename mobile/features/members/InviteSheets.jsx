@@ -1,15 +1,29 @@
 import { inviteDetailsSchema } from '@ingle/domain/sharing/invites';
 import { MAX_NAME_LENGTH } from '@ingle/domain/fields';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconCircle } from '../../components/IconCircle';
 import { UserPlus } from '../../components/icons';
 import { TextField } from '../../components/TextField';
 import { useCloud } from '../../hooks/useCloud';
+import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useSheet } from '../../hooks/useSheet';
 import { AccessSheet } from './AccessSheet';
 import { InviteCodeSheet } from './InviteCodeSheet';
+
+/** Calls `onEnded` when the invite leaves the list of open invites, for example because someone scanned it. */
+function useInviteEnd(code, onEnded) {
+    const isListed = useCloudDocuments('invites').documents.some((invite) => invite.code === code);
+    const wasListedRef = useRef(false);
+
+    useEffect(() => {
+        if (wasListedRef.current && !isListed) {
+            onEnded();
+        }
+        wasListedRef.current = isListed;
+    }, [isListed, onEnded]);
+}
 
 /** The steps of one invite: choose its access, show its code, cancel it. A saved `invite` starts at its code. */
 export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
@@ -18,6 +32,7 @@ export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
     const changeSheet = useSheet();
     const revokeSheet = useSheet();
     const { control, getValues } = useForm({ defaultValues: { label: savedInvite?.label ?? '' } });
+    useInviteEnd(invite?.code, onClose);
 
     async function saveInvite(grant) {
         const details = inviteDetailsSchema.parse({ grant, label: getValues('label').trim() || null });

@@ -1,51 +1,53 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { formatCode, inviteCodeSchema } from '@ingle/domain/codes';
 import { getStringAsync } from 'expo-clipboard';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ClipboardPaste, KeyRound, ShieldCheck } from '../../components/icons';
+import { InlineError } from '../../components/InlineError';
 import { Note } from '../../components/Note';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { colors } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useServices } from '../../services/ServicesContext';
-import { getErrorMessage } from '../../utils/errorMessages';
-import { playHaptic } from '../../utils/haptics';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { CodeScanner } from './CodeScanner';
 import { extractInviteCode } from './inviteLinks';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const codeTextSchema = z.string().transform(extractInviteCode).pipe(inviteCodeSchema);
 const formSchema = z.object({ code: codeTextSchema });
+const FIELD_NAMES_BY_ERROR_CODE = {
+    INVITE_UNKNOWN: 'code',
+    INVITE_USED: 'code',
+    INVITE_EXPIRED: 'code',
+    INVITE_REVOKED: 'code',
+};
 
 /** Returns the invite code in `text`, grouped for display, or '' if there is none. */
 function findDisplayCode(text) {
     return formatCode(codeTextSchema.safeParse(text).data ?? '');
 }
 
-/** A link only fills in the code, so that opening one never joins a network by itself. */
-export function JoinScreen() {
+function JoinForm({ initialCode }) {
     const { cloud } = useServices();
-    const { code: linkCode } = useLocalSearchParams();
-    const { control, formState, handleSubmit, setError, setValue } = useForm({
-        resolver: zodResolver(formSchema),
-        values: { code: findDisplayCode(linkCode) },
-    });
-
-    const joinNetwork = handleSubmit(async ({ code }) => {
-        try {
-            const { networkName } = await cloud.callFunction('redeemInvite', { code });
+    const { waitForNetwork } = useAccount();
+    const isKeyboardVisible = useIsKeyboardVisible();
+    const { control, setError, setValue, submitForm, isSubmitting, submitError } = useSubmitForm({
+        schema: formSchema,
+        defaultValues: { code: initialCode },
+        fieldNamesByErrorCode: FIELD_NAMES_BY_ERROR_CODE,
+        async onSubmit({ code }) {
+            const { networkId, networkName } = await cloud.callFunction('redeemInvite', { code });
+            await waitForNetwork(networkId);
             showToast(`You’ve joined ${networkName}.`, { tone: 'success' });
-            router.dismissTo('/');
-        } catch (error) {
-            playHaptic('error');
-            setError('code', { message: getErrorMessage(error) });
-        }
+            router.replace(`/networks/${networkId}`);
+        },
     });
 
     /** Fills in the code that `text` holds, and returns whether it holds one. */
@@ -65,20 +67,23 @@ export function JoinScreen() {
 
     function handleScan(text) {
         if (fillCode(text, 'That QR code isn’t an Ingle invite.')) {
-            joinNetwork();
+            submitForm();
         }
     }
 
     return (
         <Screen
             header={<PageHeader title="Join a network" />}
-            footer={<Button label="Join" isLoading={formState.isSubmitting} onPress={joinNetwork} />}
+            footer={<Button label="Join" isLoading={isSubmitting} onPress={submitForm} />}
         >
-            <EmptyState
-                icon={KeyRound}
-                title="Got an invite?"
-                message="Scan the QR code on the owner’s phone, or enter the code that they sent you."
-            />
+            {/* The picture would push the field behind the keyboard. */}
+            {!isKeyboardVisible && (
+                <EmptyState
+                    icon={KeyRound}
+                    title="Got an invite?"
+                    message="Scan the QR code on the owner’s phone, or enter the code that they sent you."
+                />
+            )}
             <TextField
                 control={control}
                 name="code"
@@ -88,13 +93,20 @@ export function JoinScreen() {
                 autoComplete="off"
                 autoCorrect={false}
                 enterKeyHint="go"
-                onSubmitEditing={formState.isSubmitting ? undefined : joinNetwork}
+                onSubmitEditing={submitForm}
                 trailing={<IconButton variant="plain" icon={ClipboardPaste} label="Paste" onPress={pasteCode} />}
             />
+            <InlineError message={submitError?.message} />
             <CodeScanner onScan={handleScan} />
             <Note icon={ShieldCheck} color={colors.statusGood}>
                 The owner will see your name, your phone’s name and what you control, but not your e-mail address.
             </Note>
         </Screen>
     );
+}
+
+/** A link only fills in the code, so that opening one never joins a network by itself. */
+export function JoinScreen() {
+    const linkCode = findDisplayCode(useLocalSearchParams().code);
+    return <JoinForm key={linkCode} initialCode={linkCode} />;
 }

@@ -30,8 +30,7 @@ export function OwnAccessScreen() {
     const { callFunction } = useCloud();
     const home = useGrantContext();
     const leaveSheet = useSheet();
-    // Outside the member's hours the gateway sends no devices, so there are no names to list.
-    const hasNames = selectGrantedItems(membership, home).length > 0;
+    const hasSeveralItems = selectGrantedItems(membership, home).length > 1;
 
     async function leaveNetwork() {
         await callFunction('leaveNetwork');
@@ -54,7 +53,7 @@ export function OwnAccessScreen() {
                 <ListRow
                     icon={KeyRound}
                     title={describeGrantScope(membership, home)}
-                    subtitle={hasNames ? summarizeGrant(membership, home) : describeGrantRights(membership)}
+                    subtitle={hasSeveralItems ? summarizeGrant(membership, home) : describeGrantRights(membership)}
                 />
                 <ListRow
                     icon={Clock}

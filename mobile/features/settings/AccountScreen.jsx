@@ -19,8 +19,8 @@ import { awaitAuthCall } from '../../services/cloud/cloudAuth';
 import { useServices } from '../../services/ServicesContext';
 import { formatList } from '../../utils/formatText';
 import { showToast } from '../../utils/toast';
+import { StaleBanner } from '../networks/StaleBanner';
 import { PasswordSheet } from './PasswordSheet';
-import { StaleSettingsBanner } from './StaleSettingsBanner';
 
 function describeDeletion(networks) {
     const ownedNames = networks.filter(({ membership }) => isOwner(membership)).map(({ network }) => network.name);
@@ -33,16 +33,12 @@ function describeDeletion(networks) {
 
 export function AccountScreen() {
     const { cloud, firebase } = useServices();
-    const { userId, email, profile, signOut } = useSession();
+    const { email, profile, signOut, updateDisplayName } = useSession();
     const { isStale } = useCloudStatus();
     const { networks } = useNetworks();
     const nameSheet = useSheet();
     const passwordSheet = useSheet();
     const deleteSheet = useSheet();
-
-    function saveName(displayName) {
-        return cloud.commitWrites([{ path: `users/${userId}`, data: { displayName }, isMerge: true }]);
-    }
 
     async function changePassword({ newPassword }) {
         await awaitAuthCall(updatePassword(firebase.auth.currentUser, newPassword));
@@ -57,7 +53,7 @@ export function AccountScreen() {
 
     return (
         <Screen header={<PageHeader title="Account" />}>
-            <StaleSettingsBanner />
+            <StaleBanner />
             <Column align="center" gap={spacing.small} style={{ paddingVertical: spacing.card }}>
                 <Avatar name={profile.displayName} size={80} />
                 <Text isCentered>{email}</Text>
@@ -94,7 +90,7 @@ export function AccountScreen() {
                 title="Your name"
                 subtitle="People in your networks see it."
                 initialName={profile.displayName}
-                onSubmit={saveName}
+                onSubmit={updateDisplayName}
             />
             <PasswordSheet
                 {...passwordSheet.sheetProps}

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { IngleError } from '@ingle/domain/errors';
 import { newPasswordSchema } from '@ingle/domain/fields';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
@@ -8,34 +7,30 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useSession } from '../../hooks/useSession';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useServices } from '../../services/ServicesContext';
-import { getErrorMessage } from '../../utils/errorMessages';
 
 const confirmationSchema = z.object({ password: z.string().min(1, 'Enter your password.') });
 const passwordChangeSchema = confirmationSchema.extend({ newPassword: newPasswordSchema });
 
+/** The e-mail address is the account's own, so only the password can be wrong. */
+function rethrowSignInError(error) {
+    throw error.code === 'WRONG_CREDENTIALS' ? new IngleError('WRONG_PASSWORD', error.message) : error;
+}
+
 function PasswordForm({ confirmLabel, isDestructive, asksForNewPassword, onConfirm, onClose }) {
     const { cloud } = useServices();
     const { email } = useSession();
-    const { control, formState, handleSubmit, setError, setFocus } = useForm({
-        resolver: zodResolver(asksForNewPassword ? passwordChangeSchema : confirmationSchema),
+    const { control, setFocus, submitForm, isSubmitting, submitError } = useSubmitForm({
+        schema: asksForNewPassword ? passwordChangeSchema : confirmationSchema,
         defaultValues: { password: '', newPassword: '' },
-    });
-
-    const submitForm = handleSubmit(async (values) => {
-        try {
-            await cloud.signIn({ email, password: values.password });
+        fieldNamesByErrorCode: { WRONG_PASSWORD: 'password', WEAK_PASSWORD: 'newPassword' },
+        async onSubmit(values) {
+            await cloud.signIn({ email, password: values.password }).catch(rethrowSignInError);
             await onConfirm(values);
             onClose();
-        } catch (error) {
-            if (error.code === 'WRONG_CREDENTIALS') {
-                setError('password', { message: 'That isn’t your password.' });
-            } else {
-                setError('root', { message: getErrorMessage(error) });
-            }
-        }
+        },
     });
-    const submitFromKeyboard = formState.isSubmitting ? undefined : submitForm;
 
     return (
         <>
@@ -56,17 +51,17 @@ function PasswordForm({ confirmLabel, isDestructive, asksForNewPassword, onConfi
                     isPassword
                     autoComplete="new-password"
                     enterKeyHint="done"
-                    onSubmitEditing={submitFromKeyboard}
+                    onSubmitEditing={submitForm}
                 />
             )}
-            <InlineError message={formState.errors.root?.message} />
+            <InlineError message={submitError?.message} />
             <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'destructive' : 'primary'}
-                isLoading={formState.isSubmitting}
+                isLoading={isSubmitting}
                 onPress={submitForm}
             />
-            <Button label="Cancel" variant="secondary" isDisabled={formState.isSubmitting} onPress={onClose} />
+            <Button label="Cancel" variant="secondary" isDisabled={isSubmitting} onPress={onClose} />
         </>
     );
 }

@@ -17,9 +17,9 @@ import { useSheet } from '../../hooks/useSheet';
 import { useServices } from '../../services/ServicesContext';
 import { formatRelativeDay } from '../../utils/formatTime';
 import { showToast } from '../../utils/toast';
+import { StaleBanner } from '../networks/StaleBanner';
 import { listPhones } from './listPhones';
 import { PasswordSheet } from './PasswordSheet';
-import { StaleSettingsBanner } from './StaleSettingsBanner';
 
 /** Returns the account's phones, or null until the server has listed them. */
 function usePhones() {
@@ -66,8 +66,8 @@ export function PhonesScreen() {
     }
 
     return (
-        <Screen header={<PageHeader title="Phones" subtitle="That can reach your networks" />}>
-            <StaleSettingsBanner />
+        <Screen header={<PageHeader title="Phones" subtitle="Signed in to your account" />}>
+            <StaleBanner />
             {!phones && !isStale && <SkeletonList rowCount={2} />}
             {phones?.length === 0 && (
                 <EmptyState

@@ -14,9 +14,9 @@ import { useCloudStatus } from '../../hooks/useCloudStatus';
 import { useNetworks } from '../../hooks/useNetworks';
 import { useSession } from '../../hooks/useSession';
 import { useSheet } from '../../hooks/useSheet';
+import { StaleBanner } from '../networks/StaleBanner';
 import { BiometricUnlockRow } from './BiometricUnlockRow';
 import { NetworkPlanCard } from './NetworkPlanCard';
-import { StaleSettingsBanner } from './StaleSettingsBanner';
 import { useOptimisticPreferences } from './useOptimisticPreferences';
 
 const UNIT_OPTIONS = [
@@ -33,7 +33,7 @@ export function SettingsScreen() {
 
     return (
         <Screen header={<PageHeader title="Settings" />}>
-            <StaleSettingsBanner />
+            <StaleBanner />
             <ListGroup glow={colors.accentFill}>
                 <ListRow
                     leading={<Avatar name={profile.displayName} size={sizes.control} />}
