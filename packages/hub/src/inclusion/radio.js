@@ -1,4 +1,5 @@
 import { IngleError } from '@ingle/domain/errors';
+import { getRadioId } from '@ingle/domain/radios/inclusion';
 import { createInclusionWindow } from './inclusionWindow.js';
 import { createRadioConnection } from './radioConnection.js';
 import { createRadioNodes } from './radioNodes.js';
@@ -7,7 +8,7 @@ import { createWriteQueue } from './writeQueue.js';
 /** One radio: its connection, nodes, inclusion window and queued writes. docs/radios.md describes `connectAdapter`. */
 export function createRadio(context, kind, connectAdapter) {
     const { hubId, sessions, events, clock, logger } = context;
-    const id = `${hubId}-${kind}`;
+    const id = getRadioId(hubId, kind);
     const onChange = () => sessions.markChanged('radios', id);
     const writeQueuesByAddress = new Map();
 

@@ -2,7 +2,7 @@ import { IngleError } from '@ingle/domain/errors';
 import { getValue } from '@ingle/domain/resources';
 import isEqual from 'fast-deep-equal';
 
-function getNodeItem({ address, status, manufacturer, model, hasLowSecurity = false, resources = [] }) {
+function getNodeItem({ address, status, manufacturer, model, resources = [] }) {
     const capabilities = [...new Set(resources.flatMap(({ constraints }) => Object.keys(constraints)))];
     const isUnsupported = status === 'ready' && capabilities.every((capability) => capability === 'battery');
     return {
@@ -10,7 +10,6 @@ function getNodeItem({ address, status, manufacturer, model, hasLowSecurity = fa
         status: isUnsupported ? 'unsupported' : status,
         manufacturer,
         model,
-        hasLowSecurity,
         category: resources[0]?.category,
         capabilities,
     };

@@ -1,0 +1,1 @@
+export { InclusionScreen as default } from '../../../../features/inclusion/InclusionScreen';

@@ -1,0 +1,42 @@
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { showErrorToast } from '../../utils/toast';
+import { RADIO_APPEARANCES } from './radioAppearance';
+import { useRadioRequest } from './useRadioRequest';
+
+/** Takes a node that was never set up out of its radio's network. */
+export function RemoveNodeSheet({ isOpen, onClose, radio, node, onRemoved }) {
+    const sendRadioRequest = useRadioRequest(radio);
+    const { run, isRunning, error } = useAsyncAction(async (isForced) => {
+        await sendRadioRequest('removeNode', { address: node.address, isForced });
+        onClose();
+        onRemoved();
+    });
+    const canForce = error?.code === 'REMOVAL_UNCONFIRMED';
+
+    function cancelRemoval() {
+        if (isRunning) {
+            sendRadioRequest('stopInclusion').catch(showErrorToast);
+        }
+        onClose();
+    }
+
+    return (
+        <Sheet isOpen={isOpen} onClose={cancelRemoval} title="Remove this device?">
+            <Text>{RADIO_APPEARANCES[radio.kind].removalInstruction}</Text>
+            <InlineError message={error && getErrorMessage(error)} />
+            <Button
+                label={error ? 'Try again' : 'Remove'}
+                variant="destructive"
+                isLoading={isRunning}
+                onPress={() => run(false)}
+            />
+            {canForce && <Button label="Remove anyway" variant="destructiveText" onPress={() => run(true)} />}
+            <Button label="Cancel" variant="secondary" onPress={cancelRemoval} />
+        </Sheet>
+    );
+}
