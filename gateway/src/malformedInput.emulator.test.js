@@ -104,7 +104,7 @@ test(`ignores ${DOCUMENT_COUNT} malformed Firestore documents`, async () => {
     await sendSamples(documentArbitrary, DOCUMENT_COUNT, DOCUMENT_COUNT, (documents) => {
         const batch = firestore.batch();
         for (const [name, fields] of documents) {
-            batch.set(networkReference.collection(name).doc(), { ...fields, recipientId: home.hubId });
+            batch.set(networkReference.collection(name).doc(), { ts: new Date(), ...fields, recipientId: home.hubId });
         }
         return batch.commit();
     });

@@ -18,7 +18,7 @@ export function openHub(dataDirectory, hubOptions) {
     } catch (error) {
         store?.close();
         if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) {
-            const remedy = 'Restore a backup, or move the file away to start with no devices.';
+            const remedy = 'Move the data directory away, then restore a backup or pair again.';
             throw new IngleError('DATABASE_CORRUPT', `${databasePath} is corrupt and was left unchanged. ${remedy}`);
         }
         throw error;

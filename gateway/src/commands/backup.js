@@ -29,6 +29,9 @@ export async function createBackup(dataDirectory, archivePath) {
     if (existsSync(archivePath)) {
         throw new IngleError('INVALID_ARGUMENT', `${archivePath} already exists. Choose a new file name.`);
     }
+    if (!existsSync(path.dirname(archivePath))) {
+        throw new IngleError('INVALID_ARGUMENT', `The directory ${path.dirname(archivePath)} does not exist.`);
+    }
     if (archivePath.startsWith(dataDirectory + path.sep)) {
         throw new IngleError('INVALID_ARGUMENT', `${archivePath} is inside the data directory. Choose another path.`);
     }

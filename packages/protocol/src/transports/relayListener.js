@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
-import { query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { subscribeWithRetry } from '../cloud/serverSnapshots.js';
 import { createRelaySession, getRelayCollection, readAddedDocuments } from './relaySession.js';
 
 const MAX_DOCUMENT_AGE_MS = MINUTE_MS;
+// The SDK holds every matching document in memory, and only its sender can delete one.
+const MAX_LISTENED_DOCUMENTS = 256;
 
 /**
  * Listens for the relay documents addressed to `hubId`, and calls `onTransport(transport)` for each session that a
@@ -38,7 +40,13 @@ export function listenToRelay({ firestore, networkId, hubId, getServerTimeMs, on
         sessions.get(sessionKey)?.receiveDocument(document);
     }
 
-    return subscribeWithRetry(query(getRelayCollection(firestore, networkId), where('recipientId', '==', hubId)), {
+    const inboundQuery = query(
+        getRelayCollection(firestore, networkId),
+        where('recipientId', '==', hubId),
+        orderBy('ts', 'desc'),
+        limit(MAX_LISTENED_DOCUMENTS),
+    );
+    return subscribeWithRetry(inboundQuery, {
         onNext(snapshot) {
             readAddedDocuments(snapshot).forEach(routeDocument);
             if (!snapshot.metadata.fromCache) {
