@@ -35,3 +35,11 @@ jest.mock('react-native-reanimated/mock', () => {
 });
 
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// The test renderer has no native views, so every open sheet would warn that its scroll view has no node handle.
+const { warn } = console;
+console.warn = (message, ...details) => {
+    if (message !== "Couldn't find the scrollable node handle id!") {
+        warn(message, ...details);
+    }
+};
