@@ -1,3 +1,4 @@
+import { createEmptyHome } from '../dev/startHome.js';
 import { expect, test } from './support/test.js';
 
 function getButton(page, name) {
@@ -49,6 +50,17 @@ test('stores added, renamed and reordered zones', async ({ emptyHome, app, page 
     await app.navigateTo(emptyHome.getPath(''));
 
     await expect(getButton(page, /, No devices yet$/)).toHaveText([/^Kitchen/, /^Library/]);
+});
+
+test('switches to another network from the title', async ({ emptyHome, owner, app, page }) => {
+    const cabin = await createEmptyHome({ owner, name: 'Lake cabin' });
+    await cabin.addZone('Boathouse');
+    await app.signIn(owner, emptyHome.getPath());
+
+    await getButton(page, 'Home, networks and settings').click();
+    await page.getByRole('radio', { name: 'Lake cabin' }).click();
+
+    await expect(getButton(page, /^Boathouse/)).toBeVisible();
 });
 
 test('switches a dimmer from its tile, and sends its level when the slider is released', async ({

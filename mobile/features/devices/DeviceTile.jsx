@@ -7,12 +7,13 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { colors, sizes } from '../../constants/theme';
 import { useCommand } from '../../hooks/useCommand';
+import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
 import { describeStatus, getStateCapability, listMeasurements } from './describeStatus';
 import { LowBatteryChip } from './LowBatteryChip';
-import { getPowerCapability, getPowerCommand, isOnValue, isTurnedOn } from './resourceState';
+import { getPowerCapability, getPowerCommand, isLight, isOnValue, isTurnedOn } from './resourceState';
 import { getStateAppearance } from './stateAppearance';
 
 /** Returns the element that marks a problem or a restriction, or null. */
@@ -58,6 +59,7 @@ export function DeviceTile({ resource }) {
     const { getPath } = useNetwork();
     const { temperatureUnit } = usePreferences();
     const { sendCommand, getPendingValue, isPending, disabledReason } = useCommand(resource.id);
+    const link = useLink(resource.hubId);
     const nowMs = useNow();
 
     const { icon, color, isActive } = getStateAppearance(resource);
@@ -67,7 +69,7 @@ export function DeviceTile({ resource }) {
     const status = isPending
         ? `Turning ${willBeOn ? 'on' : 'off'}…`
         : describeStatus(resource, { temperatureUnit, nowMs });
-    const levelPercent = getValue(resource, 'level');
+    const levelPercent = getValue(resource, 'level') ?? (isLight(resource) ? 100 : undefined);
     const fillFraction = isOn && resource.online ? levelPercent / 100 : 0;
 
     return (
@@ -75,7 +77,7 @@ export function DeviceTile({ resource }) {
             aria-label={getAccessibilityLabel(resource, status)}
             icon={icon}
             color={color}
-            isActive={isActive}
+            isActive={isActive && link.state !== 'offline'}
             title={resource.name}
             {...getTileContent(resource, status, temperatureUnit)}
             statusColor={isActive && resource.online ? color : undefined}

@@ -11,13 +11,9 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { formatList } from '../../utils/formatText';
 import { goBack } from '../../utils/navigation';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { RADIO_APPEARANCES } from '../inclusion/radioAppearance';
 import { AutomationCleanupList } from '../rules/AutomationCleanupList';
 import { useAutomationCleanup } from '../rules/useAutomationCleanup';
-
-const RADIO_INSTRUCTIONS = {
-    zigbee: 'It will leave your Zigbee network. If it runs on a battery, press its button first to wake it.',
-    zwave: 'After you tap Remove, press the device’s pairing button within 60 seconds.',
-};
 
 const FORCIBLE_ERROR_CODES = ['REMOVAL_UNCONFIRMED', 'RADIO_UNAVAILABLE', 'OUTPUT_STILL_ON'];
 
@@ -41,7 +37,7 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
         }
     });
 
-    const radioInstruction = RADIO_INSTRUCTIONS[kind];
+    const radioInstruction = RADIO_APPEARANCES[kind]?.removalInstruction;
     const isOfflineRadioDevice = Boolean(radioInstruction) && !resource.online;
     const canForce = isOfflineRadioDevice || FORCIBLE_ERROR_CODES.includes(removal.error?.code);
     const siblingNames = deviceResources.filter(({ id }) => id !== resource.id).map(({ name }) => name);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/renderScreen';
 import { createTestHome, runInAct } from '../../testing/testHome';
+import { ResourceHistoryScreen } from './history/ResourceHistoryScreen';
 import { RemoveDeviceSheet } from './RemoveDeviceSheet';
 import { ResourceScreen } from './ResourceScreen';
 
@@ -69,6 +70,21 @@ test('sounds a siren only after confirmation', async () => {
     await pressControl('button', 'Sound now');
 
     expect(getState().siren.active).toBe(true);
+});
+
+test('loads the next page of history at the end of the list', async () => {
+    const home = await createTestHome();
+    const lamp = await home.addDevice('dimmer');
+    for (let percent = 1; percent <= 30; percent += 1) {
+        await home.setValue(lamp.id, 'level', percent);
+    }
+    await renderScreen(home, <ResourceHistoryScreen resourceId={lamp.id} />);
+    const newestEntry = await screen.findByText('Set to 30%');
+    expect(screen.queryByText('No earlier changes.')).toBeNull();
+
+    fireEvent(newestEntry, 'endReached');
+
+    expect(await screen.findByText('No earlier changes.')).toBeOnTheScreen();
 });
 
 test('keeps a device whose scenes cannot be updated', async () => {

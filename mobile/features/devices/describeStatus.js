@@ -1,4 +1,4 @@
-import { getValue, hasAttribute, hasCapability } from '@ingle/domain/resources';
+import { getResourceAttribute, getValue } from '@ingle/domain/resources';
 import { LOW_BATTERY_PERCENT } from '@ingle/domain/zoneHealth';
 import { joinDetails } from '../../utils/formatText';
 import { formatElapsedTime, formatTimestamp } from '../../utils/formatTime';
@@ -7,6 +7,13 @@ import { getPowerCapability, isTurnedOn } from './resourceState';
 
 /** The capabilities whose value names a resource's state, most important first. */
 const STATE_CAPABILITIES = ['lock', 'keypad', 'alarm', 'siren', 'zone', 'occupancy', 'button'];
+
+const PREFERRED_CAPABILITIES_BY_CATEGORY = {
+    motion: ['occupancy'],
+    siren: ['siren'],
+    door: ['zone'],
+    window: ['zone'],
+};
 
 const MEASUREMENT_CAPABILITIES = ['temperature', 'humidity', 'illuminance', 'meter'];
 
@@ -28,13 +35,10 @@ const FAULTS = [
 
 /** Returns the capability that names the state of a resource, or undefined for a switch or a plain sensor. */
 export function getStateCapability(resource) {
-    if (resource.category === 'motion' && hasCapability(resource, 'occupancy')) {
-        return 'occupancy';
-    }
-    // A `zone` capability may report nothing but tampering.
-    return STATE_CAPABILITIES.find((capability) =>
-        capability === 'zone' ? hasAttribute(resource, 'zone', 'triggered') : hasCapability(resource, capability),
-    );
+    const candidates = [...(PREFERRED_CAPABILITIES_BY_CATEGORY[resource.category] ?? []), ...STATE_CAPABILITIES];
+    // A capability may lack its default attribute: many sensors have a `zone` that reports only tampering.
+    const capability = candidates.find((name) => getResourceAttribute(resource, name));
+    return capability === 'button' && resource.category === 'sensor' ? undefined : capability;
 }
 
 /** Returns the current value of an attribute in the user's words, or undefined if it has not been reported. */

@@ -36,3 +36,12 @@ test('gives the last contact of an offline resource in place of its state', () =
 test.each(['dimmer', 'lock', 'roomSensor', 'smokeAlarm'])('claims no state for a %s that has not reported', (model) => {
     expect(describeStatus({ ...createResource(model), state: {}, changedAt: {} }, OPTIONS)).toBe('No reading yet');
 });
+
+test('describes a sensor by its readings when it also has a tamper contact and a button', () => {
+    const sensor = createResource('roomSensor');
+    const constraints = { ...sensor.constraints, zone: { tampered: {} }, button: { event: {} } };
+
+    expect(describeStatus({ ...sensor, constraints, capabilities: Object.keys(constraints) }, OPTIONS)).toBe(
+        '20.5° · 45% humidity',
+    );
+});
