@@ -1,5 +1,5 @@
 import { FAULTS } from '../dev/emulators/faultProxy.js';
-import { expectText, pressButton, switchTile } from './steps/networkSteps.js';
+import { expectText, fillField, pressButton, restartWithoutAuthSession, switchTile } from './steps/networkSteps.js';
 import { addSite } from './steps/siteSteps.js';
 import { expect, test } from './support/test.js';
 
@@ -22,7 +22,7 @@ test('acceptance 3: setting the level to 40% locally shows 40% on the tile', asy
     await pressButton(page, 'Back');
 
     await expect(page.getByRole('button', { name: /^Dimmer/ })).toContainText('40%');
-    expect(home.getResource(dimmer.id).state.level.percent).toBe(40);
+    await expect.poll(() => home.getResource(dimmer.id).state.level.percent).toBe(40);
 });
 
 test('acceptance 4: a switch works and the link reads Local with no internet', async ({ app, page, home }) => {
@@ -43,6 +43,19 @@ test('acceptance 4: a switch works and the link reads Local with no internet', a
             await switchTile(page, 'Porch light', index % 2 === 1);
         });
     }
+});
+
+test('keeps local control when Auth has lost its session, until a new sign-in', async ({ app, page, home }) => {
+    await openSwitchTile({ app, home });
+
+    await restartWithoutAuthSession(page);
+    await switchTile(page, 'Porch light', true);
+
+    await pressButton(page, 'Sign in');
+    await fillField(page, 'Password', home.owner.password);
+    await pressButton(page, 'Sign in');
+    await switchTile(page, 'Porch light', false);
+    await expect(page.getByText(/Sign in again|No internet/)).toHaveCount(0);
 });
 
 test('switches between Local, Remote and Offline by itself', async ({ app, page, home, localNetwork }) => {

@@ -2,7 +2,14 @@ import { expectText, fillField, pressButton, spawnUnpairedGateway, submitPairing
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
-test('the first device and the first gateway', async ({ app, page, emptyHome, localNetwork, cleanupStack }) => {
+test('the first device and the first gateway', async ({
+    app,
+    page,
+    createApp,
+    emptyHome,
+    localNetwork,
+    cleanupStack,
+}) => {
     for (const zoneName of ['Living room', 'Kitchen', 'Bedroom']) {
         await emptyHome.addZone(zoneName);
     }
@@ -20,7 +27,13 @@ test('the first device and the first gateway', async ({ app, page, emptyHome, lo
 
     await app.navigateTo(emptyHome.getPath('settings'));
     await pressButton(page, /^This phone/);
+    await expect(page.getByText('Added Dimmer')).toBeHidden();
     await captureScreen(page, 'add-device-embedded-hub');
+
+    const otherApp = await createApp({ phoneName: 'Tablet' });
+    await otherApp.signIn(emptyHome.owner, emptyHome.getPath());
+    await expectText(otherApp.page, /^Devices are on/);
+    await captureScreen(otherApp.page, 'add-device-other-phone');
 
     await app.navigateTo(emptyHome.getPath('add-device/gateway'));
     await expectText(page, 'Looking…');

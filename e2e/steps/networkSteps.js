@@ -36,3 +36,12 @@ export async function submitPairingCode(page, pairingCode) {
     await fillField(page, 'Pairing code', pairingCode);
     await pressButton(page, 'Pair gateway');
 }
+
+/** Restarts the app without the session that Auth had stored, as after a failure of Auth at startup. */
+export async function restartWithoutAuthSession(page) {
+    await page.evaluate(() => {
+        const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
+        authKeys.forEach((key) => localStorage.removeItem(key));
+    });
+    await page.reload();
+}

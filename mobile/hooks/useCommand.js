@@ -25,6 +25,13 @@ function getDisabledReason(resource, link) {
     return resource.online ? undefined : getErrorMessage({ code: 'DEVICE_OFFLINE' });
 }
 
+function describeFailure({ name }, result) {
+    const thermostatName = result.details?.thermostatName;
+    return thermostatName
+        ? `${name} is controlled by ${thermostatName}. Change that thermostat instead.`
+        : `${name}: ${getErrorMessage(result)}`;
+}
+
 function reportResult(resource, action, result) {
     if (result.status === 'queued') {
         showToast(`${resource.name} is asleep. It will change when it next wakes.`);
@@ -32,7 +39,7 @@ function reportResult(resource, action, result) {
         playHaptic('success');
     } else if (result.status !== 'confirmed' && result.errorCode !== 'COMMAND_SUPERSEDED') {
         playHaptic('error');
-        showToast(`${resource.name}: ${getErrorMessage(result)}`, { tone: 'error' });
+        showToast(describeFailure(resource, result), { tone: 'error' });
     }
 }
 

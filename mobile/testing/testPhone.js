@@ -1,16 +1,21 @@
 import { randomBytes } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { TextInput } from 'react-native';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState, TextInput } from 'react-native';
 import { createBackgroundTasksFake } from '../../dev/app/createBackgroundTasksFake';
 import { createBiometricsFake } from '../../dev/app/createBiometricsFake';
 import { createCameraFake } from '../../dev/app/createCameraFake';
 import { createPushFake } from '../../dev/app/createPushFake';
 import { unavailableBilling } from '../features/plans/unavailableBilling';
 import { createAppServices } from '../services/createAppServices';
+import { RELAY_DELAY_MS } from '../services/links/gatewayLink';
 import { createCloudFake } from './cloudFake';
 import { createDiscoveryFake } from './discoveryFake';
 
 export const TEST_LOGIN = { email: 'alex@example.com', password: 'a long password' };
+
+/** Long enough to connect over the relay, which sends each frame from a timer. */
+export const RELAY_CONNECT_MS = RELAY_DELAY_MS + 50;
 
 function createSecureStoreFake() {
     const values = new Map();
@@ -27,9 +32,26 @@ export function advanceTime(durationMs = 0) {
     return jest.advanceTimersByTimeAsync(durationMs);
 }
 
+export function installFakeTimers() {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+}
+
+/** Reports an `AppState` such as 'background' to the listeners added since the last `createTestPhone`. */
+export function emitAppState(appState) {
+    AppState.addEventListener.mock.calls.forEach(
+        ([eventName, listener]) => eventName === 'change' && listener(appState),
+    );
+}
+
+/** Reports a change of the phone's network, such as `{ type: 'CELLULAR' }`. */
+export function emitNetworkState(networkState) {
+    addNetworkStateListener.mock.lastCall[0](networkState);
+}
+
 /** Returns a signed-out phone with empty storage, on fake timers. Its `services` hold the real data layer. */
 export async function createTestPhone() {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    installFakeTimers();
+    AppState.addEventListener.mockClear();
     await AsyncStorage.clear();
     const cloud = createCloudFake();
     const entryServices = {

@@ -31,6 +31,9 @@ function FindStep({ onSelect }) {
     const { isReached: isLimitReached } = usePlanUsage().sites;
     const siteSheet = useSheet();
     const isBlocked = isLimitReached || Boolean(editDisabledReason);
+    const instruction = isLimitReached
+        ? 'To replace a gateway instead, first remove it in the network’s settings.'
+        : 'Switch the new gateway on and connect it to the router.';
 
     return (
         <>
@@ -38,7 +41,7 @@ function FindStep({ onSelect }) {
                 icon={Router}
                 isInactive={isBlocked}
                 title={isFirstSite ? 'Find your gateway' : 'Add another site'}
-                message={editDisabledReason ?? 'Switch the new gateway on and connect it to the router.'}
+                message={editDisabledReason ?? instruction}
             />
             <PlanLimitNotice limitName="sites" />
             {!isBlocked && (

@@ -1,8 +1,9 @@
 import { clampNumber } from '@ingle/domain/numbers';
 import { getResourceAttribute, getValue } from '@ingle/domain/resources';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Column } from '../../components/Column';
-import { Pill } from '../../components/Pill';
 import { PillGroup } from '../../components/PillGroup';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
@@ -11,6 +12,7 @@ import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
 import { gradients, spacing } from '../../constants/theme';
 import { usePreferences } from '../../hooks/usePreferences';
+import { capitalizeFirst } from '../../utils/formatText';
 import { describeAttribute, describeValue } from '../devices/describeValue';
 
 // The capability table's ranges for these measurements are too wide to drag across.
@@ -45,27 +47,48 @@ function NumberControl({ definition, sliderRange = definition, value = sliderRan
     );
 }
 
-function ChoiceControl({ label, definition: { values = [], isEvent }, value, formatValue, onChange, isDisabled }) {
-    const options = values.map((optionValue) => ({ value: optionValue, label: formatValue(optionValue) }));
+function ChoiceControl({ values, formatValue, ...groupProps }) {
     return (
         <Column style={styles.control}>
-            <Text variant="subtitle">{label}</Text>
-            {isEvent ? (
-                <Row gap={spacing.small} isWrapping>
-                    {options.map((option) => (
-                        <Pill
-                            key={option.value}
-                            label={option.label}
-                            haptic="impact"
-                            isDisabled={isDisabled}
-                            onPress={() => onChange(option.value)}
-                        />
-                    ))}
-                </Row>
-            ) : (
-                <PillGroup label={label} options={options} value={value} isDisabled={isDisabled} onChange={onChange} />
-            )}
-            {isEvent && value !== undefined && <Text variant="caption">Last: {formatValue(value)}</Text>}
+            <Text variant="subtitle">{groupProps.label}</Text>
+            <PillGroup
+                layout="fill"
+                options={values.map((value) => ({ value, label: formatValue(value) }))}
+                {...groupProps}
+            />
+        </Column>
+    );
+}
+
+/** `values` are events such as '1:press'. Each button gets a row of its gestures. */
+function EventControl({ values, value: lastValue, formatValue, onChange, isDisabled }) {
+    const events = values.map((value) => ({ value, buttonName: value.split(':')[0], gesture: value.split(':')[1] }));
+    const buttonNames = [...new Set(events.map(({ buttonName }) => buttonName))];
+
+    const renderEvent = ({ value, gesture }) => (
+        <Button
+            key={value}
+            isCompact
+            variant="secondary"
+            label={capitalizeFirst(gesture)}
+            aria-label={formatValue(value)}
+            haptic="impact"
+            isDisabled={isDisabled}
+            onPress={() => onChange(value)}
+        />
+    );
+
+    return (
+        <Column style={styles.control}>
+            {buttonNames.map((name) => (
+                <Column key={name} gap={spacing.small}>
+                    <Text variant="subtitle">Button {name}</Text>
+                    <ButtonRow>{events.filter(({ buttonName }) => buttonName === name).map(renderEvent)}</ButtonRow>
+                </Column>
+            ))}
+            <Text variant="caption" aria-live="polite">
+                {lastValue ? formatValue(lastValue) : 'Not pressed yet'}
+            </Text>
         </Column>
     );
 }
@@ -101,7 +124,8 @@ export function SimulatorControl({ resource, reference, onChange, isDisabled }) 
     if (definition.type === 'number') {
         return <NumberControl definition={definition} sliderRange={SLIDER_RANGES[attribute]} {...controlProps} />;
     }
-    return <ChoiceControl definition={definition} {...controlProps} />;
+    const Control = definition.isEvent ? EventControl : ChoiceControl;
+    return <Control values={definition.values} {...controlProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,23 +1,15 @@
-import { Cpu, Flame, FlaskConical, Radio, RadioTower, Router } from '../../components/icons';
+import { Cpu, Flame, FlaskConical, Router } from '../../components/icons';
 import { colors } from '../../constants/theme';
+import { RADIO_APPEARANCES } from '../inclusion/radioAppearance';
+
+function createRadioOption(kind, description) {
+    const { name, icon, color } = RADIO_APPEARANCES[kind];
+    return { subpath: `radio?kind=${kind}`, icon, color, title: `${name} device`, description, needsGateway: true };
+}
 
 const DEVICE_OPTIONS = [
-    {
-        subpath: 'radio?kind=zigbee',
-        icon: Radio,
-        color: colors.lightingAccent,
-        title: 'Zigbee device',
-        description: 'Lights, sensors, valves and more',
-        needsGateway: true,
-    },
-    {
-        subpath: 'radio?kind=zwave',
-        icon: RadioTower,
-        color: colors.statusInfo,
-        title: 'Z-Wave device',
-        description: 'Locks, thermostats, sirens and more',
-        needsGateway: true,
-    },
+    createRadioOption('zigbee', 'Lights, sensors, valves and more'),
+    createRadioOption('zwave', 'Locks, thermostats, sirens and more'),
     {
         subpath: 'kit',
         icon: Cpu,
@@ -65,6 +57,6 @@ export function getGatewayOption({ hasGateway }) {
         icon: Router,
         color: colors.coolAccent,
         title: 'Gateway',
-        description: hasGateway ? 'Add another site, such as a shop' : 'Runs your home, with or without internet',
+        description: hasGateway ? 'Add another site, such as a shop' : 'Runs your home day and night',
     };
 }

@@ -9,12 +9,12 @@ import { usePlanUsage } from '../plans/usePlanUsage';
  * Chooses the hub that a new device joins: the selected site, else the first gateway that is not offline, else the
  * embedded hub. `hubId` is undefined until that exists; `ensureHub()` creates it if needed and resolves to the id.
  */
-export function useNewDeviceHub() {
+export function useNewDeviceHub(initialHubId) {
     const { ensureEmbeddedHub } = useNetworkSession();
     const { editDisabledReason } = useNetwork();
     const { gateways, embeddedHub, isLoading } = useHubs();
     const { isReached: isLimitReached } = usePlanUsage().devices;
-    const [selectedHubId, selectHub] = useState(null);
+    const [selectedHubId, selectHub] = useState(initialHubId);
 
     const hub =
         gateways.find(({ id }) => id === selectedHubId) ??

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderApp } from '../../testing/renderApp';
 import { createTestHome, runInAct } from '../../testing/testHome';
 import { createTestPhone, TEST_LOGIN } from '../../testing/testPhone';
@@ -63,4 +64,31 @@ test('stores the developer flag at sign-up', async () => {
 
     await screen.findByText('Networks');
     expect(phone.getAccount().store.getState().profile).toMatchObject({ displayName: 'Alex', isDeveloper: true });
+});
+
+test('does not return to the last screen after a sign-out', async () => {
+    const home = await createTestHome();
+    await renderApp(home, home.getPath('settings'));
+    await runInAct(home.services.sessionManager.signOut);
+
+    await submitLogin(TEST_LOGIN);
+
+    expect(await screen.findByRole('heading', { name: 'Networks' })).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+});
+
+test('offers a retry when a screen throws', async () => {
+    const phone = await createTestPhone();
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    phone.services.SignInShortcuts = () => {
+        throw new Error('render failed');
+    };
+    await renderApp(phone, '/sign-in');
+    await screen.findByText('Something went wrong');
+    consoleError.mockRestore();
+
+    delete phone.services.SignInShortcuts;
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
 });

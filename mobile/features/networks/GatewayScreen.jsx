@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { HeroIcon } from '../../components/HeroIcon';
 import { Router, Tag } from '../../components/icons';
@@ -20,12 +19,12 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
 import { isConnected } from '../../services/links/linkStatus';
 import { goBack } from '../../utils/navigation';
-import { showToast } from '../../utils/toast';
 import { RadioStatusRows } from '../inclusion/RadioStatusRows';
 import { GatewayLocationRow } from '../rules/GatewayLocationRow';
 import { ConnectionBanner } from './ConnectionBanner';
 import { LinkChip } from './LinkChip';
 import { NoGatewayNote } from './NoGatewayNote';
+import { RemoveHubSheet } from './RemoveHubSheet';
 import { TimeZoneRow } from './TimeZoneRow';
 import { useHubSummary } from './useHubSummary';
 
@@ -47,12 +46,6 @@ function HubDetails({ hub }) {
     const removeSheet = useSheet();
     const isGateway = kind === 'gateway';
 
-    async function removeHub() {
-        await callFunction('removeHub', { hubId });
-        showToast(isGateway ? 'Gateway removed' : 'Devices removed', { tone: 'success' });
-        goBack();
-    }
-
     const header = (
         <PageHeader title={title} subtitle={isGateway ? 'Gateway' : 'Standing in for a gateway'}>
             <LinkChip hubId={hubId} />
@@ -64,7 +57,7 @@ function HubDetails({ hub }) {
             <Column align="center" gap={spacing.tiny}>
                 <HeroIcon icon={icon} size={HERO_SIZE} isInactive={!isConnected(link)} />
                 <Text variant="title" isCentered>
-                    {HEADLINES_BY_LINK_STATE[link.state]}
+                    {!isGateway && isConnected(link) ? 'Running on this phone' : HEADLINES_BY_LINK_STATE[link.state]}
                 </Text>
                 <Text color={colors.mutedText}>{statusText}</Text>
             </Column>
@@ -97,16 +90,7 @@ function HubDetails({ hub }) {
                 initialName={siteName}
                 onSubmit={(name) => callFunction('renameSite', { hubId, siteName: name })}
             />
-            <ConfirmSheet
-                {...removeSheet.sheetProps}
-                isDestructive
-                title={isGateway ? `Remove the gateway at ${siteName}?` : 'Remove this phone’s devices?'}
-                message="Its devices leave this network, and the scenes and rules that use them stop working."
-                confirmLabel="Remove"
-                onConfirm={removeHub}
-            >
-                {isGateway && <Text>To pair the gateway again, reset it first.</Text>}
-            </ConfirmSheet>
+            <RemoveHubSheet {...removeSheet.sheetProps} hub={hub} />
         </Screen>
     );
 }

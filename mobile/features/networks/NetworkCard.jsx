@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
@@ -45,15 +46,15 @@ export function NetworkCard() {
         <Card onPress={() => router.push(getPath())}>
             <Row>
                 <GradientIcon icon={getNetworkIcon(network)} gradient={gradients.accent} />
-                <Column gap={spacing.hairline} isFlexible>
-                    <Text variant="title" numberOfLines={3}>
-                        {network.name}
-                    </Text>
-                    <Text variant="caption">
-                        {joinDetails(isOwner ? 'Owner' : 'Member', siteCount > 1 && formatCount(siteCount, 'site'))}
-                    </Text>
-                </Column>
-                <LinkChip />
+                <Row gap={spacing.small} justify="space-between" isWrapping style={styles.heading}>
+                    <Column gap={spacing.hairline} style={styles.names}>
+                        <Text variant="title">{network.name}</Text>
+                        <Text variant="caption">
+                            {joinDetails(isOwner ? 'Owner' : 'Member', siteCount > 1 && formatCount(siteCount, 'site'))}
+                        </Text>
+                    </Column>
+                    <LinkChip />
+                </Row>
             </Row>
             <Divider />
             <Row>
@@ -67,3 +68,8 @@ export function NetworkCard() {
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    heading: { flex: 1 },
+    names: { flexShrink: 1 },
+});

@@ -34,7 +34,6 @@ function HubRow({ hub }) {
             title={title}
             subtitle={statusText}
             indicator={<LinkChip hubId={hub.id} />}
-            hasChevron
             onPress={() => router.push(getPath(`gateways/${hub.id}`))}
         />
     );

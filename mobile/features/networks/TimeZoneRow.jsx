@@ -9,13 +9,20 @@ import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
 import { getPhoneTimeZone } from '../../services/phoneTimeZone';
-import { formatTimeZone } from '../../utils/formatTime';
+import { formatTime, formatTimeZone } from '../../utils/formatTime';
 import { parseTimeZone } from './parseTimeZone';
 
 const timeZoneInputSchema = z
     .string()
     .transform(parseTimeZone)
     .refine(Boolean, 'Try the largest city in that time zone, such as London or New York.');
+
+function describeTimeZoneInput(text) {
+    const timeZone = parseTimeZone(text);
+    return timeZone
+        ? `It’s ${formatTime(Date.now(), timeZone)} in ${formatTimeZone(timeZone)} now.`
+        : `This phone is set to ${formatTimeZone(getPhoneTimeZone())}.`;
+}
 
 export function TimeZoneRow({ hubId }) {
     const { isOwner } = useNetwork();
@@ -40,9 +47,8 @@ export function TimeZoneRow({ hubId }) {
                 placeholder="London"
                 schema={timeZoneInputSchema}
                 onSubmit={(newTimeZone) => sendRequest(hubId, 'updateHubSettings', { timeZone: newTimeZone })}
-            >
-                <Note icon={Clock}>This phone is set to {formatTimeZone(getPhoneTimeZone())}.</Note>
-            </RenameSheet>
+                renderDetails={(text) => <Note icon={Clock}>{describeTimeZoneInput(text)}</Note>}
+            />
         </>
     );
 }

@@ -8,6 +8,9 @@ const REGIONS = ['Europe', 'America', 'Asia', 'Africa', 'Australia', 'Pacific', 
  */
 export function parseTimeZone(text) {
     const name = text
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/_/g, ' ')
         .trim()
         .toLowerCase()
         .replace(/\s*\/\s*/g, '/')

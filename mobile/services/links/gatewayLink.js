@@ -1,13 +1,16 @@
 import { SECOND_MS } from '@ingle/domain/durations';
 import { createStore } from 'zustand';
-import { createReferenceCounter, waitForState } from '../scheduling';
+import { applyTimeout, createReferenceCounter, waitForState } from '../scheduling';
 import { createGatewayPath } from './gatewayPath';
-import { isKeyRefusal } from './linkStatus';
+import { isConnected, isKeyRefusal } from './linkStatus';
 import { sendWithFailover } from './sendWithFailover';
 
 export const RELAY_DELAY_MS = SECOND_MS;
 export const OFFLINE_TIMEOUT_MS = 6 * SECOND_MS;
-const MAX_LOCAL_RETRY_DELAY_MS = 3 * SECOND_MS;
+// On slow mobile data, a relay handshake can succeed after the link has been shown as offline.
+const PROBE_TIMEOUT_MS = 20 * SECOND_MS;
+export const PATH_CHECK_TIMEOUT_MS = 2 * SECOND_MS;
+export const MAX_LOCAL_RETRY_DELAY_MS = 3 * SECOND_MS;
 
 const isSameAddress = (first, second) => first?.host === second?.host && first?.port === second?.port;
 
@@ -94,11 +97,20 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         recordRefusal(error);
     }
 
-    function handleConnectivityChange({ hintCount, isPermissionDenied }, previous) {
+    /** Heartbeats would take up to 10 s to notice that a change of network has cut the current path. */
+    function checkClient(checkedClient) {
+        applyTimeout(checkedClient.sendRequest('subscribe'), PATH_CHECK_TIMEOUT_MS, 'CONNECTION_LOST').catch(
+            (error) => client === checkedClient && handleClose(error),
+        );
+    }
+
+    function handleConnectivityChange({ hintCount, isPermissionDenied, networkType }, previous) {
         if (store.getState().state !== 'local') {
             startLocalPaths();
         } else if (isPermissionDenied) {
             reconnect();
+        } else if (networkType !== previous.networkType) {
+            checkClient(client);
         }
         if (!client && hintCount !== previous.hintCount) {
             relayPath.start(RELAY_DELAY_MS);
@@ -134,7 +146,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         retain,
         hasSession: () => client !== null,
         /** Connects for just long enough to learn the link state and receive a snapshot. */
-        probe: () => runRetained(waitForClient),
+        probe: () => runRetained(() => waitForState(store, isConnected, PROBE_TIMEOUT_MS)),
         sendRequest: (method, params) => runRetained(() => sendWithFailover({ waitForClient, method, params })),
         /** Shows an offline link as connecting while every path is tried again. */
         retry: () =>

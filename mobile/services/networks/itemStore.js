@@ -102,7 +102,7 @@ export function createItemStore(filterItem) {
 
         /** Replaces everything from `hubId` with `changes`. */
         replaceSnapshot(hubId, changes) {
-            collections.forEach(({ itemsByHubId }) => itemsByHubId.delete(hubId));
+            collections.forEach(({ itemsByHubId }) => itemsByHubId.get(hubId)?.clear());
             changes.forEach((change) => writeChange(hubId, change));
             invalidate();
         },
