@@ -1,10 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@ingle/domain/durations';
+import { getLocalTime } from '@ingle/domain/localTime';
 import { ruleSchema } from '@ingle/domain/rules/ruleSchema';
+import { EVERY_DAY, MONDAY_TO_FRIDAY } from '@ingle/domain/rules/schedule';
 import { sceneSchema } from '@ingle/domain/scenes/sceneSchema';
-import { tzOffset } from '@date-fns/tz';
 
-const WEEKDAYS = [1, 2, 3, 4, 5];
-const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const DEMO_LATITUDE = 51.5;
 const OFFSET_MINUTES_PER_DEGREE = 4;
 
@@ -66,7 +65,7 @@ const RULES_BY_ID = {
     },
     warmBathroom: {
         name: 'Warm bathroom',
-        schedule: { time: '06:30', days: WEEKDAYS },
+        schedule: { time: '06:30', days: MONDAY_TO_FRIDAY },
         actions: [turnOn('bathroomHeater')],
     },
     heaterTimer: {
@@ -104,7 +103,7 @@ const RULES_BY_ID = {
             createCondition('doorSensor', 'zone', 'eq', true),
         ],
         conditionJoin: 'any',
-        activeWindow: { startTime: '17:00', endTime: '23:00', days: WEEKDAYS },
+        activeWindow: { startTime: '17:00', endTime: '23:00', days: MONDAY_TO_FRIDAY },
         actions: [createAction('hallLight', 'level', 100)],
     },
     bedtimeButton: {
@@ -127,12 +126,14 @@ function scheduleOfficeVisits(demo) {
     scheduleAtAge(dayMinutes + 19, () => demo.setOnline('deskFan', true));
 }
 
+/** Returns coordinates that fit `timeZone`, so that the sun sets in the evening wherever the demo runs. */
+function getDemoCoordinates({ timeZone, endMs }) {
+    const { minuteOfDay } = getLocalTime(new Date(endMs).setUTCHours(12, 0), timeZone);
+    return { latitude: DEMO_LATITUDE, longitude: (minuteOfDay - 12 * 60) / OFFSET_MINUTES_PER_DEGREE };
+}
+
 export async function setUp(demo) {
-    // The longitude follows the time zone, so that the sun sets in the evening wherever the demo runs.
-    const longitude = tzOffset(demo.timeZone, new Date(demo.endMs)) / OFFSET_MINUTES_PER_DEGREE;
-    await demo.sendRequest('updateHubSettings', {
-        coordinates: { latitude: DEMO_LATITUDE, longitude: Math.min(longitude, 180) },
-    });
+    await demo.sendRequest('updateHubSettings', { coordinates: getDemoCoordinates(demo) });
     for (const [id, scene] of Object.entries(SCENES_BY_ID)) {
         await demo.writeDocument('scenes', { id, ...sceneSchema.parse(scene) });
     }

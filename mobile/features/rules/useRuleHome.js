@@ -33,7 +33,7 @@ export function useRuleHome(rule, extraResourceIds = []) {
         resourceHubIds,
         hubId: hub?.id,
         isOnGateway: hub?.kind === 'gateway',
-        isOffline: hub?.link.state === 'offline',
+        isOffline: hub !== undefined && (hub.link.state === 'offline' || !hub.link.hasSnapshot),
         nowMs: useNow(REFRESH_INTERVAL_MS),
         timeZone: hubStatus?.timeZone ?? getPhoneTimeZone(),
         coordinates: hubStatus?.coordinates ?? null,

@@ -6,6 +6,7 @@ import { colors } from '../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { getActiveColour } from '../devices/colourNames';
 import { ResourcePickerSheet } from '../devices/ResourcePickerSheet';
+import { useThermostatOutputIds } from './actions/useThermostatOutputIds';
 
 function captureResource(resource) {
     return captureActions(resource, getActiveColour(resource).temperatureK ? 'temperatureK' : 'hex');
@@ -13,6 +14,7 @@ function captureResource(resource) {
 
 /** Fills a scene from devices as they are now. Unticking a device restores the actions that it had before. */
 export function CurrentStateRow({ actions, onChange }) {
+    const outputIds = useThermostatOutputIds();
     const sheet = useSheet();
     const { originalActions, capturedIds = [] } = sheet.value ?? {};
 
@@ -41,7 +43,9 @@ export function CurrentStateRow({ actions, onChange }) {
                 {...sheet.sheetProps}
                 title="Use the current state"
                 subtitle="The scene brings back what you tick."
-                filter={(resource) => resource.online && captureResource(resource).length > 0}
+                filter={(resource) =>
+                    resource.online && !outputIds.includes(resource.id) && captureResource(resource).length > 0
+                }
                 selectedIds={capturedIds}
                 onSelect={toggleResource}
             />

@@ -2,9 +2,9 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { capitalizeFirst, joinDetails } from '../../../utils/formatText';
-import { getResourceName } from '../../scenes/actions/getResourceName';
-import { describeCondition, describeCurrentReading } from '../wording/describeCondition';
+import { describeCurrentReading, getConditionClause } from '../wording/describeCondition';
 import { describeActiveWindow } from '../wording/describeSchedule';
+import { formatSentence } from '../wording/sentenceParts';
 import { CONDITION_RESULT_PROPS } from './conditionResults';
 
 /** Shows the hub's current result for each condition, and for the active hours. */
@@ -20,11 +20,8 @@ export function ConditionStatusList({ rule, activity, home }) {
                     <ListRow
                         key={index}
                         {...CONDITION_RESULT_PROPS[activity.conditions[index].result]}
-                        title={getResourceName(home.getResource(condition.resourceId))}
-                        subtitle={joinDetails(
-                            describeCondition(condition, hysteresisMin, home),
-                            describeCurrentReading(condition, home),
-                        )}
+                        title={capitalizeFirst(formatSentence(getConditionClause(condition, hysteresisMin, home)))}
+                        subtitle={capitalizeFirst(describeCurrentReading(condition, home) ?? '')}
                     />
                 ))}
                 {activeWindow && (

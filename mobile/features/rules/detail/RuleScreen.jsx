@@ -51,14 +51,17 @@ function RuleDetail({ rule }) {
     const entrySheet = useSheet();
     const isLive = !home.isOffline && status?.fingerprint === getRuleFingerprint(rule);
 
+    // The status card already explains a rule that depends on one condition alone.
+    const hasSeveralParts = [...rule.conditions, rule.schedule, rule.activeWindow].filter(Boolean).length > 1;
+
     const listHeader = (
         <>
             <ConnectionBanner hubId={home.hubId} />
             <RuleStatusCard rule={rule} home={home} />
-            {isLive && status.activity && rule.conditions.length > 0 && (
+            {isLive && status.activity && hasSeveralParts && (
                 <ConditionStatusList rule={rule} activity={status.activity} home={home} />
             )}
-            <BacktestSection rule={rule} hubId={home.hubId} />
+            {!home.isOffline && <BacktestSection rule={rule} hubId={home.hubId} />}
             <SectionHeader title="Recent activity" />
         </>
     );

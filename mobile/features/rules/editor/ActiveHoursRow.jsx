@@ -1,9 +1,9 @@
+import { EVERY_DAY } from '@ingle/domain/rules/schedule';
 import { timeWindowSchema } from '@ingle/domain/timeWindow';
 import { Clock } from '../../../components/icons';
 import { TimeWindowEditor } from '../../../components/TimeWindowEditor';
 import { describeActiveWindow } from '../wording/describeSchedule';
 import { OptionalPartRow } from './OptionalPartRow';
-import { EVERY_DAY } from './ruleDraft';
 
 const DEFAULT_WINDOW = { startTime: '22:00', endTime: '06:00', days: EVERY_DAY };
 

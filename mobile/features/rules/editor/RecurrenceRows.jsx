@@ -4,6 +4,7 @@ import { DateRow } from '../../../components/DateRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Stepper } from '../../../components/Stepper';
+import { spacing } from '../../../constants/theme';
 import { formatCount } from '../../../utils/formatText';
 import { describeInterval } from '../wording/describeSchedule';
 
@@ -24,7 +25,7 @@ export function RecurrenceRows({ schedule, today, onChange }) {
     return (
         <ListGroup>
             {isIntervalOpen ? (
-                <ListRow title="Every" trailing={intervalStepper} />
+                <ListRow title="Every" trailing={intervalStepper} style={{ paddingVertical: spacing.tiny }} />
             ) : (
                 <ListRow
                     title="Repeats"

@@ -53,7 +53,9 @@ export function RuleEditor({ initialDraft, savedRule }) {
         }
     }
 
-    const duplicateRule = () => router.push(getPath(getDraftSubpath({ ...draft, name: getCopyName(name) })));
+    function duplicateRule() {
+        router.replace(getPath(getDraftSubpath({ ...initialDraft, name: getCopyName(savedRule.name) })));
+    }
 
     const header = (
         <PageHeader

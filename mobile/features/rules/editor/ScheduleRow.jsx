@@ -1,10 +1,9 @@
 import { getLocalTime } from '@ingle/domain/localTime';
-import { scheduleSchema } from '@ingle/domain/rules/schedule';
+import { EVERY_DAY, scheduleSchema } from '@ingle/domain/rules/schedule';
 import { CalendarClock, CalendarPlus } from '../../../components/icons';
 import { capitalizeFirst } from '../../../utils/formatText';
 import { describeRecurrence, describeSchedule } from '../wording/describeSchedule';
 import { OptionalPartRow } from './OptionalPartRow';
-import { EVERY_DAY } from './ruleDraft';
 import { ScheduleForm } from './ScheduleForm';
 
 const DEFAULT_SCHEDULE = scheduleSchema.parse({ time: '07:00', days: EVERY_DAY });

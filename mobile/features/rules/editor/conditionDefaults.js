@@ -1,4 +1,5 @@
 import { roundToStep } from '@ingle/domain/numbers';
+import { getValue } from '@ingle/domain/resources';
 import { getDefinition, getInitialValue, listReferences } from '../../scenes/actions/attributeChoices';
 
 // Wide enough to cover the noise of common sensors.
@@ -22,13 +23,19 @@ export function updateThreshold(condition, changes) {
         : { ...updated, deadband: roundToStep(updated.value / 2, 0.5) };
 }
 
-/** A colour rarely equals an exact value, so it is not offered as a condition. */
-export function listConditionReferences(resource) {
-    return listReferences(resource).filter(
-        (reference) =>
-            reference.capability !== 'colour' &&
-            (reference.capability === 'button' || getDefinition(resource, reference).values?.length !== 1),
+/** Leaves out what cannot change, and colours, which rarely equal an exact value. */
+function isUsefulCondition(resource, reference) {
+    const { capability, attribute } = reference;
+    if (attribute === 'powerSource') {
+        return getValue(resource, capability, attribute) === 'mains';
+    }
+    return (
+        capability === 'button' || (capability !== 'colour' && getDefinition(resource, reference).values?.length !== 1)
     );
+}
+
+export function listConditionReferences(resource) {
+    return listReferences(resource).filter((reference) => isUsefulCondition(resource, reference));
 }
 
 function getProposedDeadband({ capability, attribute }) {

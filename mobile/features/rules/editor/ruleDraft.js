@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { suggestRuleName } from '../wording/describeRule';
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-
 // An empty name stands for the suggested one, which follows the draft.
 const draftSchema = ruleFieldsSchema.extend({ name: ruleFieldsSchema.shape.name.catch('') });
 const EMPTY_FIELDS = { name: '', enabled: true, conditions: [], actions: [] };

@@ -1,10 +1,12 @@
 import { getLocalTime } from '@ingle/domain/localTime';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { CalendarClock } from '../../../components/icons';
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { ListScreen } from '../../../components/ListScreen';
+import { PillGroup } from '../../../components/PillGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { spacing } from '../../../constants/theme';
@@ -15,6 +17,14 @@ import { formatRelativeDay, getPhoneTimeZone } from '../../../utils/formatTime';
 import { useStaticHome } from '../useStaticHome';
 import { UpcomingChangeRow, UpcomingRunRow } from './UpcomingRow';
 import { useUpcomingEvents } from './useUpcomingEvents';
+
+const SOURCE_OPTIONS = [
+    { value: 'all', label: 'Everything' },
+    { value: 'rule', label: 'Rules' },
+    { value: 'thermostat', label: 'Thermostats' },
+];
+
+const getSource = ({ ruleId }) => (ruleId ? 'rule' : 'thermostat');
 
 function NoEvents({ isLoading, error, onRetry, onCreate }) {
     const { isOwner, editDisabledReason } = useNetwork();
@@ -42,10 +52,13 @@ export function UpcomingList({ header, rules, onCreate }) {
     const hubStatuses = useHubItems('hubStatus');
     const home = useStaticHome();
     const nowMs = useNow();
+    const [source, setSource] = useState('all');
+    const hasBothSources = new Set(events.map(getSource)).size > 1;
     const findRule = ({ ruleId }) => rules.find(({ id }) => id === ruleId);
 
     const rows = events
         .filter((event) => findRule(event) || home.getResource(event.resourceId))
+        .filter((event) => !hasBothSources || source === 'all' || getSource(event) === source)
         .map((event) => {
             const timeZone = hubStatuses.find(({ id }) => id === event.hubId)?.timeZone ?? getPhoneTimeZone();
             return { ...event, timeZone };
@@ -73,6 +86,14 @@ export function UpcomingList({ header, rules, onCreate }) {
         );
     }
 
+    const listHeader = (
+        <>
+            {error && <ErrorState isCompact error={error} title="This list may be out of date" onRetry={refetch} />}
+            {hasBothSources && (
+                <PillGroup label="Show" layout="scroll" options={SOURCE_OPTIONS} value={source} onChange={setSource} />
+            )}
+        </>
+    );
     return (
         <ListScreen
             header={header}
@@ -81,11 +102,8 @@ export function UpcomingList({ header, rules, onCreate }) {
             data={rows}
             keyExtractor={({ ruleId, resourceId, at }) => `${ruleId ?? resourceId}/${at}`}
             renderItem={renderRow}
-            ListHeaderComponent={
-                error && rows.length > 0 ? (
-                    <ErrorState isCompact error={error} title="This list may be out of date" onRetry={refetch} />
-                ) : null
-            }
+            ItemSeparatorComponent={null}
+            ListHeaderComponent={rows.length > 0 && (hasBothSources || error) ? listHeader : null}
             ListEmptyComponent={<NoEvents isLoading={isLoading} error={error} onRetry={refetch} onCreate={onCreate} />}
         />
     );

@@ -1,10 +1,8 @@
 import { hasAttribute, hasCapability } from '@ingle/domain/resources';
+import { EVERY_DAY, MONDAY_TO_FRIDAY } from '@ingle/domain/rules/schedule';
 import { DoorOpen, Droplets, Lightbulb, Lock, Radar, Snowflake, Sunrise, Sunset } from '../../../components/icons';
 import { colors } from '../../../constants/theme';
 import { isLight, isWritable } from '../../devices/resourceState';
-import { EVERY_DAY } from '../editor/ruleDraft';
-
-const WEEKDAYS = [1, 2, 3, 4, 5];
 
 const isSwitchable = (resource) => isWritable(resource, 'onOff');
 const isSwitchableLight = (resource) => isLight(resource) && isSwitchable(resource);
@@ -63,10 +61,12 @@ export const RULE_TEMPLATES = [
         color: colors.heatAccent,
         isDevice: (resource) => resource.category === 'heater' && isSwitchable(resource),
         createRules: ({ device }) => [
-            createOnRule(device, `${device.name} on in the morning`, { schedule: { time: '06:30', days: WEEKDAYS } }),
+            createOnRule(device, `${device.name} on in the morning`, {
+                schedule: { time: '06:30', days: MONDAY_TO_FRIDAY },
+            }),
             {
                 name: `${device.name} off again`,
-                schedule: { time: '08:00', days: WEEKDAYS },
+                schedule: { time: '08:00', days: MONDAY_TO_FRIDAY },
                 actions: [createAction(device, 'onOff', false)],
             },
         ],
@@ -105,7 +105,7 @@ export const RULE_TEMPLATES = [
         ],
     },
     {
-        title: 'Bathroom fan after a shower',
+        title: 'Fan that clears the steam',
         icon: Droplets,
         color: colors.statusInfo,
         isDevice: isFan,

@@ -1,14 +1,11 @@
-import { useHubSelector } from '../../../hooks/useHubSelector';
+import { useThermostatOutputIds } from '../../scenes/actions/useThermostatOutputIds';
 import { useRules } from '../useRules';
 import { useStaticHome } from '../useStaticHome';
 import { findRuleIdeas } from './findRuleIdeas';
 
-/** Returns the templates that fit the home. A relay that a thermostat drives refuses commands, so it is left out. */
 export function useRuleIdeas() {
     const { resources } = useStaticHome();
-    const outputIds = useHubSelector('thermostats', (thermostats) =>
-        thermostats.flatMap(({ outputIds = [] }) => outputIds),
-    );
+    const outputIds = useThermostatOutputIds();
     return findRuleIdeas(
         resources.filter(({ id }) => !outputIds.includes(id)),
         useRules().rules,

@@ -3,9 +3,10 @@ import { getRequiredDurationMs, isButtonCondition } from '@ingle/domain/rules/co
 import { formatTemperature } from '../../../utils/formatNumber';
 import { capitalizeFirst } from '../../../utils/formatText';
 import { formatDuration } from '../../../utils/formatTime';
+import { describeButton, describeGesture } from '../../devices/attributeWordings';
 import { describeAttribute, describeValue } from '../../devices/describeValue';
 import { getResourceName } from '../../scenes/actions/getResourceName';
-import { emphasizeName, emphasizeValue, formatSentence, lowercaseFirst } from './sentenceParts';
+import { emphasizeName, emphasizeValue, lowercaseFirst } from './sentenceParts';
 
 // `home` is `{ getResource, getZoneName, temperatureUnit }`.
 
@@ -24,9 +25,11 @@ const NAMED_MEASUREMENTS = [
     'thermostat.coolSetpointC',
 ];
 
+const PARTICIPLES = { is: 'been', 'is set to': 'been set to', has: 'had', detects: 'detected', reports: 'reported' };
+
 const VERBS = {
     'occupancy.occupied': 'has',
-    'button.event': 'has',
+
     'colour.hex': 'is set to',
     'colour.temperatureK': 'is set to',
     'fan.mode': 'is set to',
@@ -37,14 +40,14 @@ const VERBS = {
     'alarm.type': 'reports',
 };
 
-/** A sensor named only for its room, such as "Office motion", reads better as the room. */
-function getSubject({ capability }, resource, { getZoneName }) {
+/** Returns the room of a sensor that is named only for it, such as "Office motion", and otherwise undefined. */
+function findRoomName({ capability }, resource, { getZoneName }) {
     if (!resource?.zoneId || !ROOM_CAPABILITIES.includes(capability)) {
-        return getResourceName(resource);
+        return undefined;
     }
     const zoneName = getZoneName(resource.zoneId);
     const ownName = resource.name.toLowerCase().replace(zoneName.toLowerCase(), '').trim();
-    return GENERIC_SENSOR_NAME.test(ownName) ? zoneName : resource.name;
+    return GENERIC_SENSOR_NAME.test(ownName) ? zoneName : undefined;
 }
 
 /** Returns `{ verb, state }`, such as "is" and "below 4°". Without `op`, `value` is a reading. */
@@ -75,12 +78,19 @@ function describeDuration(condition, hysteresisMin) {
 /** Returns the parts of "Office has no motion for 10 min". */
 export function getConditionClause(condition, hysteresisMin, home) {
     const resource = home.getResource(condition.resourceId);
+    const roomName = findRoomName(condition, resource, home);
+    const subject = emphasizeName(roomName ?? getResourceName(resource));
     const { verb, state } = getPredicate(condition, resource, home);
-    return [
-        emphasizeName(getSubject(condition, resource, home)),
-        ` ${verb} `,
-        emphasizeValue(state + describeDuration(condition, hysteresisMin)),
-    ];
+    if (isButtonCondition(condition)) {
+        const [buttonId, gesture] = condition.value.split(':');
+        return [
+            emphasizeValue(`${lowercaseFirst(describeButton(buttonId))} is ${describeGesture(gesture)}`),
+            ' on ',
+            subject,
+        ];
+    }
+    const subjectVerb = condition.capability === 'occupancy' && !roomName ? 'detects' : verb;
+    return [subject, ` ${subjectVerb} `, emphasizeValue(state + describeDuration(condition, hysteresisMin))];
 }
 
 /** Returns "No motion for 10 min". */
@@ -89,10 +99,11 @@ export function describeCondition(condition, hysteresisMin, home) {
     return capitalizeFirst(state) + describeDuration(condition, hysteresisMin);
 }
 
-/** Returns "Office has no motion", without any duration. */
-export function describeComparison(condition, home) {
-    const comparison = condition.op === 'absentFor' ? { ...condition, op: 'eq', value: false } : condition;
-    return formatSentence(getConditionClause(comparison, 0, home));
+/** Returns "Office has had no motion", which "since" and a time can follow. */
+export function describeOngoingState(condition, home) {
+    const resource = home.getResource(condition.resourceId);
+    const { verb, state } = getPredicate(condition, resource, home);
+    return `${findRoomName(condition, resource, home) ?? getResourceName(resource)} has ${PARTICIPLES[verb]} ${state}`;
 }
 
 /** Returns a reading as "no motion" or "19.5°". */

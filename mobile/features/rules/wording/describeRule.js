@@ -28,12 +28,12 @@ function splitAction(action, { getResource, temperatureUnit }) {
 }
 
 /** Returns one clause for each distinct command: "turn off Lamp and Fan". */
-function getActionClauses(actions, home, getObject) {
+function getActionClauses(actions, home) {
     const groupsByWording = new Map();
     for (const action of actions) {
         const [before, after] = splitAction(action, home);
         const group = groupsByWording.get(before + after) ?? { before, after, objects: [] };
-        group.objects.push([getObject(action)]);
+        group.objects.push([emphasizeName(getResourceName(home.getResource(action.resourceId)))]);
         groupsByWording.set(before + after, group);
     }
     return [...groupsByWording.values()].map(({ before, after, objects }) => [
@@ -43,13 +43,23 @@ function getActionClauses(actions, home, getObject) {
     ]);
 }
 
+/** Returns "lock it" or "turn it off". */
+function getPronounClause(action, home) {
+    return [
+        splitAction(action, home)
+            .join('it')
+            .replace(/^turn (on|off) it/, 'turn it $1'),
+    ];
+}
+
 function getEffectParts(rule, home) {
     const isAboutOneDevice = rule.conditions.length > 0 && listRuleResourceIds(rule).length === 1;
-    const getObject = ({ resourceId }) =>
-        isAboutOneDevice ? 'it' : emphasizeName(getResourceName(home.getResource(resourceId)));
+    const namedActions = rule.actions.slice(0, MAX_NAMED_ACTION_COUNT);
     const unnamedCount = rule.actions.length - MAX_NAMED_ACTION_COUNT;
     const clauses = [
-        ...getActionClauses(rule.actions.slice(0, MAX_NAMED_ACTION_COUNT), home, getObject),
+        ...(isAboutOneDevice
+            ? namedActions.map((action) => getPronounClause(action, home))
+            : getActionClauses(namedActions, home)),
         unnamedCount > 0 && [`run ${formatCount(unnamedCount, 'more action')}`],
         rule.shouldNotifyOwner && ['send a ', emphasizeName('notification')],
     ].filter(Boolean);

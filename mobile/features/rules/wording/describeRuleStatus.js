@@ -10,7 +10,7 @@ import {
     formatTime,
     formatTimestamp,
 } from '../../../utils/formatTime';
-import { describeComparison, getConditionClause } from './describeCondition';
+import { describeOngoingState, getConditionClause } from './describeCondition';
 import { describeActiveWindow } from './describeSchedule';
 import { formatSentence } from './sentenceParts';
 
@@ -70,7 +70,7 @@ function describeDuration(rule, activity, home) {
         .sort((first, second) => first.dueAt - second.dueAt);
     const { condition, trueSinceMs, dueAt } = counts.at(rule.conditionJoin === 'all' ? -1 : 0);
     const isEmptyRoom = condition.capability === 'occupancy' && condition.value !== true;
-    const detail = `${describeComparison(condition, home)} since ${formatTimestamp(trueSinceMs, home.nowMs, home.timeZone)}`;
+    const detail = `${describeOngoingState(condition, home)} since ${formatTimestamp(trueSinceMs, home.nowMs, home.timeZone)}`;
     const proviso = isEmptyRoom ? 'if still empty' : 'if nothing changes';
     return describeCountdown({ startMs: trueSinceMs, endMs: dueAt, proviso, detail }, home);
 }
@@ -82,10 +82,7 @@ function describeNextOccurrence({ conditions }, { nextOccurrenceAt: at }, { nowM
     return {
         kind: 'scheduled',
         title: `Next: ${formatRelativeDay(at, nowMs, timeZone)} ${formatTime(at, timeZone)}`,
-        detail:
-            conditions.length > 0
-                ? 'Its conditions are checked at that moment.'
-                : 'It runs with or without the internet.',
+        detail: conditions.length > 0 ? 'Its conditions are checked then.' : 'It runs with or without the internet.',
     };
 }
 
@@ -104,12 +101,13 @@ function describeActivity(rule, status, home) {
     const { activity } = status;
     const results = activity.conditions.map(({ result }) => result);
     const isWindowClosed = activity.windowState?.isOpen === false;
-    const isCounting =
-        !rule.schedule && activity.isArmed && activity.result === 'undetermined' && results.includes('counting');
+    const canFire = !rule.schedule && (activity.isArmed || activity.deadlineAt !== null);
+    const isCounting = canFire && activity.result === 'undetermined' && results.includes('counting');
     if (results.includes('unknown') && !(isCounting && rule.conditionJoin === 'any')) {
         return describeUnknownCondition(rule.conditions[results.indexOf('unknown')], home);
     }
-    if (activity.deadlineAt !== null) {
+    // A count can defer the decision past the deadline.
+    if (activity.deadlineAt !== null && !(isCounting && activity.deadlineAt <= home.nowMs)) {
         return describeDelay(rule, activity, home);
     }
     if (rule.schedule) {

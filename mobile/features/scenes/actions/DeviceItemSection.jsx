@@ -9,6 +9,7 @@ import { showToast } from '../../../utils/toast';
 import { ResourcePickerSheet } from '../../devices/ResourcePickerSheet';
 import { DeviceItemRow } from './DeviceItemRow';
 import { DeviceItemSheet } from './DeviceItemSheet';
+import { useThermostatOutputIds } from './useThermostatOutputIds';
 
 /**
  * Lists and edits the actions or the conditions of an editor, as `itemType` describes them. `hubId` limits the
@@ -16,10 +17,16 @@ import { DeviceItemSheet } from './DeviceItemSheet';
  */
 export function DeviceItemSection({ title, itemType, items, onChange, hubId, errorMessage, header, children }) {
     const { hubs } = useHubs();
+    const outputIds = useThermostatOutputIds();
     const pickerSheet = useSheet();
     const itemSheet = useSheet();
     const { index: editedIndex, item: editedItem } = itemSheet.value ?? {};
     const siteName = hubs.length > 1 && hubs.find(({ id }) => id === hubId)?.siteName;
+
+    function isSelectable(resource) {
+        const isRefused = itemType.sendsCommands && outputIds.includes(resource.id);
+        return !isRefused && (!hubId || resource.hubId === hubId) && itemType.listReferences(resource).length > 0;
+    }
 
     function openPicker() {
         if (items.length < itemType.maxCount) {
@@ -69,9 +76,7 @@ export function DeviceItemSection({ title, itemType, items, onChange, hubId, err
                 {...pickerSheet.sheetProps}
                 title={itemType.pickerTitle}
                 subtitle={siteName ? `A rule stays within one site: ${siteName}` : undefined}
-                filter={(resource) =>
-                    (!hubId || resource.hubId === hubId) && itemType.listReferences(resource).length > 0
-                }
+                filter={isSelectable}
                 onSelect={(resource) => itemSheet.open({ item: itemType.createItem(resource) })}
             />
             {editedItem && (

@@ -11,6 +11,7 @@ export const ACTION_ITEM_TYPE = {
     pickerTitle: 'What should change?',
     attributeLabel: 'What to change',
     maxCount: MAX_ACTION_COUNT,
+    sendsCommands: true,
     listReferences: listActionReferences,
     createItem: createAction,
     describeItem: describeAction,

@@ -64,7 +64,7 @@ export function getInitialValue(resource, reference) {
         return clampNumber(roundToStep(currentValue || DEFAULT_NUMBERS[reference.attribute], step), min, max);
     }
     if (reference.attribute === 'hex') {
-        return currentValue ?? swatches.warmWhite;
+        return swatches.warmWhite;
     }
     return type === 'boolean' ? true : listValueChoices(resource, reference)[0];
 }

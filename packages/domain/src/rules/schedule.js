@@ -12,6 +12,8 @@ import {
     weekdaysSchema,
 } from '../localTime.js';
 
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 export const MAX_INTERVAL_WEEKS = 52;
 export const MAX_SUN_OFFSET_MINUTES = 720;
 

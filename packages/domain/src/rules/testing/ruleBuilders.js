@@ -1,4 +1,6 @@
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+import { EVERY_DAY } from '../schedule.js';
+
+export { EVERY_DAY };
 
 export const IS_COLD = { resourceId: 'room', capability: 'temperature', op: 'lt', value: 18 };
 export const HAS_MOTION = { resourceId: 'motion', capability: 'occupancy', op: 'eq', value: true };

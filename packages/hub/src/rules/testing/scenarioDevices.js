@@ -13,7 +13,12 @@ function listInitialReports(resourceId, valuesByCapability) {
 
 function describeDevice(id, valuesByCapability) {
     const listAttributes = (capability) =>
-        Object.fromEntries(Object.keys(CAPABILITIES[capability]).map((attribute) => [attribute, {}]));
+        Object.fromEntries(
+            Object.entries(CAPABILITIES[capability]).map(([attribute, { values }]) => [
+                attribute,
+                values ? { values } : {},
+            ]),
+        );
     const constraints = Object.fromEntries(
         Object.keys(valuesByCapability).map((capability) => [capability, listAttributes(capability)]),
     );
