@@ -113,6 +113,13 @@ test('redeemInvite rejects a used code', async () => {
     await assertErrorCode(secondGuest.callFunction('redeemInvite', { code }), 'INVITE_USED');
 });
 
+test('redeemInvite tells a member who opens their invite again that they have joined', async () => {
+    const { code, guest } = await createInvitedGuest();
+    await guest.callFunction('redeemInvite', { code });
+
+    await assertErrorCode(guest.callFunction('redeemInvite', { code }), 'ALREADY_MEMBER');
+});
+
 test('redeemInvite rejects an expired code', async () => {
     const { code, guest } = await createInvitedGuest();
     await expireInvite(code);

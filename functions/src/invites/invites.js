@@ -6,17 +6,20 @@ import { getInviteReference } from '../documents.js';
 
 const ERROR_CODE_BY_STATE = { used: 'INVITE_USED', expired: 'INVITE_EXPIRED', revoked: 'INVITE_REVOKED' };
 
-/** Returns the invite with its times in epoch milliseconds, or throws the reason why it cannot be redeemed. */
-export async function requireOpenInvite(transaction, inviteReference) {
+/** Returns the invite with its times in epoch milliseconds. */
+export async function requireInvite(transaction, inviteReference) {
     const data = (await transaction.get(inviteReference)).data();
     if (!data) {
         throw new IngleError('INVITE_UNKNOWN', 'No invite has this code');
     }
-    const invite = {
+    return {
         ...data,
         expiresAt: data.expiresAt.toMillis(),
         accessExpiresAt: data.accessExpiresAt?.toMillis() ?? null,
     };
+}
+
+export function assertInviteOpen(invite) {
     const state = getInviteState(invite, Date.now());
     if (state !== 'open') {
         throw new IngleError(ERROR_CODE_BY_STATE[state], `The invite has state=${state}`);
@@ -28,10 +31,11 @@ export async function requireOpenInvite(transaction, inviteReference) {
 export function updateOpenInvite({ firestore, id: networkId }, code, changes) {
     const inviteReference = getInviteReference(firestore, code);
     return firestore.runTransaction(async (transaction) => {
-        const invite = await requireOpenInvite(transaction, inviteReference);
+        const invite = await requireInvite(transaction, inviteReference);
         if (invite.networkId !== networkId) {
-            throw new IngleError('INVITE_UNKNOWN', 'No invite has this code');
+            throw new IngleError('INVITE_UNKNOWN', `networkId=${networkId} has no invite with this code`);
         }
+        assertInviteOpen(invite);
         transaction.update(inviteReference, changes);
     });
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { requireProfile } from '../authorization.js';
 import { getInviteReference, getNetworkReference, requireDocument } from '../documents.js';
 import { activateMembership } from '../members/memberships.js';
-import { requireOpenInvite } from './invites.js';
+import { assertInviteOpen, requireInvite } from './invites.js';
 import { recordRedemptionAttempt } from './recordRedemptionAttempt.js';
 
 /** An open invite already counts against `memberLimit`, so redeeming it needs no limit check. */
@@ -16,13 +16,14 @@ export const redeemInvite = {
         await recordRedemptionAttempt(firestore, userId);
         const inviteReference = getInviteReference(firestore, code);
         return firestore.runTransaction(async (transaction) => {
-            const invite = await requireOpenInvite(transaction, inviteReference);
+            const invite = await requireInvite(transaction, inviteReference);
             const networkReference = getNetworkReference(firestore, invite.networkId);
             const network = await requireDocument(transaction, networkReference);
             const membership = await transaction.get(networkReference.collection('memberships').doc(userId));
             if (membership.get('status') === 'active') {
                 throw new IngleError('ALREADY_MEMBER', `${membership.ref.path} is already active`);
             }
+            assertInviteOpen(invite);
 
             const grant = grantSchema.parse(invite);
             activateMembership(transaction, networkReference, { userId, profile, role: 'member', grant });
