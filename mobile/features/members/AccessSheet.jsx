@@ -41,9 +41,10 @@ export function AccessSheet({
 }) {
     const { canEdit, editDisabledReason } = useNetwork();
     const home = useGrantContext();
-    const { grant, isDirty, setGrant, setAccessMode } = useGrantDraft(savedGrant);
+    const { grant, initialGrant, isDirty, setGrant, setAccessMode } = useGrantDraft(savedGrant);
     const { listProps, isSearchable, setSearchText } = useAccessList({
         grant,
+        initialGrant,
         home,
         isDisabled: !canEdit,
         onChange: setGrant,

@@ -14,12 +14,15 @@ const MIN_SEARCHABLE_COUNT = 12;
 const ZONE_LEVELS = ['none', 'view', 'control'];
 
 /** Returns the `listProps` of the access sheet: one row for each zone or device whose level can be chosen. */
-export function useAccessList({ grant, home, isDisabled, onChange }) {
+export function useAccessList({ grant, initialGrant, home, isDisabled, onChange }) {
     const getZoneName = useZoneNames();
     const [searchText, setSearchText] = useState('');
     const isZoneList = grant.accessMode === 'zones';
     const hasLevels = grant.accessMode !== 'all' || grant.canControl;
     const items = hasLevels ? selectGrantItems(grant, home) : [];
+
+    // Ranked by the saved grant, so that a row does not move when its level changes.
+    const getRank = ({ id }) => (initialGrant.resourceIds.includes(id) ? 0 : 1);
 
     function listMatchingResources() {
         return items
@@ -27,7 +30,9 @@ export function useAccessList({ grant, home, isDisabled, onChange }) {
             .filter(({ name, zoneName }) => matchesSearch(searchText, name, zoneName))
             .sort(
                 (first, second) =>
-                    first.zoneName.localeCompare(second.zoneName) || first.name.localeCompare(second.name),
+                    getRank(first) - getRank(second) ||
+                    first.zoneName.localeCompare(second.zoneName) ||
+                    first.name.localeCompare(second.name),
             );
     }
 

@@ -19,5 +19,6 @@ export function useGrantDraft(savedGrant) {
         });
     }
 
-    return { grant, isDirty: JSON.stringify(grant) !== JSON.stringify(initialGrant), setGrant, setAccessMode };
+    const isDirty = JSON.stringify(grant) !== JSON.stringify(initialGrant);
+    return { grant, initialGrant, isDirty, setGrant, setAccessMode };
 }
