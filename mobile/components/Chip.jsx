@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radii, sizes, spacing, withAlpha } from '../constants/theme';
 import { PressableScale } from './PressableScale';
@@ -5,7 +6,14 @@ import { Text } from './Text';
 
 const CHIP_HEIGHT = 26;
 
-export function Chip({ icon: Icon, label, color = colors.accentText, onPress, style, ...containerProps }) {
+export const Chip = memo(function Chip({
+    icon: Icon,
+    label,
+    color = colors.accentText,
+    onPress,
+    style,
+    ...containerProps
+}) {
     const chip = (
         <View style={[styles.chip, { backgroundColor: withAlpha(color, opacities.tint) }, style]}>
             {Icon && <Icon size={sizes.chipIcon} color={color} />}
@@ -23,7 +31,7 @@ export function Chip({ icon: Icon, label, color = colors.accentText, onPress, st
             {chip}
         </PressableScale>
     );
-}
+});
 
 const styles = StyleSheet.create({
     chip: {

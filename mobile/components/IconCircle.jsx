@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, createGlowShadow, getContentColor, opacities, radii, sizes, withAlpha } from '../constants/theme';
 
 const ICON_SIZE_RATIO = sizes.icon / sizes.touchTarget;
 
 /** An icon on a tint of `color`, or on `color` itself with a glow when `isFilled`. */
-export function IconCircle({
+export const IconCircle = memo(function IconCircle({
     icon: Icon,
     color = colors.accentText,
     size = sizes.touchTarget,
@@ -25,7 +26,7 @@ export function IconCircle({
             {children}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },

@@ -1,9 +1,9 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
 /** A glow behind its parent's content. `ellipse` is `{ cx, cy, rx, ry }`, in points or percentages of the parent. */
-export function RadialGlow({ color, opacity = 1, ellipse }) {
+export const RadialGlow = memo(function RadialGlow({ color, opacity = 1, ellipse }) {
     const gradientId = useId();
     return (
         <View aria-hidden style={styles.glow}>
@@ -19,7 +19,7 @@ export function RadialGlow({ color, opacity = 1, ellipse }) {
             </Svg>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, durations, sizes, spacing, withAlpha } from '../constants/theme';
+import { useDelayedFlag } from '../hooks/useDelayedFlag';
 import { Card } from './Card';
 import { IconCircle } from './IconCircle';
 import { PressableScale } from './PressableScale';
@@ -11,10 +12,10 @@ const ICON_SIZE = 40;
 const ICON_OFFSET = TILE_PADDING + 1 - (sizes.touchTarget - ICON_SIZE) / 2;
 
 function LevelFill({ fraction, color }) {
-    const widthStyle = useAnimatedStyle(() => ({
-        width: withTiming(`${fraction * 100}%`, { duration: durations.stateChangeMs }),
+    const scaleStyle = useAnimatedStyle(() => ({
+        transform: [{ scaleX: withTiming(fraction, { duration: durations.stateChangeMs }) }],
     }));
-    return <Animated.View style={[styles.fill, { backgroundColor: withAlpha(color, 0.12) }, widthStyle]} />;
+    return <Animated.View style={[styles.fill, { backgroundColor: withAlpha(color, 0.12) }, scaleStyle]} />;
 }
 
 /** A grid tile. The icon and `corner` overlay the card as siblings, so that each can be a separate control. */
@@ -36,13 +37,14 @@ export function Tile({
     style,
     ...cardProps
 }) {
+    const isSlow = useDelayedFlag(isPending);
     const iconCircle = (
         <IconCircle
             icon={icon}
             color={isOffline ? colors.mutedText : color}
             size={ICON_SIZE}
             isFilled={isActive && !isOffline}
-            isLoading={isPending}
+            isLoading={isSlow}
         />
     );
 
@@ -87,7 +89,7 @@ const styles = StyleSheet.create({
     tile: { flexGrow: 1 },
     card: { flexGrow: 1, gap: 1, padding: TILE_PADDING, paddingTop: TILE_PADDING + ICON_SIZE + spacing.small },
     offline: { backgroundColor: colors.transparent, borderStyle: 'dashed', borderColor: colors.strongBorder },
-    fill: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+    fill: { position: 'absolute', inset: 0, transformOrigin: 'left' },
     icon: {
         position: 'absolute',
         top: ICON_OFFSET,

@@ -4,12 +4,13 @@ import { roundToStep } from '@ingle/domain/numbers';
 import { formatDayOfMonth, formatHour, formatWeekday } from '../../utils/formatTime';
 
 const TICK_STEP_FACTORS = [1, 2, 5, 10];
+const TARGET_INTERVAL_COUNT = 3.5;
 const QUARTER_DAY_TIMES = ['00:00', '06:00', '12:00', '18:00'];
 const MONDAY = 1;
 
 /** Returns evenly spaced round values, at least two and `minStep` apart, that span `min` to `max`. */
 export function getValueTicks(min, max, minStep) {
-    const roughStep = Math.max((max - min) / 3, minStep);
+    const roughStep = Math.max((max - min) / TARGET_INTERVAL_COUNT, minStep);
     const magnitude = 10 ** Math.floor(Math.log10(roughStep));
     const step = TICK_STEP_FACTORS.find((factor) => factor * magnitude >= roughStep) * magnitude;
     const firstIndex = Math.floor(min / step);

@@ -10,6 +10,7 @@ import { Slider } from '../../../components/Slider';
 import { Text } from '../../../components/Text';
 import { ToggleTrack } from '../../../components/ToggleTrack';
 import { colors, gradients, spacing } from '../../../constants/theme';
+import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
 import { useNow } from '../../../hooks/useNow';
 import { formatPercent } from '../../../utils/formatNumber';
 import { formatTimestamp } from '../../../utils/formatTime';
@@ -38,6 +39,7 @@ function describeDetail(resource, nowMs) {
 export function PowerCard({ resource, command }) {
     const { sendCommand, getPendingValue, isPending, disabledReason } = command;
     const [previewPercent, setPreviewPercent] = useState(null);
+    const isSlow = useDelayedFlag(isPending);
     const nowMs = useNow();
 
     const powerCapability = getPowerCapability(resource);
@@ -64,14 +66,14 @@ export function PowerCard({ resource, command }) {
                         icon={Power}
                         color={activeColor ?? colors.secondaryText}
                         isFilled={Boolean(activeColor)}
-                        isLoading={isPending}
+                        isLoading={isSlow}
                     />
                     <Column gap={1} isFlexible>
                         <Text variant="subtitle">
                             {describePowerState(getValue(resource, powerCapability), getPendingValue(powerCapability))}
                         </Text>
                         <Text variant="caption" color={activeColor}>
-                            {isPending ? 'Waiting for the device' : describeDetail(resource, nowMs)}
+                            {isSlow ? 'Waiting for the device' : describeDetail(resource, nowMs)}
                         </Text>
                     </Column>
                     {level && (
