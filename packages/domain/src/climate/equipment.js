@@ -13,28 +13,29 @@ const createHeaterLimits = (maxStartsPerHour) => ({
 
 /**
  * `tuning` is for the PI controller; equipment without it uses a deadband.
- * `preheat.delayMs` is the time before the room starts to move, and `initialCPerHour` the rate until one is learned.
+ * A recovery takes `preheat.delayMs`, in which the emitter warms up and the room settles, plus its distance at the
+ * learned rate, which is `initialCPerHour` at first.
  */
 export const EQUIPMENT = {
     radiator: {
         limits: createHeaterLimits(4),
-        tuning: { dutyPerC: 0.5, emitterGain: 1, emitterLagMinutes: 40, integralMinutes: 18 },
-        preheat: { delayMs: 15 * MINUTE_MS, initialCPerHour: 2.5, maxLeadMs: 3 * HOUR_MS },
+        tuning: { dutyPerC: 0.65, emitterGain: 2, emitterLagMinutes: 30, integralMinutes: 17 },
+        preheat: { delayMs: 45 * MINUTE_MS, initialCPerHour: 2.5, maxLeadMs: 3 * HOUR_MS },
     },
     forcedAir: {
         limits: createHeaterLimits(5),
-        tuning: { dutyPerC: 0.15, emitterGain: 0.25, emitterLagMinutes: 3, integralMinutes: 15 },
-        preheat: { delayMs: 10 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
+        tuning: { dutyPerC: 0.25, emitterGain: 1, emitterLagMinutes: 15, integralMinutes: 12 },
+        preheat: { delayMs: 25 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
     },
     electric: {
         limits: createHeaterLimits(6),
-        tuning: { dutyPerC: 0.18, emitterGain: 0.25, emitterLagMinutes: 10, integralMinutes: 15 },
-        preheat: { delayMs: 10 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
+        tuning: { dutyPerC: 0.25, emitterGain: 1, emitterLagMinutes: 12, integralMinutes: 14 },
+        preheat: { delayMs: 25 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
     },
     underfloor: {
         limits: createHeaterLimits(3),
-        tuning: { dutyPerC: 2, emitterGain: 3, emitterLagMinutes: 45, integralMinutes: 20 },
-        preheat: { delayMs: 90 * MINUTE_MS, initialCPerHour: 1, maxLeadMs: 6 * HOUR_MS },
+        tuning: { dutyPerC: 3, emitterGain: 3.2, emitterLagMinutes: 35, integralMinutes: 30 },
+        preheat: { delayMs: 135 * MINUTE_MS, initialCPerHour: 1, maxLeadMs: 6 * HOUR_MS },
     },
     heatPump: {
         limits: COMPRESSOR_LIMITS,

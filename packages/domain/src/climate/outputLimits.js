@@ -19,7 +19,8 @@ function getEarliestStartAt(output, oppositeOutputs, limits) {
 
 /**
  * Applies the interlock, the minimum on and off times and the start limit to `demands`.
- * `outputs[role]` is `{ isOn, isOnline, changedAt, startTimes }`, where `isOn` holds until the output confirms off.
+ * `outputs[role]` is `{ isOn, isStopping, isOnline, changedAt, startTimes }`. An output that was told to turn off
+ * is both on and stopping until it confirms: it may be in either state, so nothing may start.
  * `stoppedRoles` turn off at once. Returns the desired state of each output, and when each deferred switch is due.
  */
 export function applyOutputLimits({
@@ -44,7 +45,12 @@ export function applyOutputLimits({
         const limits = role === 'cooler' ? COMPRESSOR_LIMITS : EQUIPMENT[equipmentType].limits;
         // Without airflow a duct heater overheats and a cooling coil freezes.
         const isFanMissing = outputs.fan?.isOnline === false;
-        if (stoppedRoles.includes(role) || isFanMissing || oppositeOutputs.some(({ isOn }) => isOn)) {
+        if (
+            output.isStopping ||
+            stoppedRoles.includes(role) ||
+            isFanMissing ||
+            oppositeOutputs.some(({ isOn }) => isOn)
+        ) {
             desired[role] = false;
         } else if (demands[role] === output.isOn) {
             desired[role] = output.isOn;

@@ -119,11 +119,9 @@ function getHoldEndsAt(requestedState, end, time) {
 
 /** Holds the current setpoints until `end`, which matches `holdEndSchema`. */
 export function setHold(requestedState, end, time) {
-    if (isVacationActive(requestedState, time.nowMs)) {
-        throw new IngleError('VACATION_ACTIVE', 'The end of a hold cannot be set during a vacation');
-    }
-    if (!isProgramRunning(requestedState)) {
-        throw new IngleError('PROGRAM_OFF', 'A hold requires program.isEnabled=true');
+    // One error for both, so that a member with a partial grant does not learn of a vacation.
+    if (isVacationActive(requestedState, time.nowMs) || !isProgramRunning(requestedState)) {
+        throw new IngleError('PROGRAM_NOT_RUNNING', `A hold of type=${end.type} requires a running program`);
     }
     const endsAt = getHoldEndsAt(requestedState, end, time);
     assertFutureTime(endsAt ?? Infinity, time);

@@ -5,7 +5,7 @@ import { getMean, roundToStep } from '@ingle/domain/numbers';
 import { DAY_COUNTS_BY_PERIOD } from '../history/historyFeature.js';
 import { getOverlapMs, listRuns } from './runHistory.js';
 
-const BAND_BUCKETS_MS = { week: HOUR_MS, month: 4 * HOUR_MS };
+const BAND_BUCKETS_MS = { week: HOUR_MS, month: DAY_MS };
 const USUAL_DAY_COUNT = 7;
 const ON_TARGET_TOLERANCE_C = 0.5;
 
@@ -55,10 +55,22 @@ function getSetpointPoints(states, direction) {
         .filter(({ value }, index, points) => value !== (points[index - 1]?.value ?? null));
 }
 
+const getStateAt = (states, timeMs) => states.findLast(({ at }) => at <= timeMs);
+
+/** A month of daily swings is unreadable on a phone, so each day becomes its mean. */
+function getDailyMeans(points, days) {
+    return days.flatMap(({ startMs, endMs }) => {
+        const dayPoints = points.filter(({ at }) => at >= startMs && at < endMs);
+        const values = dayPoints.flatMap(({ value }) => value ?? []);
+        const value = values.length > 0 ? roundToStep(getMean(values), 0.01) : null;
+        return dayPoints.length > 0 ? { at: startMs, value } : [];
+    });
+}
+
 /** Returns the share of the time, while on and not Away, in which the room did not fall short of its setpoints. */
 function getOnTargetFraction(roomPoints, states) {
     const scores = roomPoints.flatMap(({ at, value }) => {
-        const state = states.findLast((candidate) => candidate.at <= at);
+        const state = getStateAt(states, at);
         const shortfallsC = Object.keys(DIRECTIONS)
             .filter((direction) => getActiveSetpointC(state, direction) !== null)
             .map((direction) => DIRECTIONS[direction].sign * (getActiveSetpointC(state, direction) - value));
@@ -117,13 +129,17 @@ export function getThermostatChart(context, { record, getTime }, period) {
     const runs = listRuns(context, record.id, { startMs: Math.min(days[0].startMs, range.startMs), endMs: time.nowMs });
     const roomPoints = getRoomPoints(context, record, range);
     const states = listStates(context, record.id, range);
+    const isAveraged = period === 'month';
 
     function describeDirection(direction) {
         const visibleRuns = runs[direction]
             .filter(({ endMs }) => endMs > range.startMs)
             .map(({ startMs, endMs }) => ({ startMs: Math.max(startMs, range.startMs), endMs }));
+        const sampleSetpoint = ({ at }) => ({ at, value: getActiveSetpointC(getStateAt(states, at), direction) });
         return {
-            setpointPoints: getSetpointPoints(states, direction),
+            setpointPoints: isAveraged
+                ? getDailyMeans(roomPoints.map(sampleSetpoint), days)
+                : getSetpointPoints(states, direction),
             intervals: period === 'day' ? visibleRuns : summarizeRuns(visibleRuns, range, BAND_BUCKETS_MS[period]),
             dailyRuntimes: days
                 .slice(-Math.max(dayCount, USUAL_DAY_COUNT))
@@ -134,7 +150,8 @@ export function getThermostatChart(context, { record, getTime }, period) {
 
     return {
         ...range,
-        roomPoints,
+        isAveraged,
+        roomPoints: isAveraged ? getDailyMeans(roomPoints, days) : roomPoints,
         onTargetFraction: getOnTargetFraction(roomPoints, states),
         heating: describeDirection('heating'),
         cooling: describeDirection('cooling'),

@@ -70,8 +70,11 @@ export function createClimateFeature(context) {
                 if (isOutputReport) {
                     thermostat.equipment.recordOutputReport(change);
                 }
-                // A repeated reading matters only from a sensor that had gone silent.
-                if (isOutputReport || change.isChanged || thermostat.isMissingSource) {
+                if (
+                    isOutputReport ||
+                    change.isChanged ||
+                    thermostat.readingsCollector.recordRepeatedReport(change.resource)
+                ) {
                     thermostat.requestEvaluation();
                 }
             }

@@ -31,7 +31,7 @@ export function createOutputDriver({ clock, commands, history, registry, storage
         const changedAt = resource.changedAt.onOff ?? 0;
         const wasEverOn = isOn || history.getValueAt(series, changedAt) === true;
         const ageMs = wasEverOn ? Math.max(clock.getWallTimeMs() - changedAt, 0) : DAY_MS;
-        return { isOn, changedAt: getUptimeMs() - ageMs, startTimes: [] };
+        return { isOn, isStopping: false, changedAt: getUptimeMs() - ageMs, startTimes: [] };
     }
 
     function getOutputState(resource) {
@@ -41,10 +41,12 @@ export function createOutputDriver({ clock, commands, history, registry, storage
 
     function recordSwitch(resource, isOn) {
         const state = getOutputState(resource);
-        if (isOn && !state.isOn) {
-            state.startTimes = [...state.startTimes, getUptimeMs()].slice(-STORED_START_COUNT);
+        if (isOn) {
+            // The confirmation of a start replaces the time at which it was commanded.
+            const earlierTimes = state.isOn ? state.startTimes.slice(0, -1) : state.startTimes;
+            state.startTimes = [...earlierTimes, getUptimeMs()].slice(-STORED_START_COUNT);
         }
-        Object.assign(state, { isOn, changedAt: getUptimeMs() });
+        Object.assign(state, { isOn, isStopping: isOn && state.isStopping, changedAt: getUptimeMs() });
     }
 
     function listOutputs() {
@@ -58,17 +60,26 @@ export function createOutputDriver({ clock, commands, history, registry, storage
         return !resource.online || lastCommandsById.get(resource.id)?.hasFailed === true;
     }
 
+    /** Commits that an output is about to switch, because it may do so even if the hub crashes or hears no answer. */
+    function storeIntent(resource, isOn) {
+        const state = getOutputState(resource);
+        if (isOn === state.isOn || state.isStopping) {
+            return;
+        }
+        if (isOn) {
+            recordSwitch(resource, true);
+        } else {
+            state.isStopping = true;
+        }
+        thermostat.saveState();
+        storage.commit();
+    }
+
     async function switchOutput(resource, isOn) {
         const previousCommand = lastCommandsById.get(resource.id);
         const command = { isOn, sentAtMs: getUptimeMs(), isAnswered: false, hasFailed: previousCommand?.hasFailed };
         lastCommandsById.set(resource.id, command);
-        const isStarting = isOn && !getOutputState(resource).isOn;
-        if (isStarting) {
-            // A crash right after the command must not lose the fact that the output may be on.
-            recordSwitch(resource, true);
-            thermostat.saveRecord();
-            storage.commit();
-        }
+        storeIntent(resource, isOn);
         const options =
             isOn && resource.constraints.onOff.on.supportsTimeout ? { timeoutSeconds: DEVICE_TIMEOUT_SECONDS } : {};
         const action = { resourceId: resource.id, capability: 'onOff', value: isOn };
@@ -116,10 +127,11 @@ export function createOutputDriver({ clock, commands, history, registry, storage
             const offsetMs = nowMs - getUptimeMs();
             const outputs = {};
             for (const { role, resource } of listOutputs()) {
-                const { isOn, changedAt, startTimes } = getOutputState(resource);
+                const { isOn, isStopping, changedAt, startTimes } = getOutputState(resource);
                 outputs[role] = {
                     id: resource.id,
                     isOn,
+                    isStopping,
                     isOnline: resource.online,
                     isRunning: resource.online && getValue(resource, 'onOff') === true,
                     isFaulty: isFaulty(resource),

@@ -4,11 +4,12 @@ import { getMean } from '@ingle/domain/numbers';
 import { getValue } from '@ingle/domain/resources';
 import { getOverlapMs, listRuns } from './runHistory.js';
 
-/** Returns a function that gathers the `readings` of `decideThermostat` from the hub's live state. */
+/** Gathers the `readings` of `decideThermostat` from the hub's live state. */
 export function createReadingsCollector(context, thermostat, thermostatsById) {
     const { clock, registry } = context;
     const { record, resource } = thermostat;
     const anchorsByKey = new Map();
+    let isMissingSource = false;
 
     /** Returns a past timestamp as the wall clock would give it now, so that its age survives a clock step. */
     function correctTimestamp(key, timestampMs, nowMs) {
@@ -19,19 +20,21 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
         return nowMs - Math.round(monotonicMs - anchorsByKey.get(key).monotonicMs);
     }
 
+    const getLastSeenAt = ({ id, lastSeen }, nowMs) => correctTimestamp(`seen/${id}`, lastSeen ?? 0, nowMs);
+
     function readSensor(sensor, nowMs) {
         const temperatureC = getValue(sensor, 'temperature');
         return {
             temperatureC,
             humidityPercent: getValue(sensor, 'humidity'),
             isOnline: sensor.online && temperatureC !== undefined,
-            lastSeenAt: correctTimestamp(`seen/${sensor.id}`, sensor.lastSeen ?? 0, nowMs),
+            lastSeenAt: getLastSeenAt(sensor, nowMs),
         };
     }
 
-    function readDemandSource({ id, online, lastSeen, kind }, nowMs) {
-        const lastSeenAt = kind === 'virtual' ? nowMs : correctTimestamp(`seen/${id}`, lastSeen ?? 0, nowMs);
-        return { id, isOnline: online, lastSeenAt, ...thermostatsById.get(id)?.heatDemand };
+    function readDemandSource(source, nowMs) {
+        const lastSeenAt = source.kind === 'virtual' ? nowMs : getLastSeenAt(source, nowMs);
+        return { id: source.id, isOnline: source.online, lastSeenAt, ...thermostatsById.get(source.id)?.heatDemand };
     }
 
     function getHumidityPercent(usableSensors) {
@@ -44,12 +47,13 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
         return getOverlapMs(listRuns(context, record.id, range).heating, range) / DAY_MS;
     }
 
-    return function collectReadings(nowMs) {
+    function collectReadings(nowMs) {
         const { temperatureSensorIds, windowContactIds, demandThermostatIds } = record.settings;
         const isVirtual = record.type !== 'device';
         const sensors = temperatureSensorIds.map((id) => readSensor(registry.getResource(id), nowMs));
         const demandSources = demandThermostatIds.map((id) => readDemandSource(registry.getResource(id), nowMs));
         const usableSources = listUsableSources([...sensors, ...demandSources], nowMs);
+        isMissingSource = usableSources.length < sensors.length + demandSources.length;
         const isFallbackStarting = usableSources.length === 0 && record.memory.regulation.fallbackDuty === null;
         return {
             sensors,
@@ -61,7 +65,7 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
                     id,
                     openedAt: correctTimestamp(`opened/${id}`, changedAt.zone, nowMs),
                 })),
-            isMissingSource: usableSources.length < sensors.length + demandSources.length,
+
             isOnline: resource.online,
             humidityPercent: getHumidityPercent(usableSources),
             deviceTemperatureC: isVirtual || !resource.online ? null : (getValue(resource, 'temperature') ?? null),
@@ -69,5 +73,13 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
             outputs: isVirtual ? thermostat.equipment.readOutputs(nowMs) : {},
             recentDuty: isFallbackStarting ? getRecentDuty(nowMs) : null,
         };
-    };
+    }
+
+    /** Notes a report that changed nothing. Returns whether it matters, because its sensor may have been silent. */
+    function recordRepeatedReport(source) {
+        getLastSeenAt(source, clock.getWallTimeMs());
+        return isMissingSource;
+    }
+
+    return { collectReadings, recordRepeatedReport };
 }

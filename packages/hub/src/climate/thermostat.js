@@ -63,7 +63,7 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         const nowMs = clock.getMonotonicMs();
         if (!isEqual(summary, lastStored?.summary) || nowMs - lastStored.atMs >= STATE_STORE_INTERVAL_MS) {
             lastStored = { summary, atMs: nowMs };
-            storage.putDeferredDocument('thermostatStates', splitRecord(record).state);
+            thermostat.saveState();
         }
     }
 
@@ -117,8 +117,7 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
             thermostat.saveRecord();
         }
         const { type, memory } = record;
-        const readings = collectReadings(time.nowMs);
-        thermostat.isMissingSource = readings.isMissingSource;
+        const readings = thermostat.readingsCollector.collectReadings(time.nowMs);
         const decision = decideThermostat({
             type,
             requestedState,
@@ -170,11 +169,12 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         resource,
         traits: readTraits(),
         status: null,
-        isMissingSource: false,
+
         heatDemand: { needsHeat: false, isFrostActive: false },
         getTime,
         requestEvaluation,
         addLogEntry: changeLog.addEntry,
+        saveState: () => storage.putDeferredDocument('thermostatStates', splitRecord(record).state),
 
         saveRecord() {
             const { configuration, state } = splitRecord(record);
@@ -222,7 +222,7 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
             });
         },
     };
-    const collectReadings = createReadingsCollector(context, thermostat, thermostatsById);
+    thermostat.readingsCollector = createReadingsCollector(context, thermostat, thermostatsById);
     thermostat.equipment = (record.type === 'device' ? createDeviceWriter : createOutputDriver)(context, thermostat);
     return thermostat;
 }

@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isHeatingMode } from '@ingle/domain/climate/setpoints';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
+import { getMean } from '@ingle/domain/numbers';
+import { getValue } from '@ingle/domain/resources';
+import { checkRandomScenarios } from './testing/randomScenario.js';
+
+const HEATING_ROLES = ['heater', 'auxiliaryHeater'];
+const MAIN_ROLES = [...HEATING_ROLES, 'cooler'];
+const MAX_STARTS_PER_HOUR = { radiator: 4, forcedAir: 5, electric: 6, underfloor: 3, heatPump: 3 };
+
+const isRunning = (relay) => relay.isOnline && relay.getValue();
+const getResource = ({ home }, { id }) => home.context.registry.getResource(id);
+
+function getLimits({ equipmentType }, role) {
+    const type = role === 'cooler' ? 'heatPump' : equipmentType;
+    return { maxStartCount: MAX_STARTS_PER_HOUR[type], minimumMs: (type === 'heatPump' ? 5 : 3) * MINUTE_MS };
+}
+
+/** The hub publishes a new mode or setpoint just after it has switched the outputs for it. */
+async function readPublishedState(scenario) {
+    await Promise.resolve();
+    return { ...getResource(scenario, scenario.thermostat).state.thermostat };
+}
+
+function isSensorLost(scenario) {
+    const { home, sensor } = scenario;
+    return !getResource(scenario, sensor).online || home.clock.getMonotonicMs() - sensor.reportedAt >= 2 * HOUR_MS;
+}
+
+test('invariant 1: heater and cooler are never on together', () =>
+    checkRandomScenarios({
+        checkState({ relays }) {
+            assert.ok(!(isRunning(relays.cooler) && HEATING_ROLES.some((role) => isRunning(relays[role]))));
+        },
+    }));
+
+test('invariant 1: a changeover waits 10 min, also when commands and reports are lost', () =>
+    checkRandomScenarios({
+        hasUnreliableRelays: true,
+        checkSwitch({ relays, sensor }, role, { at, value }) {
+            const isFrostException = role !== 'cooler' && !relays.cooler.isOnline && sensor.getValue() < 7;
+            if (!value || role === 'fan' || isFrostException) {
+                return;
+            }
+            for (const opposite of (role === 'cooler' ? HEATING_ROLES : ['cooler']).map((name) => relays[name])) {
+                assert.equal(opposite.getValue(), false);
+                assert.ok(at - (opposite.changes.at(-1)?.at ?? -Infinity) >= 10 * MINUTE_MS);
+            }
+        },
+    }));
+
+test('invariant 2: the minimum off time and the start limit always hold', () =>
+    checkRandomScenarios({
+        hasUnreliableRelays: true,
+        checkSwitch(scenario, role, { at, value }) {
+            const { changes } = scenario.relays[role];
+            const { maxStartCount, minimumMs } = getLimits(scenario, role);
+            if (value && role !== 'fan') {
+                assert.ok(at - (changes.at(-2)?.at ?? -Infinity) >= minimumMs);
+                assert.ok(
+                    changes.filter((change) => change.value && at - change.at <= HOUR_MS).length <= maxStartCount,
+                );
+            }
+        },
+    }));
+
+test('invariant 2: only mode off, a window pause or a fault cuts the minimum on time short', () =>
+    checkRandomScenarios({
+        async checkSwitch(scenario, role, { at, value }) {
+            const { relays, sensor, contact } = scenario;
+            if (value || role === 'fan' || at - relays[role].changes.at(-2).at >= getLimits(scenario, role).minimumMs) {
+                return;
+            }
+            const wasJustOn = (name) => relays[name].getValue() || relays[name].changes.at(-1)?.at === at;
+            const isConflict = wasJustOn('cooler') && HEATING_ROLES.some(wasJustOn);
+            const isFault = isConflict || isSensorLost(scenario) || sensor.getValue() > 35 || !relays.fan.isOnline;
+            if (!isFault && !scenario.isRestarting) {
+                const isPaused = contact.getValue() || at - contact.changes.at(-1)?.at <= 30 * SECOND_MS;
+                assert.ok(isPaused || (await readPublishedState(scenario)).mode === 'off');
+            }
+        },
+    }));
+
+test('invariant 3: without a sensor only the fallback heats, and an alert is raised', () =>
+    checkRandomScenarios({
+        checkState(scenario) {
+            const { equipmentType, relays, thermostat } = scenario;
+            const hasFallback = equipmentType !== 'electric' && isHeatingMode(thermostat.getState().mode);
+            if (isSensorLost(scenario)) {
+                assert.ok(!(hasFallback ? ['cooler'] : MAIN_ROLES).some((role) => isRunning(relays[role])));
+            }
+        },
+        async checkEnd({ home, sensor, relays, thermostat }) {
+            sensor.isSilent = true;
+            await home.runFor(2 * HOUR_MS);
+            assert.ok(thermostat.listAlertReasons().includes('sensorLost'));
+
+            const samples = [];
+            while (samples.length < 300) {
+                home.clock.runTimersUntil(home.clock.getWallTimeMs() + 61 * SECOND_MS);
+                samples.push(Number(HEATING_ROLES.some((role) => isRunning(relays[role]))));
+            }
+            // The samples can cover a part of one more cycle.
+            assert.ok(getMean(samples) <= 0.33);
+
+            await sensor.setOnline(true);
+            assert.ok(!thermostat.listAlertReasons().includes('sensorLost'));
+        },
+    }));
+
+test('invariant 4: an output is corrected, and rejects a direct command with the name of its thermostat', () =>
+    checkRandomScenarios({
+        async checkState({ home, heater }) {
+            const result = await home.owner.executeCommand({ resourceId: heater.id, capability: 'onOff', value: true });
+            assert.deepEqual(result, {
+                status: 'failed',
+                errorCode: 'OUTPUT_IN_USE',
+                details: { thermostatName: 'Study' },
+            });
+        },
+        async checkEnd({ home, sensor, contact, relays, heater, cooler, thermostat }) {
+            sensor.isSilent = false;
+            await Promise.all([sensor, ...Object.values(relays)].map((device) => device.setOnline(true)));
+            await Promise.all([contact.setValue(false), sensor.setValue(12)]);
+            await thermostat.startCommand('mode', 'heat');
+            await thermostat.startCommand('heatSetpointC', 30);
+
+            await Promise.all([heater.setValue(false), cooler.setValue(true)]);
+            await home.runFor(HOUR_MS + MINUTE_MS);
+
+            assert.deepEqual([heater.getValue(), cooler.getValue()], [true, false]);
+        },
+    }));
+
+test('invariant 5: a running relay has a fresh 30 min timeout, and a sensor above 35 °C stops heating', () =>
+    checkRandomScenarios({
+        checkState(scenario) {
+            const { home, sensor, relays } = scenario;
+            for (const { commands } of Object.values(relays).filter(isRunning)) {
+                assert.deepEqual(commands.at(-1).options, { timeoutSeconds: 1800 });
+                assert.ok(home.clock.getMonotonicMs() - commands.at(-1).at < 30 * MINUTE_MS);
+            }
+            if (!isSensorLost(scenario) && sensor.getValue() > 35) {
+                assert.ok(!HEATING_ROLES.some((role) => isRunning(relays[role])));
+            }
+        },
+    }));
+
+const ENDINGS = {
+    'the gateway shuts down': ({ home }) => home.stop(),
+    'the thermostat is removed': ({ home, thermostat }) =>
+        home.context.devices.removeDevice(thermostat.deviceId, { isForced: true }),
+    'its last sensor is removed': ({ home, sensor }) => home.context.devices.removeDevice(sensor.deviceId),
+};
+
+for (const [ending, runEnding] of Object.entries(ENDINGS)) {
+    test(`invariant 5: outputs turn off and stay off when ${ending}`, () =>
+        checkRandomScenarios({
+            async checkEnd(scenario) {
+                const relays = MAIN_ROLES.map((role) => scenario.relays[role]);
+
+                await runEnding(scenario);
+                const changeCount = relays.flatMap(({ changes }) => changes).length;
+                await scenario.home.clock.advanceBy(HOUR_MS);
+
+                assert.ok(!relays.some(isRunning));
+                assert.equal(relays.flatMap(({ changes }) => changes).length, changeCount);
+            },
+        }));
+}
+
+test('invariant 6: auxiliary heat starts only when far below or stalled, and the fan runs with any output', () =>
+    checkRandomScenarios({
+        checkState(scenario) {
+            const { relays, thermostat } = scenario;
+            const isFanNeeded =
+                getValue(getResource(scenario, thermostat), 'fan') === 'on' ||
+                MAIN_ROLES.some((role) => isRunning(relays[role]));
+            assert.ok(!isFanNeeded || !relays.fan.isOnline || relays.fan.getValue());
+        },
+        async checkSwitch(scenario, role, { at, value }) {
+            const { sensor, heater, fan } = scenario;
+            assert.ok(!value || role === 'fan' || fan.getValue());
+            if (value && role === 'auxiliaryHeater') {
+                const isStalled = heater.getValue() && at - heater.changes.at(-1).at >= 30 * MINUTE_MS;
+                const { mode, heatSetpointC } = await readPublishedState(scenario);
+                assert.ok(mode === 'emergencyHeat' || isStalled || heatSetpointC - sensor.getValue() >= 2);
+            }
+        },
+    }));
