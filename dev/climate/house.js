@@ -1,10 +1,12 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { EQUIPMENT_TYPES } from '@ingle/domain/climate/equipment';
 import { parseInput } from '@ingle/domain/errors';
 import { parseTimeOfDay } from '@ingle/domain/localTime';
 import { STEP_SECONDS } from '@ingle/hub/simulated/climate/thermalModel';
 import { z } from 'zod';
 
+export const REFERENCE_DIRECTORY = join(import.meta.dirname, 'houses');
 export const COMFORT_SETPOINT_C = 21;
 const SETBACK_SETPOINT_C = 18;
 
@@ -45,4 +47,17 @@ export function getScheduledSetpointC({ setpointProfile }, elapsedSeconds) {
     }
     const currentMinute = (elapsedSeconds / 60) % (24 * 60);
     return DAILY_PROGRAM.findLast(({ minuteOfDay }) => minuteOfDay <= currentMinute)?.setpointC ?? SETBACK_SETPOINT_C;
+}
+
+export async function readReferenceHouses() {
+    const fileNames = await readdir(REFERENCE_DIRECTORY);
+    return Promise.all(fileNames.sort().map((fileName) => readHouse(join(REFERENCE_DIRECTORY, fileName))));
+}
+
+/** Returns how much more energy than the baseline a thermostat may use on this house. */
+export function getEnergyAllowancePercent({ setpointProfile, equipmentType }) {
+    if (setpointProfile === 'constant') {
+        return 1;
+    }
+    return equipmentType === 'underfloor' ? 8 : 3;
 }

@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@ingle/domain/durations';
 import { getValue } from '@ingle/domain/resources';
 import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
+import { createMemoryStore } from '@ingle/hub/storage/memoryStore';
 import { createTestClock } from '@ingle/hub/testing/testClock';
 import { startTestHub } from '@ingle/hub/testing/testHub';
+import { createBatchingStore } from '../demo/batchingStore.js';
 import { COMFORT_SETPOINT_C, DAILY_PROGRAM } from './house.js';
 import { runHouse } from './runHouse.js';
 
@@ -33,7 +35,11 @@ async function setUpThermostat(owner, { equipmentType, setpointProfile }, sensor
 /** Runs a house against the real hub, with one virtual thermostat on a virtual clock. */
 export async function simulateHub(house) {
     const clock = createTestClock(MONDAY_MS);
-    const testHub = await startTestHub({ features: STANDARD_FEATURES, clock });
+    const testHub = await startTestHub({
+        features: STANDARD_FEATURES,
+        clock,
+        store: createBatchingStore(createMemoryStore()),
+    });
     const { registry, sessions } = testHub.context;
     const sensor = await testHub.addSimulatedDevice('roomSensor');
     const heater = await testHub.addSimulatedDevice('switch');

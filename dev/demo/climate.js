@@ -40,6 +40,11 @@ export async function setUp(demo) {
 
     const startProgram = (resourceIds, transitions) =>
         demo.sendRequest('updateThermostatProgram', { resourceIds, transitions, isEnabled: true });
+    await demo.sendRequest('updateThermostatPreset', {
+        resourceIds: ['bedroomValve'],
+        preset: 'home',
+        setpoints: { heatSetpointC: 19.5, coolSetpointC: 24 },
+    });
     await startProgram([THERMOSTAT_ID, ...valveIds], PROGRAM_TEMPLATES.outOnWeekdays);
     await startProgram([office.resourceId], PROGRAM_TEMPLATES.workplace);
 

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { EmptyState } from '../../components/EmptyState';
 import { EyeOff } from '../../components/icons';
-import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
 import { goBack } from '../../utils/navigation';
 import { MissingResourceScreen } from '../devices/MissingResourceScreen';
+import { ThermostatPageHeader } from './ThermostatPageHeader';
 import { useThermostat } from './useThermostat';
 
 /** Renders `screen` with the route's thermostat. `householdTitle` names a screen that needs full access. */
@@ -17,7 +17,7 @@ export function ThermostatRoute({ screen: ScreenComponent, householdTitle }) {
     }
     if (householdTitle && !thermostat.configuration) {
         return (
-            <Screen header={<PageHeader title={householdTitle} subtitle={thermostat.resource.name} />}>
+            <Screen header={<ThermostatPageHeader title={householdTitle} resource={thermostat.resource} />}>
                 <EmptyState
                     icon={EyeOff}
                     isInactive

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { IconCircle } from '../../components/IconCircle';
@@ -15,9 +15,12 @@ import { StepButtons } from './StepButtons';
 import { useSetpointDraft } from './useSetpointDraft';
 import { useThermostat } from './useThermostat';
 
+const MIN_WIDTH_WITH_ICON = 350;
+
 function SummaryCard({ thermostat, isNamed, children }) {
     const { resource, status, mode, command } = thermostat;
     const { getPath } = useNetwork();
+    const { width, fontScale } = useWindowDimensions();
     const draft = useSetpointDraft(thermostat);
     const reason = describeReason(thermostat, useNow(), draft.setpoints);
 
@@ -35,10 +38,12 @@ function SummaryCard({ thermostat, isNamed, children }) {
                     onPress={() => router.push(getPath(`thermostats/${resource.id}`))}
                     style={styles.summary}
                 >
-                    <IconCircle icon={reason.icon} color={reason.color} isFilled={isActive} />
+                    {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+                        <IconCircle icon={reason.icon} color={reason.color} isFilled={isActive} />
+                    )}
                     <Column gap={0} isFlexible>
                         {isNamed && Boolean(roomTemperature) && (
-                            <Text variant="caption" color={colors.secondaryText} numberOfLines={1}>
+                            <Text variant="caption" color={colors.secondaryText} numberOfLines={2}>
                                 {resource.name}
                             </Text>
                         )}

@@ -35,8 +35,8 @@ export const PRESET_APPEARANCES = {
 };
 
 export const SETPOINT_APPEARANCES = {
-    heatSetpointC: { label: 'Heat to', name: 'heating target', ...MODE_APPEARANCES.heat },
-    coolSetpointC: { label: 'Cool to', name: 'cooling target', ...MODE_APPEARANCES.cool },
+    heatSetpointC: { label: 'Heat', name: 'heating target', ...MODE_APPEARANCES.heat },
+    coolSetpointC: { label: 'Cool', name: 'cooling target', ...MODE_APPEARANCES.cool },
 };
 
 export const DIRECTION_APPEARANCES = {

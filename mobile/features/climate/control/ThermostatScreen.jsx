@@ -2,7 +2,7 @@ import { hasCapability } from '@ingle/domain/resources';
 import { router } from 'expo-router';
 import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
-import { CalendarClock, ChartLine, Settings2 } from '../../../components/icons';
+import { CalendarClock, ChartLine, Ellipsis, Settings2 } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { PageHeader } from '../../../components/PageHeader';
@@ -12,8 +12,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { colors } from '../../../constants/theme';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { useNow } from '../../../hooks/useNow';
+import { useSheet } from '../../../hooks/useSheet';
 import { BatteryRow } from '../../devices/readings/BatteryRow';
 import { ResourceNotice } from '../../devices/ResourceNotice';
+import { ResourceOptionsSheet } from '../../devices/ResourceOptionsSheet';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
 import { useZoneNames } from '../../zones/useZoneNames';
 import { createPresetOptions } from '../climateAppearance';
@@ -62,7 +64,8 @@ function ThermostatRows({ thermostat, openPage }) {
 
 export function ThermostatScreen({ thermostat }) {
     const { resource, status, configuration, command } = thermostat;
-    const { getPath } = useNetwork();
+    const { getPath, isOwner } = useNetwork();
+    const optionsSheet = useSheet();
     const getZoneName = useZoneNames();
     const draft = useSetpointDraft(thermostat);
     const reason = describeReason(thermostat, useNow(), draft.setpoints);
@@ -73,6 +76,7 @@ export function ThermostatScreen({ thermostat }) {
     const header = (
         <PageHeader title={resource.name} subtitle={getZoneName(resource.zoneId)}>
             <IconButton icon={Settings2} label="Thermostat settings" onPress={() => openPage('settings')} />
+            {isOwner && <IconButton icon={Ellipsis} label="Device options" onPress={optionsSheet.open} />}
         </PageHeader>
     );
 
@@ -104,6 +108,7 @@ export function ThermostatScreen({ thermostat }) {
             {demandIds.map((resourceId) => (
                 <ThermostatSummary key={resourceId} resourceId={resourceId} isNamed />
             ))}
+            {isOwner && <ResourceOptionsSheet {...optionsSheet.sheetProps} resourceId={resource.id} />}
         </Screen>
     );
 }

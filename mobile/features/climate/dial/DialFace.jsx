@@ -31,6 +31,7 @@ export function DialFace({
     fromFraction,
     toFraction,
     gradient,
+    gradientSpan,
     roomFraction,
     activeSpan,
     activeColor,
@@ -42,6 +43,7 @@ export function DialFace({
     const activeTicks = activeSpan
         ? TICK_FRACTIONS.filter((tick) => tick >= activeSpan[0] && tick <= activeSpan[1])
         : [];
+    const [gradientStart, gradientEnd] = gradientSpan.map((fraction) => getDialPoint(fraction, radius));
     const roomPoint = roomFraction === null ? null : getDialPoint(roomFraction, radius);
 
     return (
@@ -50,10 +52,10 @@ export function DialFace({
                 <LinearGradient
                     id={gradientId}
                     gradientUnits="userSpaceOnUse"
-                    x1={-radius}
-                    y1={radius * 0.6}
-                    x2={radius * 0.6}
-                    y2={-radius}
+                    x1={gradientStart.x}
+                    y1={gradientStart.y}
+                    x2={gradientEnd.x}
+                    y2={gradientEnd.y}
                 >
                     {gradient.map((color, index) => (
                         <Stop key={color} offset={index / (gradient.length - 1)} stopColor={color} />

@@ -22,7 +22,7 @@ function SetpointChoice({ attribute, text, isSelected, onSelect }) {
             onPress={() => onSelect(attribute)}
             style={[styles.choice, isSelected && { borderBottomColor: color }]}
         >
-            <Text variant={text.length > 3 ? 'headline' : 'valueLarge'} color={color} maxFontSizeMultiplier={1}>
+            <Text variant="valueLarge" color={color} maxFontSizeMultiplier={1}>
                 {text}
             </Text>
         </PressableScale>
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
         pointerEvents: 'box-none',
     },
     // Centres the digits, which the degree sign would push to the left.
-    setpoint: { paddingLeft: spacing.card },
+    setpoint: { paddingLeft: spacing.gap },
     choices: { height: typography.displayLarge.lineHeight },
     choice: {
         minWidth: sizes.touchTarget,

@@ -21,7 +21,7 @@ const TABLET_RADIUS = 170;
 const MARGIN = 16;
 const STEP_BUTTON_SIZE = 48;
 const MAX_TAP_MOVEMENT = 8;
-const AUTO_GRADIENT = [colors.heatAccent, colors.accentFill, colors.coolAccent];
+const AUTO_GRADIENT = [colors.heatAccent, colors.accentText, colors.coolAccent];
 
 function getGradient({ mode, isStale }, attributes) {
     if (isStale || listDirections(mode).length === 0) {
@@ -88,17 +88,15 @@ export function ThermostatDial({ thermostat, draft, reason }) {
         .runOnJS(true)
         .onStart(handleTrackTap);
     // The arc runs up to a heating handle, between two handles, or onward from a cooling handle.
-    const handleFractions = attributes.map((attribute) => handles[attribute].fraction);
-    const [fromFraction, toFraction] = attributes.includes('coolSetpointC')
-        ? handleFractions
-        : [undefined, ...handleFractions];
+    const shownHandles = attributes.map((attribute) => handles[attribute]);
+    const [fromHandle, toHandle] = attributes.includes('coolSetpointC') ? shownHandles : [undefined, ...shownHandles];
     const roomFraction =
         status.roomTemperatureC === null
             ? null
             : getValueFraction(convertFromCelsius(status.roomTemperatureC, unit), scale);
     const activeSpans = {
-        heatSetpointC: [roomFraction, getValueFraction(handles.heatSetpointC.degrees, scale)],
-        coolSetpointC: [getValueFraction(handles.coolSetpointC.degrees, scale), roomFraction],
+        heatSetpointC: [roomFraction, handles.heatSetpointC.restingFraction],
+        coolSetpointC: [handles.coolSetpointC.restingFraction, roomFraction],
     };
     const faceSize = { width: 2 * center, height: 2 * center };
 
@@ -109,8 +107,9 @@ export function ThermostatDial({ thermostat, draft, reason }) {
                     <DialFace
                         center={center}
                         radius={radius}
-                        fromFraction={fromFraction}
-                        toFraction={toFraction}
+                        fromFraction={fromHandle?.fraction}
+                        toFraction={toHandle?.fraction}
+                        gradientSpan={[fromHandle?.restingFraction ?? 0, toHandle?.restingFraction ?? 1]}
                         gradient={gradient}
                         roomFraction={roomFraction}
                         activeSpan={

@@ -67,5 +67,5 @@ export function useDialHandle({ degrees, scale, limits, radius, isDisabled, onPr
         })
         .onEnd(() => scheduleOnRN(finishDrag, draggedDegrees.get(), hasStepped.get()));
 
-    return { gesture, fraction, degrees, limits, isDragging };
+    return { gesture, fraction, restingFraction, degrees, limits, isDragging };
 }

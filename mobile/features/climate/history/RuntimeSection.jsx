@@ -49,7 +49,9 @@ function getRuntimeStatistic(runtime, period) {
 
 /** How long the equipment ran and how well it kept the target. */
 export function RuntimeSection({ chart, period, thermostat: { mode, timeZone } }) {
-    const usedDirections = Object.keys(DIRECTION_APPEARANCES).filter((direction) => getTotalMs(chart[direction]) > 0);
+    const usedDirections = Object.keys(DIRECTION_APPEARANCES).filter(
+        (direction) => getTotalMs(chart[direction]) >= MINUTE_MS,
+    );
     const directions = usedDirections.length > 0 ? usedDirections : [listDirections(mode)[0] ?? 'heating'];
     const hasDailyCharts = period !== 'day' || chart.roomPoints.length === 0;
 

@@ -1,6 +1,7 @@
 import { convertFromCelsius, convertToCelsius } from '@ingle/domain/temperature';
 import { Card } from '../../../components/Card';
 import { LineChart } from '../../../components/charts/LineChart';
+import { Text } from '../../../components/Text';
 import { colors } from '../../../constants/theme';
 import { formatNumber, formatTemperature } from '../../../utils/formatNumber';
 import { DIRECTION_APPEARANCES } from '../climateAppearance';
@@ -24,6 +25,7 @@ export function TemperatureChart({ chart, thermostat: { unit, timeZone } }) {
 
     return (
         <Card>
+            {chart.isAveraged && <Text variant="caption">Daily averages</Text>}
             <LineChart
                 label="Room temperature and target"
                 startMs={chart.startMs}

@@ -5,7 +5,6 @@ import { PeriodControl } from '../../../components/charts/PeriodControl';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListRow } from '../../../components/ListRow';
 import { ListScreen } from '../../../components/ListScreen';
-import { PageHeader } from '../../../components/PageHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
@@ -19,6 +18,7 @@ import { formatTime, formatTimestamp } from '../../../utils/formatTime';
 import { HistoryFooter } from '../../devices/history/HistoryFooter';
 import { HistoryPlaceholder } from '../../devices/history/HistoryPlaceholder';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
+import { ThermostatPageHeader } from '../ThermostatPageHeader';
 import { describeLogEntry } from './describeLogEntry';
 import { RuntimeSection } from './RuntimeSection';
 import { TemperatureChart } from './TemperatureChart';
@@ -85,7 +85,7 @@ export function ThermostatHistoryScreen({ thermostat }) {
 
     return (
         <ListScreen
-            header={<PageHeader title="History" subtitle={resource.name} />}
+            header={<ThermostatPageHeader title="History" resource={resource} />}
             isGrouped
             data={log.entries}
             keyExtractor={({ sequence }) => String(sequence)}

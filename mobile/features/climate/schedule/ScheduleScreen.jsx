@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Sunrise } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';
-import { PageHeader } from '../../../components/PageHeader';
 import { Screen } from '../../../components/Screen';
 import { Toggle } from '../../../components/Toggle';
 import { ToggleRow } from '../../../components/ToggleRow';
@@ -15,6 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { formatDuration } from '../../../utils/formatTime';
 import { showErrorToast } from '../../../utils/toast';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
+import { ThermostatPageHeader } from '../ThermostatPageHeader';
 import { DaySection } from './DaySection';
 import { PresetSection } from './PresetSection';
 import { TemplateList } from './TemplateList';
@@ -58,7 +58,7 @@ export function ScheduleScreen({ thermostat }) {
     const notice = getNotice(thermostat);
     const updateProgram = (changes) => thermostat.sendRequest('updateThermostatProgram', changes).catch(showErrorToast);
     const header = (
-        <PageHeader title="Schedule" subtitle={resource.name}>
+        <ThermostatPageHeader title="Schedule" resource={resource}>
             {hasTransitions && (
                 <Toggle
                     label="Follow the schedule"
@@ -67,7 +67,7 @@ export function ScheduleScreen({ thermostat }) {
                     onChange={(isEnabled) => updateProgram({ isEnabled })}
                 />
             )}
-        </PageHeader>
+        </ThermostatPageHeader>
     );
 
     return (

@@ -3,7 +3,7 @@ import { Card } from '../../../components/Card';
 import { PressableScale } from '../../../components/PressableScale';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { colors, getContentColor, radii, spacing } from '../../../constants/theme';
+import { colors, getContentColor, radii, sizes, spacing } from '../../../constants/theme';
 import { useElementWidth } from '../../../hooks/useElementWidth';
 import { formatWallTime, formatWeekday, getOrderedWeekdays } from '../../../utils/formatTime';
 import { DAY_MINUTES, describeTransition, listDaySegments } from './weekSummary';
@@ -107,11 +107,11 @@ const styles = StyleSheet.create({
     card: { gap: spacing.tiny, paddingBottom: spacing.gap },
     axis: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: DAY_LABEL_WIDTH },
     axisLabel: { width: AXIS_LABEL_WIDTH, marginHorizontal: -AXIS_LABEL_WIDTH / 2 },
-    day: { flexDirection: 'row', alignItems: 'center', paddingVertical: 3 },
+    day: { flexDirection: 'row', alignItems: 'center', height: sizes.touchTarget },
     dayLabel: { width: DAY_LABEL_WIDTH },
     bar: { flex: 1 },
     segment: {
-        height: 30,
+        height: 36,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.small,

@@ -1,4 +1,4 @@
-import { LINK_NAMES_BY_TYPE } from '@ingle/domain/climate/settings';
+import { LINK_NAMES_BY_TYPE, listLinkedIds } from '@ingle/domain/climate/settings';
 import { Flame, Thermometer } from '../../../components/icons';
 import { InlineError } from '../../../components/InlineError';
 import { ListGroup } from '../../../components/ListGroup';
@@ -19,13 +19,18 @@ const TYPE_DESCRIPTIONS = {
     boiler: 'Ingle runs the boiler while any of your radiator valves needs heat.',
 };
 
+const MAIN_SETTING_NAMES = {
+    room: ['temperatureSensorIds', 'heaterId', 'coolerId'],
+    boiler: LINK_NAMES_BY_TYPE.boiler,
+};
+const OPTIONAL_SETTING_NAMES = ['auxiliaryHeaterId', 'fanId'];
+
 /** A fan and backup heat are offered with the equipment that usually has them. Settings offers them for any. */
-function listSettingNames(type, { equipmentType, auxiliaryHeaterId, fanId }) {
-    if (type === 'boiler') {
-        return LINK_NAMES_BY_TYPE.boiler;
-    }
-    const hasExtras = ['forcedAir', 'heatPump'].includes(equipmentType) || Boolean(auxiliaryHeaterId || fanId);
-    return ['temperatureSensorIds', 'heaterId', 'coolerId', ...(hasExtras ? ['auxiliaryHeaterId', 'fanId'] : [])];
+function hasOptionalOutputs(settings) {
+    return (
+        ['forcedAir', 'heatPump'].includes(settings.equipmentType) ||
+        listLinkedIds(settings, OPTIONAL_SETTING_NAMES).length > 0
+    );
 }
 
 /** The first step of making a thermostat. `errors` holds a message for each setting that needs attention. */
@@ -34,22 +39,22 @@ export function DeviceChoices({ type, settings, hubIds, errors, onChangeType, on
         ({ value }) => type === 'room' || !['electric', 'forcedAir'].includes(value),
     );
 
+    const renderLinkRow = (settingName) => (
+        <LinkRow
+            key={settingName}
+            settingName={settingName}
+            settings={settings}
+            hubIds={hubIds}
+            errorMessage={errors[settingName]}
+            onChange={onChangeSettings}
+        />
+    );
+
     return (
         <>
             <SegmentedControl label="Kind of thermostat" options={TYPE_OPTIONS} value={type} onChange={onChangeType} />
             <Note>{TYPE_DESCRIPTIONS[type]}</Note>
-            <ListGroup>
-                {listSettingNames(type, settings).map((settingName) => (
-                    <LinkRow
-                        key={settingName}
-                        settingName={settingName}
-                        settings={settings}
-                        hubIds={hubIds}
-                        errorMessage={errors[settingName]}
-                        onChange={onChangeSettings}
-                    />
-                ))}
-            </ListGroup>
+            <ListGroup>{MAIN_SETTING_NAMES[type].map(renderLinkRow)}</ListGroup>
             {Boolean(settings.heaterId) && (
                 <>
                     <SectionHeader title="What does the switch run?" />
@@ -66,6 +71,12 @@ export function DeviceChoices({ type, settings, hubIds, errors, onChangeType, on
                             />
                         ))}
                     </ListGroup>
+                </>
+            )}
+            {type === 'room' && hasOptionalOutputs(settings) && (
+                <>
+                    <SectionHeader title="If you have them" />
+                    <ListGroup>{OPTIONAL_SETTING_NAMES.map(renderLinkRow)}</ListGroup>
                 </>
             )}
         </>

@@ -1,4 +1,4 @@
-import { FROST_SETPOINT_C, FROST_START_C } from '@ingle/domain/climate/decideThermostat';
+import { FROST_START_C } from '@ingle/domain/climate/decideThermostat';
 import { LINK_NAMES_BY_TYPE, listNewSettingsErrors } from '@ingle/domain/climate/settings';
 import { Banner } from '../../../components/Banner';
 import { Eye, ThermometerSnowflake } from '../../../components/icons';
@@ -80,7 +80,7 @@ export function EquipmentSettings({ thermostat }) {
                         icon={ThermometerSnowflake}
                         color={colors.statusInfo}
                         title="Frost protection"
-                        subtitle={`Below ${formatSetpoint(FROST_START_C, unit)}, heats to ${formatSetpoint(FROST_SETPOINT_C, unit)} even when off`}
+                        subtitle={`Heats below ${formatSetpoint(FROST_START_C, unit)}, even when off`}
                         value={settings.isFrostProtectionEnabled}
                         isDisabled={!canEdit}
                         onChange={(isFrostProtectionEnabled) => changeSettings({ isFrostProtectionEnabled })}

@@ -1,25 +1,21 @@
-import { Pencil, Ruler } from '../../../components/icons';
+import { Ruler } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { PageHeader } from '../../../components/PageHeader';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useNetwork } from '../../../hooks/useNetwork';
 import { usePreferences } from '../../../hooks/usePreferences';
-import { useSheet } from '../../../hooks/useSheet';
 import { showErrorToast } from '../../../utils/toast';
-import { ResourceOptionsSheet } from '../../devices/ResourceOptionsSheet';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
+import { ThermostatPageHeader } from '../ThermostatPageHeader';
 import { EquipmentSettings } from './EquipmentSettings';
 
 const UNIT_OPTIONS = ['C', 'F'].map((value) => ({ value, label: `°${value}` }));
 
 export function ThermostatSettingsScreen({ thermostat }) {
     const { resource, configuration, unit } = thermostat;
-    const { isOwner } = useNetwork();
+
     const { updatePreferences } = usePreferences();
-    const optionsSheet = useSheet();
 
     const unitControl = (
         <SegmentedControl
@@ -31,22 +27,13 @@ export function ThermostatSettingsScreen({ thermostat }) {
     );
 
     return (
-        <Screen header={<PageHeader title="Settings" subtitle={resource.name} />}>
+        <Screen header={<ThermostatPageHeader title="Settings" resource={resource} />}>
             <ConnectionBanner hubId={resource.hubId} />
             {configuration && <EquipmentSettings thermostat={thermostat} />}
-            <SectionHeader title="General" />
+            <SectionHeader title="Display" />
             <ListGroup>
                 <ListRow icon={Ruler} title="Units" subtitle="Everywhere in Ingle" trailing={unitControl} />
-                {isOwner && (
-                    <ListRow
-                        icon={Pencil}
-                        title="Device options"
-                        subtitle="Rename, move or remove"
-                        onPress={optionsSheet.open}
-                    />
-                )}
             </ListGroup>
-            {isOwner && <ResourceOptionsSheet {...optionsSheet.sheetProps} resourceId={resource.id} />}
         </Screen>
     );
 }

@@ -1,0 +1,55 @@
+import { SECOND_MS } from '@ingle/domain/durations';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../testing/renderApp';
+import { createTestHome, runInAct } from '../../testing/testHome';
+
+async function openThermostat(pageName = '', model = 'thermostat') {
+    const home = await createTestHome();
+    const { id } = await home.addDevice(model);
+    await renderApp(home, home.getPath(`thermostats/${id}/${pageName}`));
+    return {
+        home,
+        getState: () => home.getResource(id).state.thermostat,
+        getProgram: () => home.getSession().items.getItem('thermostatConfigurations', id).program,
+    };
+}
+
+async function pressControl(role, name) {
+    const control = await screen.findByRole(role, { name });
+    await runInAct(() => fireEvent.press(control), SECOND_MS);
+}
+
+test('a screen reader steps the dial', async () => {
+    const { getState } = await openThermostat();
+    const handle = await screen.findByLabelText('Heating target');
+
+    await runInAct(() => fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
+
+    expect(getState().heatSetpointC).toBe(21.5);
+});
+
+test('a valve offers only its own modes, and says that a change waits for it to wake', async () => {
+    await openThermostat('', 'radiatorValve');
+
+    await pressControl('button', 'Raise heating target');
+
+    expect(screen.getByText('Waiting for the valve to wake')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Cool' })).toBeNull();
+});
+
+test('a change cannot be added at the time of another', async () => {
+    const { getProgram } = await openThermostat('schedule');
+    await pressControl('button', /Home all day/);
+    await pressControl('button', /Add a change/);
+    await pressControl('button', 'Add change');
+
+    await pressControl('button', /Add a change/);
+    expect(screen.getByText('There is already a change at this time.')).toBeOnTheScreen();
+    await pressControl('button', 'Later');
+    await pressControl('button', 'Add change');
+
+    expect(getProgram().transitions.filter(({ time }) => time.startsWith('12'))).toMatchObject([
+        { time: '12:00' },
+        { time: '12:15' },
+    ]);
+});
