@@ -17,6 +17,8 @@ const CATEGORY_PRIORITY = [
     ...['motion', 'contact', 'intrusion', 'vibration', 'meter', 'button'],
 ];
 
+const MAX_EVENT_COUNT = 256;
+
 const ALARM_LABELS = {
     smoke: 'smoke',
     carbonMonoxide: 'carbon monoxide',
@@ -81,9 +83,8 @@ function describeResource(bindings) {
         constraints[capability] = { ...attributes, ...constraints[capability] };
     }
     if (constraints.button) {
-        constraints.button = {
-            event: { values: bindings.flatMap(({ attributes }) => attributes.event?.values ?? []) },
-        };
+        const events = new Set(bindings.flatMap(({ attributes }) => attributes.event?.values ?? []));
+        constraints.button = { event: { values: [...events].slice(0, MAX_EVENT_COUNT) } };
     }
     const category = CATEGORY_PRIORITY.find((name) => bindings.some((binding) => binding.category === name));
     return { key, name: label.slice(0, MAX_NAME_LENGTH) || null, category: category ?? 'sensor', constraints };

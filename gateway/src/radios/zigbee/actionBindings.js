@@ -2,7 +2,6 @@ import { CAPABILITIES } from '@ingle/domain/capabilities';
 import { createKeypadBindings } from '../bindings.js';
 import { bindExpose } from './exposeBinding.js';
 
-const MAX_EVENT_COUNT = 256;
 const GESTURES = new Map([
     ...['single', 'press', 'click'].map((word) => [word, 'press']),
     ...['hold', 'long'].map((word) => [word, 'hold']),
@@ -25,8 +24,7 @@ export function convertActionToEvent(action) {
 }
 
 function listEvents(actions) {
-    const events = actions.map(convertActionToEvent).filter((event) => CAPABILITIES.button.event.pattern.test(event));
-    return [...new Set(events)].slice(0, MAX_EVENT_COUNT);
+    return actions.map(convertActionToEvent).filter((event) => CAPABILITIES.button.event.pattern.test(event));
 }
 
 function bindKeypad(expose) {

@@ -41,18 +41,28 @@ export function createConverterSession({ device, definition, state, onPayload, o
         };
     }
 
+    async function convertMessage(message) {
+        for (const converter of definition.fromZigbee) {
+            if (converter.cluster === message.cluster && [converter.type].flat().includes(message.type)) {
+                const payload = await converter.convert(definition, message, publishPayload, meta.options, meta);
+                if (payload) {
+                    publishPayload(payload);
+                }
+            }
+        }
+    }
+
     return {
+        convertMessage,
         resolveProperty,
         emitEvent: async (type, data) => definition.onEvent?.({ type, data: { ...meta, ...data } }),
 
-        async convertMessage(message) {
-            for (const converter of definition.fromZigbee) {
-                if (converter.cluster === message.cluster && [converter.type].flat().includes(message.type)) {
-                    const payload = await converter.convert(definition, message, publishPayload, meta.options, meta);
-                    if (payload) {
-                        publishPayload(payload);
-                    }
-                }
+        /** Most converters of contacts and alarms only handle a change, so the status that is read is passed as one. */
+        async readZoneStatus() {
+            for (const endpoint of device.endpoints.filter((other) => other.supportsInputCluster('ssIasZone'))) {
+                const { zoneStatus } = await endpoint.read('ssIasZone', ['zoneStatus'], { sendPolicy: 'immediate' });
+                const message = { cluster: 'ssIasZone', type: 'commandStatusChangeNotification', meta: {} };
+                await convertMessage({ ...message, device, endpoint, data: { zonestatus: zoneStatus } });
             }
         },
 

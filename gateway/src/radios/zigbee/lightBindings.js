@@ -1,3 +1,4 @@
+import { WHITE_HEX } from '@ingle/domain/capabilities';
 import { clampNumber, roundToStep } from '@ingle/domain/numbers';
 import { colord } from 'colord';
 import { ColorXY } from 'zigbee-herdsman-converters/lib/color';
@@ -30,7 +31,10 @@ function bindColourTemperature(feature, isWhite) {
                 step: TEMPERATURE_STEP_K,
             },
         },
-        decode: (mireds, state) => (isWhite(state) === false ? {} : { temperatureK: convertToKelvin(mireds) }),
+        decode: (mireds, state) => ({
+            temperatureK: isWhite(state) === false ? undefined : convertToKelvin(mireds),
+            hex: isWhite(state) ? WHITE_HEX : undefined,
+        }),
         encode: (kelvin) =>
             clampNumber(Math.round(1e6 / roundToStep(kelvin, TEMPERATURE_STEP_K)), minMireds, maxMireds),
     });
@@ -59,7 +63,7 @@ function bindColour(feature, isWhite) {
     return bindExpose(feature, {
         capability: 'colour',
         attributes: { hex: {} },
-        decode: (colour, state) => (isWhite(state) ? {} : { hex: decode(colour) }),
+        decode: (colour, state) => ({ hex: isWhite(state) ? WHITE_HEX : decode(colour) }),
         encode,
     });
 }
@@ -78,6 +82,6 @@ export function bindLight(expose) {
         state && bindSwitch(state, 'onOff', 'on', { category: 'light' }),
         brightness && bindLevel(brightness),
         colour && bindColour(colour, isWhite),
-        colourTemperature && bindColourTemperature(colourTemperature, colour ? isWhite : () => true),
+        colourTemperature && bindColourTemperature(colourTemperature, colour ? isWhite : () => undefined),
     ];
 }

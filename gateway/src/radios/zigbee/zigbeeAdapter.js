@@ -58,6 +58,7 @@ export async function connectAdapter({ listener, clock, logger, ...options }) {
     const nodes = watchZigbeeNodes({ controller, listener, clock, logger });
 
     return {
+        announceNodes: nodes.announceNodes,
         startInclusion: (durationSeconds) => controller.permitJoin(durationSeconds),
         stopInclusion: () => controller.permitJoin(0),
         getNodeState: (address) => nodes.requireNode(address).getState(),

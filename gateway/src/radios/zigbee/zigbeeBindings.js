@@ -56,8 +56,9 @@ function bindLock(expose) {
     const decodeJam = (rawValue) => ({ jammed: rawValue === 'not_fully_locked' });
     return (
         state && [
-            bindSwitch(state, 'lock', 'locked', { category: 'lock' }),
+            // A jammed lock also reports UNLOCK, so the jam comes first and fails a pending unlock.
             lockState && bindSensor(lockState, 'lock', 'jammed', { decode: decodeJam }),
+            bindSwitch(state, 'lock', 'locked', { category: 'lock' }),
         ]
     );
 }
@@ -130,12 +131,16 @@ function isSameAttribute(first, second) {
     );
 }
 
+export function listExposes({ exposes }, device) {
+    return typeof exposes === 'function' ? exposes(device, {}) : exposes;
+}
+
 /**
  * Returns the bindings for what a converter definition exposes, one for each attribute.
  * `supportsTimedOff(expose)` says whether a relay implements `onWithTimedOff`.
  */
 export function createZigbeeBindings(definition, device, supportsTimedOff = () => false) {
-    const exposes = typeof definition.exposes === 'function' ? definition.exposes(device, {}) : definition.exposes;
+    const exposes = listExposes(definition, device);
     const context = { definition, exposes, supportsTimedOff };
     const unassignedBindings = exposes
         .filter(({ category }) => category !== 'config')

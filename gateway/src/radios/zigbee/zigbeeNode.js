@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@ingle/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { Zcl } from 'zigbee-herdsman';
 import { BATTERY_TIMEOUT_MS, createAvailabilityMonitor, MAINS_TIMEOUT_MS } from '../availabilityMonitor.js';
@@ -9,6 +9,7 @@ import { probeTimedOff, supportsTimedOff } from './timedOff.js';
 import { createZigbeeBindings } from './zigbeeBindings.js';
 import { createZigbeeWriter } from './zigbeeWriter.js';
 
+const LOCK_TRAVEL_DURATION_MS = 5 * SECOND_MS;
 const CONFIGURE_RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 // These poll their parent every few seconds, and their commands must never run late.
 const UNQUEUED_CAPABILITIES = ['lock', 'siren'];
@@ -45,7 +46,7 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
         timeoutMs: device.type === 'GreenPower' ? Infinity : silenceTimeoutMs,
         pingNode: isReachable ? pingDevice : undefined,
         onAvailability: (online, seenAtMs) => listener.onAvailability(address, online, seenAtMs),
-        onReconnect: () => isReachable && enqueueRefresh(() => readBindings(bindings)),
+        onReconnect: refreshValues,
     });
 
     function createBindings() {
@@ -121,6 +122,12 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
         }
     }
 
+    function refreshValues() {
+        if (isReachable) {
+            enqueueRefresh(() => readBindings(bindings));
+        }
+    }
+
     /** Sets up bindings and reporting. After a failure, it is retried when the device is next heard from. */
     async function configureDevice() {
         if (device.meta.configuredVersion === definition.version || clock.getMonotonicMs() < nextConfigureMs) {
@@ -137,6 +144,9 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
             await probeTimedOff(device);
         }
         await readBindings(bindings);
+        if (!hasCapability('button')) {
+            await session.readZoneStatus().catch(logFailure);
+        }
         if (!isStopped) {
             device.save();
         }
@@ -157,7 +167,17 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
             availability.checkNode();
             throw error;
         }
-        // Many devices do not report a change that they were told to make. A level also switches a light on or off.
+        readBackValue(binding, write.value);
+    }
+
+    /** Many devices do not report a change that they were told to make. */
+    function readBackValue(binding, value) {
+        // A bolt that is still moving reads as jammed.
+        if (binding.capability === 'lock' && state.lock_state !== (value ? 'locked' : 'unlocked')) {
+            clock.startTimer(LOCK_TRAVEL_DURATION_MS, () => readBindings([binding]));
+            return;
+        }
+        // A level also switches a light on or off.
         const isAffected = (other) =>
             other === binding ||
             (binding.capability === 'level' && other.key === binding.key && other.capability === 'onOff');
@@ -172,7 +192,7 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
             session
                 .convertMessage(message)
                 .catch(() => logger.warn({ address, cluster: message.cluster }, 'Zigbee converter failed')),
-        refreshValues: () => isReachable && enqueueRefresh(() => readBindings(bindings)),
+        refreshValues,
         getState: () => ({
             online: availability.isOnline(),
             values: [

@@ -79,15 +79,18 @@ export function watchZigbeeNodes({ controller, listener, clock, logger }) {
     controller.on('deviceLeave', ({ ieeeAddr }) => removeNode(ieeeAddr));
     controller.on('message', (message) => getNode(message.device)?.handleMessage(message));
 
-    for (const device of controller.getDevicesIterator(({ type }) => type !== 'Coordinator')) {
-        const isInterviewed = device.interviewState === 'SUCCESSFUL';
-        publishStatus(device, isInterviewed ? 'interviewing' : 'interviewFailed');
-        if (isInterviewed) {
-            startNode(device, false);
+    function announceNodes() {
+        for (const device of controller.getDevicesIterator(({ type }) => type !== 'Coordinator')) {
+            const isInterviewed = device.interviewState === 'SUCCESSFUL';
+            publishStatus(device, isInterviewed ? 'interviewing' : 'interviewFailed');
+            if (isInterviewed) {
+                startNode(device, false);
+            }
         }
     }
 
     return {
+        announceNodes,
         removeNode,
 
         requireNode(address) {

@@ -6,6 +6,14 @@ import { SIREN_DURATION_SECONDS } from './zigbeeBindings.js';
 
 const LOCK_RESPONSE_TYPES = ['commandLockDoorRsp', 'commandUnlockDoorRsp'];
 
+// zigbee-herdsman prefixes the error of a request that it sent. Any other error is the converter's.
+const SENT_REQUEST_PATTERN = /^(ZCL command|CommandResponse) /;
+
+function classifyWriteError(error) {
+    const isUndelivered = SENT_REQUEST_PATTERN.test(error.message) && !(error instanceof Zcl.StatusError);
+    return isUndelivered ? error : new IngleError('DEVICE_REFUSED', error.message);
+}
+
 /** Writes values to one device. A write rejects with DEVICE_REFUSED, or with the library's error if undelivered. */
 export function createZigbeeWriter({ device, session, clock, reportValues }) {
     let cancelSirenTimer = null;
@@ -25,10 +33,7 @@ export function createZigbeeWriter({ device, session, clock, reportValues }) {
         try {
             await session.setProperty(binding, rawValue, otherProperties);
         } catch (error) {
-            if (!(error instanceof Zcl.StatusError)) {
-                throw error;
-            }
-            status = error.code;
+            throw classifyWriteError(error);
         } finally {
             device.off('message', recordLockStatus);
         }

@@ -1,3 +1,4 @@
+import { WHITE_HEX } from '@ingle/domain/capabilities';
 import { roundToStep } from '@ingle/domain/numbers';
 import { CommandClasses } from '@zwave-js/core';
 import { ColorComponent, DoorLockMode } from 'zwave-js';
@@ -59,7 +60,7 @@ function bindHexColour({ valueId }) {
         attributes: { hex: {} },
         pollValueIds: listComponentValueIds(valueId, ['Red', 'Green', 'Blue']),
         // All three components are zero while the light shows white.
-        decode: (hex) => (hex === '000000' ? {} : { hex: `#${hex}` }),
+        decode: (hex) => ({ hex: hex === '000000' ? WHITE_HEX : `#${hex}` }),
         encode: (hex) => hex.slice(1),
     };
 }

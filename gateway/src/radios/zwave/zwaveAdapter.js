@@ -12,9 +12,9 @@ export async function connectAdapter({ listener, clock, logger, ...options }) {
     // Node ids repeat on another controller, so an address includes the home id.
     const getAddress = (node) => `${controller.homeId.toString(16)}-${node.id}`;
 
-    function addNode(node, { lowSecurity: hasLowSecurity = false } = {}) {
+    function addNode(node, inclusionResult) {
         const address = getAddress(node);
-        const watcher = watchZwaveNode({ node, address, hasLowSecurity, listener, clock, logger });
+        const watcher = watchZwaveNode({ node, address, inclusionResult, listener, clock, logger });
         entriesByAddress.set(address, { nodeId: node.id, ...watcher });
     }
 
@@ -81,18 +81,18 @@ export async function connectAdapter({ listener, clock, logger, ...options }) {
     driver.on('error', handleDriverError);
     // The driver emits this again, with new controller and node objects, after it has recovered the adapter.
     driver.on('driver ready', () => listener.onDisconnect(new Error('The Z-Wave driver restarted')));
-    // One inclusion admits one node.
-    controller.on('inclusion stopped', listener.onInclusionEnded);
     controller.on('inclusion failed', listener.onInclusionEnded);
     controller.on('node found', (node) =>
         listener.onNodeUpdated({ address: getAddress(node), status: 'interviewing' }),
     );
+    // One inclusion admits one node.
+    controller.on('node found', listener.onInclusionEnded);
     controller.on('node added', addNode);
     controller.on('node added', listener.onPinRequestCancelled);
     controller.on('node removed', removeNode);
-    controller.nodes.forEach((node) => !node.isControllerNode && addNode(node));
 
     return {
+        announceNodes: () => controller.nodes.forEach((node) => !node.isControllerNode && addNode(node)),
         startInclusion,
         stopInclusion: () => controller.stopInclusion(),
         excludeNode,

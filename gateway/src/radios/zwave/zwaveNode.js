@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS, WEEK_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { CommandClasses, SecurityClass } from '@zwave-js/core';
-import { NodeStatus, SetValueStatus, WakeUpCCValues } from 'zwave-js';
+import { CentralSceneKeys, NodeStatus, SetValueStatus, WakeUpCCValues } from 'zwave-js';
 import { BATTERY_TIMEOUT_MS, createAvailabilityMonitor, MAINS_TIMEOUT_MS } from '../availabilityMonitor.js';
 import { createReports, describeResources, requireWritableBinding } from '../bindings.js';
 import { decodeNotification } from './notificationEvents.js';
@@ -28,20 +28,24 @@ function getSilenceTimeoutMs(node) {
     return intervalMs > 0 && intervalMs <= WEEK_MS ? 2 * intervalMs + HOUR_MS : Infinity;
 }
 
-/** Follows one zwave-js node: its interview, reports, writes and availability. */
-export function watchZwaveNode({ node, address, hasLowSecurity, listener, clock, logger }) {
+/** Follows one zwave-js node: its interview, reports, writes and availability. Only a new one has `inclusionResult`. */
+export function watchZwaveNode({ node, address, inclusionResult, listener, clock, logger }) {
     const logFailure = (error) => logger.debug({ address, reason: error.message }, 'Z-Wave request failed');
     const reportValues = (binding, values) => listener.onValues(address, createReports(binding, values));
     let bindings = [];
     let availability = null;
+    let isKeyHeld = false;
+    let hasFreshValues = inclusionResult !== undefined;
 
     function publishNode(status) {
         listener.onNodeUpdated({
             address,
-            status: isInsecureLock(node) ? 'insecure' : status,
+            status:
+                inclusionResult?.lowSecurity || node.failedS2Bootstrapping || isInsecureLock(node)
+                    ? 'insecure'
+                    : status,
             manufacturer: node.deviceConfig?.manufacturer,
             model: node.deviceConfig?.label,
-            hasLowSecurity,
             isSleepy: node.canSleep === true,
             resources: describeResources(bindings),
         });
@@ -60,17 +64,38 @@ export function watchZwaveNode({ node, address, hasLowSecurity, listener, clock,
         }
     }
 
-    function handleReady() {
-        updateBindings();
+    function refreshValues() {
+        if (!node.canSleep && !hasFreshValues) {
+            pollBindings(bindings);
+        }
+        hasFreshValues = false;
+    }
+
+    function startAvailabilityMonitor() {
         availability?.stop();
         availability = createAvailabilityMonitor({
             clock,
             timeoutMs: getSilenceTimeoutMs(node),
             pingNode: node.canSleep ? undefined : () => node.ping().catch(() => false),
             onAvailability: (online, seenAtMs) => listener.onAvailability(address, online, seenAtMs),
-            onReconnect: () => !node.canSleep && pollBindings(bindings),
+            onReconnect: refreshValues,
         });
         availability.start(node.status === NodeStatus.Dead ? Infinity : Date.now() - (node.lastSeen ?? 0));
+    }
+
+    function handleReady() {
+        updateBindings();
+        startAvailabilityMonitor();
+    }
+
+    /** One lost frame marks a node dead, so it gets a second ping. A node that is dead at the start is never ready. */
+    function handleDead() {
+        if (!availability) {
+            publishNode('interviewFailed');
+            startAvailabilityMonitor();
+        } else if (availability.isOnline()) {
+            availability.checkNode();
+        }
     }
 
     function decodeValue(binding) {
@@ -90,6 +115,15 @@ export function watchZwaveNode({ node, address, hasLowSecurity, listener, clock,
             .flatMap((binding) => createReports(binding, binding.decode(rawValue, metadata)));
         listener.onValues(address, reports);
         availability?.markSeen();
+    }
+
+    /** A scene event has no `endpoint`, and a held key repeats it every 200 ms. */
+    function handleSceneEvent({ value, ...valueId }) {
+        const isRepeat = isKeyHeld && value === CentralSceneKeys.KeyHeldDown;
+        isKeyHeld = value === CentralSceneKeys.KeyHeldDown;
+        if (!isRepeat) {
+            handleValue({ ...valueId, endpoint: 0 }, value);
+        }
     }
 
     function handleNotification(endpoint, commandClass, details) {
@@ -119,8 +153,9 @@ export function watchZwaveNode({ node, address, hasLowSecurity, listener, clock,
         if (!ACCEPTED_STATUSES.includes(status)) {
             throw new IngleError('DEVICE_REFUSED', `address=${address} answered status=${SetValueStatus[status]}`);
         }
-        // A node that is still working sends its own report when it has finished.
-        if (status !== SetValueStatus.Working) {
+        // A supervision report confirms the value itself, except one such as "the last level".
+        const isInexact = status === SetValueStatus.Success && node.getValue(binding.valueId) !== rawValue;
+        if (status === SetValueStatus.SuccessUnsupervised || isInexact) {
             pollBindings([binding]);
         }
     }
@@ -136,11 +171,10 @@ export function watchZwaveNode({ node, address, hasLowSecurity, listener, clock,
             handleValue(valueId, newValue);
         },
         'value updated': (_, { newValue, ...valueId }) => handleValue(valueId, newValue),
-        'value notification': (_, { value, ...valueId }) => handleValue(valueId, value),
+        'value notification': (_, event) => handleSceneEvent(event),
         notification: handleNotification,
         alive: () => availability?.markSeen(),
-        dead: () =>
-            availability ? availability.isOnline() && availability.checkNode() : publishNode('interviewFailed'),
+        dead: handleDead,
         'wake up'() {
             availability?.markSeen();
             listener.onAwake(address);

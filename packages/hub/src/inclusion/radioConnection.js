@@ -3,7 +3,7 @@ import { getBackoffDelayMs } from '@ingle/protocol/backoff';
 
 /**
  * Keeps one radio adapter connected, and retries with backoff when it is missing or unplugged.
- * `openConnection(onDisconnect)` resolves to a connection with `close()`. It is undefined with no adapter configured.
+ * `openConnection(onDisconnect)` resolves to the adapter's connection. It is undefined with no adapter configured.
  */
 export function createRadioConnection({ kind, openConnection, onStatusChange, clock, logger }) {
     let state = { status: openConnection ? 'connecting' : 'notConfigured', errorCode: null };
@@ -46,6 +46,8 @@ export function createRadioConnection({ kind, openConnection, onStatusChange, cl
             return;
         }
         failureCount = 0;
+        // Only now, because a device that comes online may be sent a command at once.
+        connection.announceNodes();
         logger.info({ kind }, 'Radio is ready');
         setState('ready');
     }
