@@ -105,7 +105,7 @@ export function InclusionFlow({ radio, target }) {
             {!isForm && (
                 <PendingNodeList nodes={nodes.filter((node) => !search.newNodes.includes(node))} {...listProps} />
             )}
-            {stepName === 'preparation' && <PreparationSteps kind={kind} />}
+            {stepName === 'preparation' && <PreparationSteps kind={kind} isCompact={nodes.length > 0} />}
             {stepName === 'pin' && <SecurityPinStep radio={radio} />}
             {stepName === 'setup' && (
                 <NodeSetupStep

@@ -25,7 +25,7 @@ function describeAdapterProblem({ kind, status, errorCode }) {
     return {
         icon: Unplug,
         title: `Can’t reach the ${name} adapter`,
-        message: 'Check that it’s plugged into your gateway. Ingle keeps trying, and your other devices still work.',
+        message: 'Check that it’s plugged into your gateway. Ingle keeps trying by itself.',
     };
 }
 

@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { useHubItems } from '../../hooks/useHubItems';
 import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
-import { formatCount, joinDetails } from '../../utils/formatText';
+import { formatCount } from '../../utils/formatText';
 import { RADIO_APPEARANCES } from './radioAppearance';
 
 const STATUS_CHIPS = {
@@ -23,7 +23,7 @@ function describeRadio({ status, errorCode, deviceCount, nodes }) {
     if (status === 'unavailable') {
         return errorCode === 'RADIO_KEYS_MISSING' ? 'Its keys are missing' : 'Check its adapter';
     }
-    return joinDetails(formatCount(deviceCount, 'device'), nodes.length > 0 && `${nodes.length} not set up`);
+    return nodes.length > 0 ? `${nodes.length} not set up` : formatCount(deviceCount, 'device');
 }
 
 /** The state of a gateway's radios. Only the owner receives it. */

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@ingle/domain/durations';
 import { clampNumber } from '@ingle/domain/numbers';
 import { INCLUSION_DURATION_SECONDS } from '@ingle/domain/radios/inclusion';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '../../components/Column';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
@@ -19,10 +19,12 @@ export function SearchCountdown({ endsAtMs, instruction }) {
         INCLUSION_DURATION_SECONDS,
     );
     const wholeSeconds = Math.ceil(remainingSeconds);
+    // On a short screen, a smaller ring leaves room for the first device that is found.
+    const ringSize = clampNumber(useWindowDimensions().height / 4, 168, 200);
 
     return (
         <Column gap={spacing.small} align="center" style={styles.countdown}>
-            <ProgressRing label="Time left" fraction={remainingSeconds / INCLUSION_DURATION_SECONDS} size={200}>
+            <ProgressRing label="Time left" fraction={remainingSeconds / INCLUSION_DURATION_SECONDS} size={ringSize}>
                 <Text variant="displayLarge" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                     {wholeSeconds}
                 </Text>
@@ -33,7 +35,7 @@ export function SearchCountdown({ endsAtMs, instruction }) {
             <Text role="heading" aria-level={2} variant="title" isCentered style={styles.title}>
                 Looking for new devices
             </Text>
-            <Text color={colors.mutedText} isCentered>
+            <Text color={colors.mutedText} isCentered style={styles.instruction}>
                 {instruction}
             </Text>
         </Column>
@@ -41,6 +43,7 @@ export function SearchCountdown({ endsAtMs, instruction }) {
 }
 
 const styles = StyleSheet.create({
-    countdown: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
+    countdown: { paddingTop: spacing.card, paddingBottom: spacing.tiny },
+    instruction: { paddingHorizontal: spacing.gutter },
     title: { marginTop: spacing.gap },
 });
