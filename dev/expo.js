@@ -2,6 +2,7 @@ import path from 'node:path';
 import { execa } from 'execa';
 import { ROOT_DIRECTORY } from './paths.js';
 import { getDevPorts } from './ports.js';
+import { CommandError } from './runCommand.js';
 import { startServerProcess } from './serverProcess.js';
 
 // Lets the Expo CLI run without internet, and keeps it from advertising itself or opening a browser.
@@ -21,9 +22,13 @@ export function startExpoServer({ isLan, onLine }) {
 
 /** Exports the production-mode bundles of the Expo project in `projectName`, which is 'dev' or 'mobile'. */
 export async function exportBundles(projectName, outputDirectory, exportArguments) {
-    await execa('expo', ['export', `--output-dir=${outputDirectory}`, ...exportArguments], {
+    const { failed, message } = await execa('expo', ['export', `--output-dir=${outputDirectory}`, ...exportArguments], {
         cwd: path.join(ROOT_DIRECTORY, projectName),
         env: EXPO_ENVIRONMENT,
         preferLocal: true,
+        reject: false,
     });
+    if (failed) {
+        throw new CommandError(message);
+    }
 }

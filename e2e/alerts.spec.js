@@ -8,8 +8,8 @@ async function listNotificationBodies(app) {
 
 test('a low battery sends a notification that opens the device', async ({ home, app, page }) => {
     const lock = await home.addDevice('lock', { name: 'Front door' });
-    await app.signIn(home.owner, home.getPath('alerts'));
-    await expect(page.getByText('All quiet')).toBeVisible();
+    await app.signIn(home.owner, home.getPath());
+    await expect(page.getByRole('button', { name: /^Unassigned/ })).toBeVisible();
 
     await home.setValue(lock.id, 'battery', 12);
 

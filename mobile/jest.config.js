@@ -16,7 +16,9 @@ function createPlatformProject(platform) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        testMatch: ['<rootDir>/**/*.test.{js,jsx}', `<rootDir>/**/*.test.${platform}.{js,jsx}`],
+        testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
+        // A file named `*.ios.test.jsx` or `*.android.test.jsx` runs under that preset only.
+        testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
         setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
         transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: [

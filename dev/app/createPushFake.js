@@ -4,7 +4,16 @@ import { createPermissionFake } from './createPermissionFake';
 export function createPushFake(initialPermission) {
     const permission = createPermissionFake(initialPermission);
     const messages = [];
-    const openListeners = new Set();
+    const openedMessages = [];
+    let openListener = null;
+
+    /** A tap that launches the app precedes the listener, and waits for it. */
+    function reportOpenedMessages() {
+        if (openListener) {
+            openedMessages.splice(0).forEach(({ userId, data }) => openListener({ ...data, userId }));
+        }
+    }
+
     return {
         ...permission.controls,
         messages,
@@ -14,12 +23,15 @@ export function createPushFake(initialPermission) {
             messages.push({ userId, title, body, data });
         },
         onOpen(listener) {
-            openListeners.add(listener);
-            return () => openListeners.delete(listener);
+            openListener = listener;
+            reportOpenedMessages();
+            return () => {
+                openListener = null;
+            };
         },
         openMessage(index) {
-            const { userId, data } = messages.at(index);
-            openListeners.forEach((listener) => listener({ ...data, userId }));
+            openedMessages.push(messages.at(index));
+            reportOpenedMessages();
         },
     };
 }

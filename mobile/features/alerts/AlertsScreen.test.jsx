@@ -30,3 +30,13 @@ test('offers the system settings after the permission prompt is denied', async (
 
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
+
+test('a notification that launches the app opens its screen', async () => {
+    const home = await createTestHome();
+    await home.services.push.send(home.userId, 'Title', 'Body', { path: home.getPath('alerts') });
+    home.services.push.openMessage(0);
+
+    await renderApp(home);
+
+    expect(await screen.findByText('All quiet')).toBeOnTheScreen();
+});

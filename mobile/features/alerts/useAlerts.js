@@ -2,6 +2,7 @@ import { ALERT_TYPES } from '@ingle/domain/alerts';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../hooks/useAccount';
+import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubItems } from '../../hooks/useHubItems';
 import { useNetworkSession } from '../../hooks/useNetworkSession';
 import { useServices } from '../../services/ServicesContext';
@@ -14,12 +15,13 @@ export function useAlertMonitor() {
 /** Returns the alerts of the open network's hubs and those that the app raised about them, the newest first. */
 export function useAlerts() {
     const hubAlerts = useHubItems('alerts');
+    const { documents: hubs } = useCloudDocuments('hubs');
     const recordsByHubId = useStore(useAlertMonitor().store, (state) => state.recordsByHubId);
 
     return useMemo(() => {
-        const outageAlerts = Object.values(recordsByHubId).flatMap(({ outageAlert }) => outageAlert ?? []);
+        const outageAlerts = hubs.flatMap(({ id }) => recordsByHubId[id]?.outageAlert ?? []);
         return [...hubAlerts, ...outageAlerts]
             .filter(({ type }) => ALERT_TYPES.includes(type))
             .sort((first, second) => second.at - first.at);
-    }, [hubAlerts, recordsByHubId]);
+    }, [hubAlerts, hubs, recordsByHubId]);
 }
