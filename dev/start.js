@@ -38,7 +38,6 @@ async function startGateways({ host, isLan, cleanupStack }) {
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
         host,
         port: ports.demoGateway,
-        hasRadios: true,
         advertisesOnLan: isLan,
         cleanupStack,
     });
