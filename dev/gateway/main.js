@@ -55,7 +55,7 @@ await runGateway({
     clock,
     features: [
         ...(clock ? [createClockConfirmationFeature] : []),
-        ...createGatewayFeatures({ environment, dataDirectory }),
+        ...createGatewayFeatures({ environment, dataDirectory, host }),
     ],
     advertiser: advertisesOnLan ? createMdnsAdvertiser({ host, logger }) : null,
     connectFirebase: connectToEmulators,

@@ -1,7 +1,8 @@
 import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
+import { createAddOnFeatures } from './add-ons/addOnFeatures.js';
 import { createRadioFeatures } from './radios/radioFeatures.js';
 
 /** Returns every feature of a gateway's hub. Drivers come first, so that they stop last. */
 export function createGatewayFeatures(options) {
-    return [...createRadioFeatures(options), ...STANDARD_FEATURES];
+    return [...createRadioFeatures(options), ...STANDARD_FEATURES, ...createAddOnFeatures(options)];
 }

@@ -27,7 +27,7 @@ export async function startFromEnvironment(environment) {
         host,
         port,
         logger,
-        features: createGatewayFeatures({ environment, dataDirectory }),
+        features: createGatewayFeatures({ environment, dataDirectory, host, mdnsInterface }),
         advertiser: createMdnsAdvertiser({ host, interfaceName: mdnsInterface, logger }),
         async connectFirebase() {
             const { connectFirebase } = await import('../cloud/connectFirebase.js');

@@ -1,7 +1,7 @@
 import { SERVICE_TYPE, createTxtRecord } from '@ingle/protocol/discovery';
 import { waitForReconnections } from '../startup.js';
 
-function isLoopbackHost(host) {
+export function isLoopbackHost(host) {
     return /^(localhost$|127\.|::1$)/.test(host);
 }
 

@@ -1,3 +1,4 @@
+import { createAddOnsFeature } from './add-ons/addOnsFeature.js';
 import { createClimateFeature } from './climate/climateFeature.js';
 import { createRulesFeature } from './rules/rulesFeature.js';
 import { createScenesFeature } from './scenes/scenesFeature.js';
@@ -9,4 +10,5 @@ export const STANDARD_FEATURES = [
     createClimateFeature,
     createScenesFeature,
     createRulesFeature,
+    createAddOnsFeature,
 ];

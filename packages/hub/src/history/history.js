@@ -100,5 +100,5 @@ export function createHistory({ storage, registry, settings, clock }) {
         return toMs + HOUR_MS;
     }
 
-    return { getReadings, getValueAt, getHourlyAggregates, getChartPoints, aggregateCompletedHours };
+    return { getStartOfHour, getReadings, getValueAt, getHourlyAggregates, getChartPoints, aggregateCompletedHours };
 }

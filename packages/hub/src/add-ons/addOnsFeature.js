@@ -1,0 +1,69 @@
+import { actionSchema } from '@ingle/domain/actions';
+import { historyRequestSchema } from '@ingle/domain/add-ons/documents';
+import { createIdKey } from '@ingle/domain/add-ons/idMapping';
+import { createPayload } from '@ingle/domain/add-ons/payload';
+import { scopesSchema } from '@ingle/domain/add-ons/scopes';
+import { MINUTE_MS } from '@ingle/domain/durations';
+import { idSchema } from '@ingle/domain/fields';
+import { z } from 'zod';
+import { createAddOnRecords } from './addOnRecords.js';
+import { createCloudRuns } from './cloudRuns.js';
+import { collectHomeData } from './homeData.js';
+import { executeAddOnCommand, getInstallation, watchInstallations } from './installations.js';
+
+// An overdue run waits until the devices and the cloud have reconnected.
+const STARTUP_DELAY_MS = MINUTE_MS;
+
+/** Runs the cloud add-ons, keeps every add-on's log, and checks the commands of the one that runs on the phone. */
+export function createAddOnsFeature(context) {
+    const records = createAddOnRecords(context);
+    const cloudRuns = createCloudRuns(context, records);
+
+    function applyInstallation(addOnId, minDelayMs) {
+        records.applyInstallation(addOnId, getInstallation(context, addOnId));
+        cloudRuns.scheduleRun(addOnId, minDelayMs);
+    }
+
+    /** Nothing leaves the home, and the aliases are those of no installation. */
+    async function previewPayload(request) {
+        const grant = { grantedScopes: request.grantedScopes, idKey: createIdKey(context.getRandomBytes) };
+        return createPayload(await collectHomeData(context, request), grant);
+    }
+
+    watchInstallations(context, applyInstallation);
+    context.events.on('addOnPayloadDelivered', records.logDelivery);
+
+    return {
+        collections: records.collections,
+        requestHandlers: {
+            previewAddOnPayload: {
+                audience: 'owner',
+                schema: z.object({ grantedScopes: scopesSchema, history: historyRequestSchema }),
+                handleRequest: previewPayload,
+            },
+            getAddOnPayload: {
+                audience: 'owner',
+                schema: z.object({ deliveryId: idSchema }),
+                handleRequest: ({ deliveryId }) => records.getPayload(deliveryId),
+            },
+            runAddOn: {
+                audience: 'owner',
+                schema: z.object({ addOnId: idSchema }),
+                handleRequest: ({ addOnId }) => cloudRuns.runAddOn(addOnId),
+            },
+            executeAddOnCommand: {
+                audience: 'owner',
+                isCommand: true,
+                schema: z.object({ addOnId: idSchema, action: actionSchema }),
+                handleRequest: ({ addOnId, action }) => executeAddOnCommand(context, addOnId, action),
+            },
+        },
+        start() {
+            const installedIds = context.replica.listDocuments('installations').map(({ id }) => id);
+            for (const addOnId of new Set([...installedIds, ...records.listAddOnIds()])) {
+                applyInstallation(addOnId, STARTUP_DELAY_MS);
+            }
+        },
+        stop: cloudRuns.stop,
+    };
+}
