@@ -51,7 +51,17 @@ function useDismissal(isOpen, onClose) {
 /** A bottom sheet as high as its content. With `listProps` it is tall, and `children` head a virtualized list. */
 export function Sheet({ isOpen, onClose, title, subtitle, leading, isTitleCentered, ...panelProps }) {
     const panelKey = usePanelKey(Boolean(isOpen));
+    const [dismissalCount, setDismissalCount] = useState(0);
     useDismissal(Boolean(isOpen), onClose);
+
+    if (!isOpen && dismissalCount > 0) {
+        setDismissalCount(0);
+    }
+
+    function handleDismissal() {
+        onClose();
+        setDismissalCount(dismissalCount + 1);
+    }
 
     if (panelKey === null) {
         return null;
@@ -76,7 +86,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, leading, isTitleCenter
             <SheetPanel
                 key={panelKey}
                 isOpen={Boolean(isOpen)}
-                onClose={onClose}
+                dismissalCount={dismissalCount}
+                onDismiss={handleDismissal}
                 label={title}
                 header={header}
                 {...panelProps}

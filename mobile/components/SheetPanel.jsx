@@ -50,13 +50,12 @@ function Footer({ animatedFooterPosition }) {
 }
 
 /** The visible part of a `Sheet`. It opens when mounted, and closes when `isOpen` becomes false. */
-export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, children }) {
+export function SheetPanel({ isOpen, dismissalCount, onDismiss, label, header, footer, listProps, children }) {
     const sheetRef = useRef(null);
     const insets = useScreenInsets();
     const { width, height } = useWindowDimensions();
     const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
     const [hasOpened, setHasOpened] = useState(false);
-    const [dismissalCount, setDismissalCount] = useState(0);
     const bottomSpacer = <View style={{ height: footer ? footerHeight : insets.bottom }} />;
     const context = { hasOpened, footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
 
@@ -68,11 +67,6 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
             sheetRef.current.expand();
         }
     }, [isOpen, dismissalCount]);
-
-    function handleDismissal() {
-        onClose();
-        setDismissalCount(dismissalCount + 1);
-    }
 
     const content = (
         <View style={styles.content}>
@@ -88,7 +82,7 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
                 aria-label={label}
                 aria-modal={isOpen}
                 aria-hidden={!isOpen}
-                onAccessibilityEscape={onClose}
+                onAccessibilityEscape={onDismiss}
                 style={[styles.overlay, !isOpen && styles.closing]}
             >
                 <BottomSheet
@@ -112,7 +106,7 @@ export function SheetPanel({ isOpen, onClose, label, header, footer, listProps, 
                     handleComponent={Handle}
                     footerComponent={footer ? Footer : undefined}
                     onChange={() => setHasOpened(true)}
-                    onClose={isOpen ? handleDismissal : undefined}
+                    onClose={isOpen ? onDismiss : undefined}
                     style={{ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }}
                 >
                     {listProps ? (

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, createGlowShadow, gradients, radii, sizes, spacing, withAlpha } from '../constants/theme';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { GradientIcon } from './GradientIcon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
+const MAX_CENTER_WIDTH_RATIO = 0.195;
 const FADE_COLORS = [withAlpha(colors.screenBackground, 0), colors.screenBackground];
 const INACTIVE_CENTER_GRADIENT = [colors.inactiveHomeTab, colors.inactiveHomeTab];
 
@@ -21,10 +22,11 @@ function TabContent({ options, color }) {
 }
 
 function CenterTabContent({ options, isFocused }) {
+    const { width } = useWindowDimensions();
     return (
         <View style={isFocused && styles.glow}>
             <GradientIcon
-                size={sizes.tabBar}
+                size={Math.min(sizes.tabBar, width * MAX_CENTER_WIDTH_RATIO)}
                 gradient={isFocused ? gradients.brand : INACTIVE_CENTER_GRADIENT}
                 style={styles.content}
             >
@@ -83,7 +85,7 @@ export function TabBar({ state, descriptors, navigation }) {
 const styles = StyleSheet.create({
     container: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', pointerEvents: 'box-none' },
     fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    bar: { width: '90%', minWidth: 308, maxWidth: 460, flexDirection: 'row', paddingHorizontal: spacing.small },
+    bar: { width: '90%', minWidth: 308, maxWidth: 460, flexDirection: 'row', paddingHorizontal: 6 },
     pill: {
         position: 'absolute',
         top: spacing.tiny,
