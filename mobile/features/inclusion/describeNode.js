@@ -8,7 +8,7 @@ const MAX_ABILITY_COUNT = 3;
 // In the order in which they are listed.
 const ABILITY_NAMES = {
     thermostat: 'Thermostat',
-    lock: 'Lock',
+    lock: 'Lock/unlock',
     keypad: 'Keypad',
     alarm: 'Alarm',
     siren: 'Siren',
