@@ -1,3 +1,4 @@
+import { chooseAccessLevel } from './chooseAccessLevel.js';
 import { expect, test } from './support/test.js';
 
 const LINK_PATHS = [
@@ -7,13 +8,6 @@ const LINK_PATHS = [
 
 function getVisibleText(page, text) {
     return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-function chooseAccessLevel(page, name, level) {
-    return page
-        .getByRole('radiogroup', { name: `Access to ${name}` })
-        .getByRole('radio', { name: level })
-        .click();
 }
 
 for (const { pathName, isRemote, linkLabel } of LINK_PATHS) {
@@ -56,13 +50,15 @@ for (const { pathName, isRemote, linkLabel } of LINK_PATHS) {
         const member = await createAccount({ displayName: 'Guest' });
         await home.addMember(member, { accessMode: 'all', canControl: false });
         const memberClient = await home.connectAccount(member, { isRemote });
-        const { page, signIn } = await createApp({ isAway: isRemote });
+        const { page, signIn, navigateTo } = await createApp({ isAway: isRemote });
+        await signIn(member, home.getPath());
+        await expect(getVisibleText(page, linkLabel)).toBeVisible();
 
-        await signIn(member, home.getPath(`resources/${lock.id}`));
+        await navigateTo(home.getPath(`resources/${lock.id}`));
         const result = await memberClient.executeCommand({ resourceId: lock.id, capability: 'lock', value: false });
 
-        await expect(getVisibleText(page, linkLabel)).toBeVisible();
-        await expect(page.getByRole('button', { name: /unlock/i })).toBeDisabled();
+        await expect(page.getByText('You can see this device but not control it.')).toBeVisible();
+        await expect(page.getByRole('button', { name: 'Slide to unlock' })).toBeDisabled();
         expect(result).toMatchObject({ status: 'failed', errorCode: 'PERMISSION_DENIED' });
         expect(memberClient.getItem('resources', lock.id).state.lock.locked).toBe(true);
     });

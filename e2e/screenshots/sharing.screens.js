@@ -1,4 +1,5 @@
 import { DAY_MS } from '@ingle/domain/durations';
+import { chooseAccessLevel } from '../chooseAccessLevel.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
 
@@ -6,13 +7,6 @@ const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
 function pressButton(page, name) {
     return page.getByRole('button', { name, exact: true }).click();
-}
-
-function chooseAccessLevel(page, name, level) {
-    return page
-        .getByRole('radiogroup', { name: `Access to ${name}` })
-        .getByRole('radio', { name: level })
-        .click();
 }
 
 async function addHallway(home) {
