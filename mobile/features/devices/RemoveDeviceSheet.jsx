@@ -66,6 +66,7 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
             <Text>
                 Its history is deleted with it.
                 {siblingNames.length > 0 && ` This also removes ${formatList(siblingNames)}, on the same device.`}
+                {scenes.length + rules.length > 0 && ' It is taken out of everything that uses it:'}
             </Text>
             {radioInstruction && !canForce && <Text>{radioInstruction}</Text>}
             <AutomationCleanupList scenes={scenes} rules={rules} />
