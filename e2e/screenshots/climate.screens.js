@@ -3,6 +3,7 @@ import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
 const ALL_SIZES = { hasAllSizes: true };
+const LINK_TIMEOUT_MS = 40_000;
 const FULL_LENGTH = { isFullLength: true };
 
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
@@ -101,6 +102,9 @@ test('making a thermostat, and its states', async ({ createHome, app, page }) =>
     await captureWithText(page, 'No thermostats yet', 'all-empty');
 
     await app.navigateTo(home.getPath('add-device/thermostat'));
+    await chooseOption(page, 'For a boiler');
+    await captureWithText(page, 'Radiator valves', 'make-boiler');
+    await chooseOption(page, 'For a room');
     await pressButton(page, 'Continue');
     await captureWithText(page, 'Choose at least one', 'make-errors');
     await pressButton(page, 'Temperature sensors');
@@ -135,7 +139,7 @@ test('making a thermostat, and its states', async ({ createHome, app, page }) =>
     await captureWithText(page, 'Fan switch', 'settings-virtual', FULL_LENGTH);
 });
 
-test('view-only and offline', async ({ home, createAccount, app, page }) => {
+test('view-only, unreachable and offline', async ({ home, createAccount, app, page }) => {
     const thermostat = await home.addDevice('thermostat', { name: 'Upstairs landing and guest room heating' });
     const member = await createAccount({ displayName: 'Guest' });
     await home.addMember(member, { accessMode: 'resources', resourceIds: [thermostat.id], canControl: false });
@@ -145,4 +149,9 @@ test('view-only and offline', async ({ home, createAccount, app, page }) => {
     await captureWithText(page, 'View only', 'view-only');
     await home.setOnline(thermostat.deviceId, false);
     await captureWithText(page, 'This device is offline', 'offline');
+    await home.setOnline(thermostat.deviceId, true);
+    await expect(page.getByText(/^Now /)).toBeVisible();
+    await home.gateway.stop();
+    await expect(page.getByText(/^Was /)).toBeVisible({ timeout: LINK_TIMEOUT_MS });
+    await captureScreen(page, 'climate-unreachable');
 });

@@ -28,10 +28,9 @@ function SummaryCard({ thermostat, isNamed, children }) {
     const attribute = status.operatingState === 'cooling' ? attributes.at(-1) : attributes[0];
     const hasSteps = attribute !== undefined && mode !== 'off' && resource.canControl;
     const roomTemperature = formatRoomTemperature(thermostat);
-    const isActive = reason.isActive && !thermostat.isStale;
 
     return (
-        <Card glow={isActive ? reason.color : undefined} style={styles.card}>
+        <Card glow={reason.isActive ? reason.color : undefined} style={styles.card}>
             <Row gap={spacing.small}>
                 <PressableScale
                     aria-label={[resource.name, roomTemperature, reason.text].filter(Boolean).join(', ')}
@@ -39,7 +38,7 @@ function SummaryCard({ thermostat, isNamed, children }) {
                     style={styles.summary}
                 >
                     {width / fontScale >= MIN_WIDTH_WITH_ICON && (
-                        <IconCircle icon={reason.icon} color={reason.color} isFilled={isActive} />
+                        <IconCircle icon={reason.icon} color={reason.color} isFilled={reason.isActive} />
                     )}
                     <Column gap={0} isFlexible>
                         {isNamed && Boolean(roomTemperature) && (

@@ -21,6 +21,7 @@ import { describeStatus } from '../devices/describeStatus';
 import { formatSetpoint, formatSetpoints } from './setpointDisplay';
 
 const IDLE = { icon: Thermometer, color: colors.secondaryText };
+const STALE = { color: colors.mutedText, isActive: false };
 const WAITING = { icon: Hourglass, color: colors.accentText };
 const PAUSED = { icon: AppWindow, color: colors.statusInfo };
 const FAULT = { icon: TriangleAlert, color: colors.statusAlert };
@@ -97,7 +98,7 @@ export function describeReason(thermostat, nowMs, setpoints = thermostat.setpoin
     const { resource, status, unit } = thermostat;
     if (!resource.online) {
         const text = describeStatus(resource, { nowMs });
-        return { icon: Unplug, color: colors.mutedText, setpointLabel: 'Offline · set to', text };
+        return { ...STALE, icon: Unplug, setpointLabel: 'Offline · set to', text };
     }
     const description =
         describeWriteStatus(thermostat) ?? DESCRIBERS[status.reason.code](status.reason, thermostat, nowMs);
@@ -105,5 +106,5 @@ export function describeReason(thermostat, nowMs, setpoints = thermostat.setpoin
     const setpointText = attribute
         ? formatSetpoint(setpoints[attribute], unit)
         : formatSetpoints(setpoints, thermostat);
-    return { text: `${setpointLabel} ${setpointText}`, ...description };
+    return { text: `${setpointLabel} ${setpointText}`, ...description, ...(thermostat.isStale && STALE) };
 }

@@ -1,5 +1,6 @@
 import { clampSetpoints, DIRECTIONS, listDirections, TOLERANCE_C } from '@ingle/domain/climate/setpoints';
 import { roundToStep } from '@ingle/domain/numbers';
+import { getValue } from '@ingle/domain/resources';
 import { convertFromCelsius } from '@ingle/domain/temperature';
 import { formatTemperature } from '../../utils/formatNumber';
 
@@ -38,6 +39,8 @@ export function formatSetpoints(setpoints, thermostat) {
         .join('–');
 }
 
-export function formatRoomTemperature({ status, unit }) {
-    return status.roomTemperatureC === null ? undefined : formatTemperature(status.roomTemperatureC, unit);
+/** An offline device shows its last reading. */
+export function formatRoomTemperature({ resource, status, unit }) {
+    const temperatureC = status.roomTemperatureC ?? (resource.online ? undefined : getValue(resource, 'temperature'));
+    return temperatureC === undefined ? undefined : formatTemperature(temperatureC, unit);
 }

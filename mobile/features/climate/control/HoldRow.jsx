@@ -16,7 +16,7 @@ function describeNextChange(thermostat, nowMs) {
         return 'Until you resume the schedule';
     }
     const nextTarget = [PRESET_APPEARANCES[nextChange.preset]?.label, formatSetpoints(nextChange, thermostat)];
-    return `Until ${formatUpcomingTime(nextChange.at, nowMs, thermostat.timeZone)}, then ${nextTarget.filter(Boolean).join(' ')}`;
+    return `Until ${formatUpcomingTime(nextChange.at, nowMs, thermostat.timeZone)}, then ${nextTarget.filter(Boolean).join('\u00a0')}`;
 }
 
 /** Says what sets the temperature now (the schedule, a hold or a vacation) and what comes next. */

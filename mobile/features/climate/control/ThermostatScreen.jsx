@@ -2,7 +2,7 @@ import { hasCapability } from '@ingle/domain/resources';
 import { router } from 'expo-router';
 import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
-import { CalendarClock, ChartLine, Ellipsis, Settings2 } from '../../../components/icons';
+import { CalendarClock, ChartLine, Settings2 } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { PageHeader } from '../../../components/PageHeader';
@@ -12,10 +12,8 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { colors } from '../../../constants/theme';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { useNow } from '../../../hooks/useNow';
-import { useSheet } from '../../../hooks/useSheet';
 import { BatteryRow } from '../../devices/readings/BatteryRow';
 import { ResourceNotice } from '../../devices/ResourceNotice';
-import { ResourceOptionsSheet } from '../../devices/ResourceOptionsSheet';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
 import { useZoneNames } from '../../zones/useZoneNames';
 import { createPresetOptions } from '../climateAppearance';
@@ -25,6 +23,7 @@ import { describeProgram } from '../schedule/weekSummary';
 import { ThermostatSummary } from '../ThermostatSummary';
 import { useSetpointDraft } from '../useSetpointDraft';
 import { BoilerPanel } from './BoilerPanel';
+import { DeviceOptionsRow } from './DeviceOptionsRow';
 import { FanRow } from './FanRow';
 import { HoldRow } from './HoldRow';
 import { ModeControl } from './ModeControl';
@@ -32,6 +31,7 @@ import { OffTimerRow } from './OffTimerRow';
 
 function ThermostatRows({ thermostat, openPage }) {
     const { resource, status, configuration } = thermostat;
+    const { isOwner } = useNetwork();
     const hasSetpoints = status.type !== 'boiler';
     const hasProgram = hasSetpoints && configuration !== undefined;
 
@@ -58,14 +58,14 @@ function ThermostatRows({ thermostat, openPage }) {
                 />
             )}
             {hasCapability(resource, 'battery') && <BatteryRow resource={resource} />}
+            {isOwner && <DeviceOptionsRow resourceId={resource.id} />}
         </ListGroup>
     );
 }
 
 export function ThermostatScreen({ thermostat }) {
     const { resource, status, configuration, command } = thermostat;
-    const { getPath, isOwner } = useNetwork();
-    const optionsSheet = useSheet();
+    const { getPath } = useNetwork();
     const getZoneName = useZoneNames();
     const draft = useSetpointDraft(thermostat);
     const reason = describeReason(thermostat, useNow(), draft.setpoints);
@@ -76,12 +76,11 @@ export function ThermostatScreen({ thermostat }) {
     const header = (
         <PageHeader title={resource.name} subtitle={getZoneName(resource.zoneId)}>
             <IconButton icon={Settings2} label="Thermostat settings" onPress={() => openPage('settings')} />
-            {isOwner && <IconButton icon={Ellipsis} label="Device options" onPress={optionsSheet.open} />}
         </PageHeader>
     );
 
     return (
-        <Screen header={header} glowColor={reason.isActive && !thermostat.isStale ? reason.color : undefined}>
+        <Screen header={header} glowColor={reason.isActive ? reason.color : undefined}>
             <ConnectionBanner hubId={resource.hubId} />
             <ResourceNotice resource={resource} />
             {isBoiler ? (
@@ -108,7 +107,6 @@ export function ThermostatScreen({ thermostat }) {
             {demandIds.map((resourceId) => (
                 <ThermostatSummary key={resourceId} resourceId={resourceId} isNamed />
             ))}
-            {isOwner && <ResourceOptionsSheet {...optionsSheet.sheetProps} resourceId={resource.id} />}
         </Screen>
     );
 }

@@ -14,7 +14,9 @@ export function TemperatureChart({ chart, thermostat: { unit, timeZone } }) {
         ...appearance,
         ...chart[direction],
     }));
-    const targetedDirections = directions.filter(({ setpointPoints }) => setpointPoints.length > 0);
+    const targetedDirections = directions.filter(({ setpointPoints }) =>
+        setpointPoints.some(({ value }) => value !== null),
+    );
     const setpointSeries = targetedDirections.map(({ label, color, setpointPoints }) => ({
         label: targetedDirections.length > 1 ? `${label} target` : 'Target',
         color,

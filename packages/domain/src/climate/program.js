@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addLocalDays, getLocalTime, getWeekday, resolveLocalTime, timeOfDaySchema } from '../localTime.js';
 import { presetNameSchema, setpointsSchema } from './setpoints.js';
 
-export const MAX_TRANSITIONS_PER_DAY = 12;
+const MAX_TRANSITIONS_PER_DAY = 12;
 
 /** `day` is 0 for Sunday. A transition has either a preset or its own setpoints. */
 const transitionSchema = z

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clampNumber } from '../numbers.js';
 
-export const MIN_SETPOINT_GAP_C = 2;
+const MIN_SETPOINT_GAP_C = 2;
 /** Absorbs binary floating-point residue when temperatures are compared. */
 export const TOLERANCE_C = 1e-6;
 

@@ -2,7 +2,6 @@ import { getThermostatTraits } from '@ingle/domain/climate/constraints';
 import { decideThermostat } from '@ingle/domain/climate/decideThermostat';
 import { applyExpirations } from '@ingle/domain/climate/requestedState';
 import { isHeatingMode } from '@ingle/domain/climate/setpoints';
-import { MINUTE_MS } from '@ingle/domain/durations';
 import isEqual from 'fast-deep-equal';
 import { createAlertTracker } from './alertTracker.js';
 import { createChangeLog } from './changeLog.js';
@@ -11,21 +10,16 @@ import { createOutputDriver } from './outputDriver.js';
 import { publishDecision } from './publishDecision.js';
 import { createReadingsCollector } from './readings.js';
 import { recordOperatingState } from './runHistory.js';
-
-const STATE_STORE_INTERVAL_MS = 5 * MINUTE_MS;
-
-/** The state is stored often, the much larger configuration only when it changes. */
-function splitRecord({ type, settings, requestedState, ...state }) {
-    return { configuration: { id: state.id, type, settings, requestedState }, state };
-}
+import { createRecordWriter } from './thermostatStorage.js';
 
 /**
  * Runs one thermostat: feeds `decideThermostat` and carries out its decision.
  * `record` is the stored `{ id, type, settings, requestedState, memory }`, to which each part adds its own state.
  */
 export function createThermostat(context, record, { thermostatsById, onHeatDemandChange }) {
-    const { clock, registry, sessions, settings, storage } = context;
+    const { clock, registry, sessions, settings } = context;
     const resource = registry.getResource(record.id);
+    const { saveRecord, saveState, saveStateWhenDue } = createRecordWriter(context, record);
     const changeLog = createChangeLog(context, record);
     const updateAlerts = createAlertTracker(context, record.id);
     let isStarted = false;
@@ -33,7 +27,6 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
     let alertsEnabledAtMs;
     let changeCause = null;
     let resultWaiters = [];
-    let lastStored = null;
     let cancelTimer;
 
     const getTime = () => ({ nowMs: clock.getWallTimeMs(), timeZone: settings.getTimeZone() });
@@ -55,16 +48,6 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
             recordOperatingState(context, record.id, operatingState, nowMs);
         }
         Object.assign(record, { memory, operatingState, evaluatedAt: nowMs });
-    }
-
-    /** Most evaluations only follow the room's temperature, which is not worth a write to the gateway's flash. */
-    function storeState({ reason, operatingState, target, writeStatus }) {
-        const summary = { reason: reason.code, operatingState, target, writeStatus };
-        const nowMs = clock.getMonotonicMs();
-        if (!isEqual(summary, lastStored?.summary) || nowMs - lastStored.atMs >= STATE_STORE_INTERVAL_MS) {
-            lastStored = { summary, atMs: nowMs };
-            thermostat.saveState();
-        }
     }
 
     function updateStatus({ target, reason, operatingState, roomTemperatureC }, { humidityPercent }) {
@@ -142,7 +125,7 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         changeLog.logDecision(decision, cause);
         rememberDecision(decision, time.nowMs);
         updateStatus(decision, readings);
-        storeState(thermostat.status);
+        saveStateWhenDue(thermostat.status);
         updateHeatDemand(decision);
         if (alertDelayMs <= 0) {
             updateAlerts(decision, thermostat.equipment.getFault());
@@ -174,13 +157,8 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         getTime,
         requestEvaluation,
         addLogEntry: changeLog.addEntry,
-        saveState: () => storage.putDeferredDocument('thermostatStates', splitRecord(record).state),
-
-        saveRecord() {
-            const { configuration, state } = splitRecord(record);
-            storage.putDocument('thermostats', configuration);
-            storage.putDocument('thermostatStates', state);
-        },
+        saveRecord,
+        saveState,
 
         /** Alerts wait for `alertDelayMs`. */
         start(alertDelayMs = 0) {

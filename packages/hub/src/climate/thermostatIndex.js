@@ -2,7 +2,9 @@ import { createVirtualConstraints } from '@ingle/domain/climate/constraints';
 import { createMemory } from '@ingle/domain/climate/decideThermostat';
 import { applyChange } from '@ingle/domain/climate/requestedState';
 import { listLinkedIds, listOutputIds } from '@ingle/domain/climate/settings';
+import { DEVICE_CAUSE } from '../devices/registry.js';
 import { createThermostat } from './thermostat.js';
+import { deleteRecord, loadRecords } from './thermostatStorage.js';
 
 const NO_WATCHERS = [];
 
@@ -45,7 +47,7 @@ export function createThermostatIndex(context) {
         return thermostatsById.get(record.id);
     }
 
-    /** A virtual thermostat's modes follow from its outputs. If its mode is no longer among them, it turns off. */
+    /** A virtual thermostat's modes follow from its outputs. When its mode goes, Auto becomes heat and others off. */
     function updateVirtualDevice(thermostat) {
         const { record, resource } = thermostat;
         thermostat.equipment.releaseUnusedOutputs();
@@ -54,14 +56,11 @@ export function createThermostatIndex(context) {
         if (!modes.includes(record.requestedState.mode)) {
             const mode = record.requestedState.mode === 'heatCool' && modes.includes('heat') ? 'heat' : 'off';
             const requestedState = applyChange(record.requestedState, 'mode', mode, thermostat.getTime());
-            thermostat.setRequestedState(requestedState, { type: 'device' });
+            thermostat.setRequestedState(requestedState, DEVICE_CAUSE);
         }
     }
 
-    const statesById = new Map(storage.listDocuments('thermostatStates').map((state) => [state.id, state]));
-    for (const configuration of storage.listDocuments('thermostats')) {
-        loadThermostat({ ...configuration, ...statesById.get(configuration.id) });
-    }
+    loadRecords(storage).forEach(loadThermostat);
     rebuildLookups();
 
     return {
@@ -94,8 +93,7 @@ export function createThermostatIndex(context) {
         deleteThermostat(resourceId) {
             thermostatsById.get(resourceId).stop();
             thermostatsById.delete(resourceId);
-            storage.deleteDocument('thermostats', resourceId);
-            storage.deleteDocument('thermostatStates', resourceId);
+            deleteRecord(storage, resourceId);
             sessions.markChanged('thermostats', resourceId);
             sessions.markChanged('thermostatConfigurations', resourceId);
             rebuildLookups();
