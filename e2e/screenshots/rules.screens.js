@@ -1,3 +1,4 @@
+import { createRule, createSchedule, createSwitchAction } from '@ingle/domain/rules/testing/ruleBuilders';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
@@ -127,6 +128,40 @@ test('no rules or scenes yet', async ({ home, app, page }) => {
     await app.navigateTo(home.getPath('rule/deleted'));
     await expect(page.getByText('This rule isn’t here')).toBeVisible();
     await captureScreen(page, 'rules-missing');
+});
+
+test('rule states', async ({ home, app, page, createAccount, createApp }) => {
+    const lamp = await home.addDevice('dimmer', { name: 'Grandmother’s reading lamp by the window' });
+    const actions = [createSwitchAction(lamp.id, true)];
+    const writeRule = (id, fields) => home.writeDocument('rules', createRule({ id, actions, ...fields }));
+    await writeRule('sunset', {
+        name: 'A light for the long dark winter evening',
+        schedule: createSchedule(null, { sunEvent: 'sunset' }),
+    });
+    await writeRule('removed', { name: 'Hall motion', enabled: false, disabledReason: 'conditionRemoved' });
+    await writeRule('invalid', { name: 'From a newer app', conditions: [{ op: 'between' }] });
+    await home.writeDocument('scenes', { name: 'Reading in the armchair after the supper', icon: 'book', actions });
+    const member = await createAccount();
+    await home.addMember(member, { resourceIds: [lamp.id], canControl: true });
+    const memberApp = await createApp();
+    await memberApp.signIn(member, home.getPath('scenes'));
+    await pressButton(memberApp.page, /^Run Reading.*1 action/);
+    await expect(memberApp.page.getByText('1 action done')).toBeVisible();
+    await captureScreen(memberApp.page, 'scenes-member');
+    await memberApp.navigateTo(home.getPath('rules'));
+    await captureScreen(memberApp.page, 'rules-member');
+
+    await app.signIn(home.owner, home.getPath('rules'));
+    await expect(page.getByText('Needs your home’s location')).toBeVisible();
+    await home.setFirebaseFault('refuse');
+    await writeRule('unreceived', { name: 'Wake up', schedule: createSchedule('07:00') });
+    await expect(page.getByText('Not yet received by your gateway')).toBeVisible();
+    await captureScreen(page, 'rules-states');
+
+    await app.navigateTo(home.getPath('resources', lamp.id));
+    await pressButton(page, 'Device options');
+    await pressButton(page, 'Remove device');
+    await captureSheet(page, 'rules-device-removal');
 });
 
 test('scenes', async ({ demoHome, app, page }) => {

@@ -99,3 +99,31 @@ test('a malformed draft parameter opens an empty editor', async () => {
 
     expect(await screen.findByText('New rule')).toBeOnTheScreen();
 });
+
+test('an idea becomes a rule, and can set the location that it needs', async () => {
+    const home = await createTestHome();
+    await home.addDevice('dimmer', { name: 'Porch' });
+    await renderApp(home, home.getPath('rules'));
+    await pressElement('button', /Light on at sunset/);
+    await pressElement('button', /Location/);
+    fireEvent.changeText(screen.getByLabelText('Latitude and longitude'), '51.5, -0.12');
+    await pressElement('button', 'Save location');
+
+    await pressElement('button', 'Add rule');
+
+    expect(await screen.findByText(/^Next: /)).toBeOnTheScreen();
+});
+
+test('a duplicate takes the actions of a scene and leaves the original as it was', async () => {
+    const { home, rule } = await createHomeWithRule();
+    await home.writeDocument('scenes', { name: 'All off', actions: [{ ...rule.actions[0], value: false }] });
+    await renderApp(home, home.getPath('rules'));
+    await pressElement('button', /Keep warm/);
+
+    for (const name of ['Edit', 'Duplicate', /Copy from a scene/, /All off/, 'Save rule', 'Back']) {
+        await pressElement('button', name);
+    }
+
+    expect(await screen.findByText('When Cellar is below 18°, turn off Heater.')).toBeOnTheScreen();
+    expect(screen.getByText('When Cellar is below 18°, turn on Heater.')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { useHubs } from '../../hooks/useHubs';
 import { useHubSelector } from '../../hooks/useHubSelector';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useZoneNames } from '../zones/useZoneNames';
@@ -23,6 +24,8 @@ export function useStaticHome() {
     return {
         resources,
         getResource: (resourceId) => resourcesById.get(resourceId),
+        // The gateway of a new rule that uses no device.
+        hubId: useHubs().gateways[0]?.id,
         getZoneName: useZoneNames(),
         temperatureUnit: usePreferences().temperatureUnit,
     };

@@ -40,7 +40,7 @@ export function createRuleFormSchema(home) {
         (draft) => ({
             ...draft,
             name: draft.name || suggestRuleName(draft, home),
-            hubId: listHubIds(draft)[0] ?? draft.hubId,
+            hubId: listHubIds(draft)[0] ?? draft.hubId ?? home.hubId,
         }),
         ruleSchema.refine((rule) => listHubIds(rule).length <= 1, {
             path: ['actions'],
