@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './e2e/support/phoneContext.js';
+import { LAUNCH_OPTIONS, getPhoneContextOptions } from './e2e/support/phoneContext.js';
 
 export default defineConfig({
     testDir: 'e2e',
@@ -10,7 +10,7 @@ export default defineConfig({
     expect: { timeout: 20_000 },
     reporter: 'list',
     use: {
-        ...PHONE_CONTEXT_OPTIONS,
+        ...getPhoneContextOptions(),
         actionTimeout: 20_000,
         screenshot: 'only-on-failure',
         launchOptions: LAUNCH_OPTIONS,

@@ -11,10 +11,12 @@ export const VIEWPORTS = {
     tablet: { width: 834, height: 1194 },
 };
 
-export const PHONE_CONTEXT_OPTIONS = {
-    baseURL: `http://${LOOPBACK_HOST}:${getDevPorts().preview}`,
-    viewport: VIEWPORTS.phone,
-    locale: 'en-GB',
-    timezoneId: TIME_ZONE,
-    permissions: ['clipboard-read', 'clipboard-write'],
-};
+export function getPhoneContextOptions() {
+    return {
+        baseURL: `http://${LOOPBACK_HOST}:${getDevPorts().preview}`,
+        viewport: VIEWPORTS.phone,
+        locale: 'en-GB',
+        timezoneId: TIME_ZONE,
+        permissions: ['clipboard-read', 'clipboard-write'],
+    };
+}
