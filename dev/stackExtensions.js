@@ -1,3 +1,4 @@
+import { startDevKit } from './kit/startDevKit.js';
 import { startDevRadios } from './radios/startDevRadios.js';
 
 /**
@@ -5,4 +6,4 @@ import { startDevRadios } from './radios/startDevRadios.js';
  * `async ({ host, isLan, cleanupStack, discoveryServer }) => ({ gatewayOptions, summaryRows })`: `gatewayOptions` go to
  * the demo gateway's `spawnGateway`, and each `[label, text]` of `summaryRows` is printed when the stack is ready.
  */
-export const STACK_EXTENSIONS = [startDevRadios];
+export const STACK_EXTENSIONS = [startDevRadios, startDevKit];
