@@ -1,14 +1,16 @@
 import { roundToStep } from '@ingle/domain/numbers';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
 import { MapPin, ShieldCheck } from '../../components/icons';
 import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
 import { Sheet } from '../../components/Sheet';
+import { useIsInSheet } from '../../components/SheetContext';
 import { TextField } from '../../components/TextField';
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useHubItem } from '../../hooks/useHubItem';
 import { useHubRequest } from '../../hooks/useHubRequest';
 import { useSheet } from '../../hooks/useSheet';
@@ -57,6 +59,9 @@ export function GatewayLocationRow({ hubId }) {
     const coordinates = useHubItem('hubStatus', hubId)?.coordinates;
     const text = coordinates ? formatCoordinates(coordinates) : '';
     const sheet = useSheet();
+    // Two modal sheets would hide each other from a screen reader, so inside one the form opens in place.
+    const isInSheet = useIsInSheet();
+    const form = <LocationForm hubId={hubId} initialText={text} onSaved={sheet.close} />;
 
     return (
         <View>
@@ -65,11 +70,19 @@ export function GatewayLocationRow({ hubId }) {
                 title="Location"
                 subtitle="For sunrise and sunset"
                 value={text || 'Not set'}
-                onPress={sheet.open}
+                onPress={sheet.isOpen ? sheet.close : sheet.open}
             />
-            <Sheet {...sheet.sheetProps} title="Location" subtitle="To work out sunrise and sunset">
-                <LocationForm hubId={hubId} initialText={text} onSaved={sheet.close} />
-            </Sheet>
+            {isInSheet ? (
+                sheet.isOpen && <Column style={styles.inlineForm}>{form}</Column>
+            ) : (
+                <Sheet {...sheet.sheetProps} title="Location" subtitle="To work out sunrise and sunset">
+                    {form}
+                </Sheet>
+            )}
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    inlineForm: { paddingBottom: spacing.card },
+});

@@ -106,7 +106,7 @@ test('an idea becomes a rule, and can set the location that it needs', async () 
     await renderApp(home, home.getPath('rules'));
     await pressElement('button', /Light on at sunset/);
     await pressElement('button', /Location/);
-    fireEvent.changeText(screen.getByLabelText('Latitude and longitude'), '51.5, -0.12');
+    fireEvent.changeText(await screen.findByLabelText('Latitude and longitude'), '51.5, -0.12');
     await pressElement('button', 'Save location');
 
     await pressElement('button', 'Add rule');

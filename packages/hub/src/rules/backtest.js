@@ -5,6 +5,7 @@ import { createVirtualClock } from '../clock/virtualClock.js';
 import { AVAILABILITY_SERIES } from '../history/history.js';
 import { compareRows } from '../storage/rowOrder.js';
 import { createRuleEngine } from './engine/ruleEngine.js';
+import { canAffectRule } from './engine/ruleIndex.js';
 
 const DAY_COUNT = 7;
 // Replayed before the first day, so that the activation itself does not count as a firing.
@@ -32,7 +33,7 @@ function applyReading({ resource, capability, attribute, value }) {
     }
 }
 
-/** Returns copies of the rule's resources as they were at `fromMs`, and their later readings in order. */
+/** Returns copies of the rule's resources as they were at `fromMs`, and the later readings that matter, in order. */
 function loadHistory(history, rule, fromMs, toMs) {
     const resourcesById = new Map(rule.conditions.map(({ resourceId: id }) => [id, { id, online: true, state: {} }]));
     const readings = listInputSeries(rule).flatMap((series) => {
@@ -40,10 +41,13 @@ function loadHistory(history, rule, fromMs, toMs) {
         const resource = resourcesById.get(series.resourceId);
         const initialValue = history.getValueAt(series, fromMs);
         applyReading({ resource, capability, attribute, value: initialValue });
-        return history.getReadings(series, fromMs, toMs + 1).map(({ at, sequence, value }, index, rows) => {
-            const previousValue = index === 0 ? initialValue : rows[index - 1].value;
-            return { at, sequence, resource, capability, attribute, value, previousValue };
-        });
+        return history
+            .getReadings(series, fromMs, toMs + 1)
+            .map(({ at, sequence, value }, index, rows) => {
+                const previousValue = index === 0 ? initialValue : rows[index - 1].value;
+                return { at, sequence, resource, capability, attribute, value, previousValue };
+            })
+            .filter((reading) => isAvailability(reading) || canAffectRule(reading, rule));
     });
     return { resourcesById, readings: readings.sort(compareRows) };
 }

@@ -13,6 +13,10 @@ function canChangeComparison(condition, { capability, attribute, value, previous
     );
 }
 
+export function canAffectRule(change, { conditions }) {
+    return conditions.some((condition) => canChangeComparison(condition, change));
+}
+
 /** Sorts by code unit, which is the same in every locale. */
 export function sortByRuleId(activeRules) {
     return [...activeRules].sort((first, second) => (first.rule.id < second.rule.id ? -1 : 1));
@@ -46,7 +50,7 @@ export function createRuleIndex() {
             const affectedRules = new Set();
             for (const change of values) {
                 rulesByResourceId.get(change.resource.id)?.forEach((activeRule) => {
-                    if (activeRule.rule.conditions.some((condition) => canChangeComparison(condition, change))) {
+                    if (canAffectRule(change, activeRule.rule)) {
                         affectedRules.add(activeRule);
                     }
                 });
