@@ -1,8 +1,9 @@
 // The dev entry point of a gateway process. spawnGateway.js starts it, passes its options as JSON and controls it over IPC.
+import { createMdnsAdvertiser } from '@ingle/device-kit/host/mdnsAdvertiser';
+import { exitWithError } from '@ingle/device-kit/host/runProcess';
 import { createGatewayFeatures } from '@ingle/gateway/features';
 import { createLogger } from '@ingle/gateway/logger';
-import { createMdnsAdvertiser } from '@ingle/gateway/network/mdnsAdvertiser';
-import { exitWithError, runGateway } from '@ingle/gateway/runGateway';
+import { runGateway } from '@ingle/gateway/runGateway';
 import { LOOPBACK_HOST } from '../ports.js';
 import { createAdjustableClock, createClockConfirmationFeature } from './adjustableClock.js';
 

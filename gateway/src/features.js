@@ -1,8 +1,14 @@
 import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
 import { createAddOnFeatures } from './add-ons/addOnFeatures.js';
+import { createKitFeatures } from './kit/kitFeatures.js';
 import { createRadioFeatures } from './radios/radioFeatures.js';
 
 /** Returns every feature of a gateway's hub. Drivers come first, so that they stop last. */
 export function createGatewayFeatures(options) {
-    return [...createRadioFeatures(options), ...STANDARD_FEATURES, ...createAddOnFeatures(options)];
+    return [
+        ...createKitFeatures(options),
+        ...createRadioFeatures(options),
+        ...STANDARD_FEATURES,
+        ...createAddOnFeatures(options),
+    ];
 }

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { startWebSocketServer } from '@ingle/device-kit/host/webSocketServer';
 import { createSystemClock } from '@ingle/hub/clock/systemClock';
 import { createServer } from '@ingle/protocol/server';
 import { createCloudConnection } from './cloud/cloudConnection.js';
-import { startWebSocketServer } from './network/webSocketServer.js';
 import { openHub } from './openHub.js';
 import { createRegistration } from './registration.js';
 import { lockDataDirectory } from './storage/dataDirectory.js';

@@ -1,18 +1,17 @@
-import { formatCode } from '@ingle/domain/codes';
+import { createMdnsAdvertiser } from '@ingle/device-kit/host/mdnsAdvertiser';
+import { printPairingCode } from '@ingle/device-kit/host/printPairingCode';
 import { readConfig } from '../config.js';
 import { createGatewayFeatures } from '../features.js';
 import { createLogger } from '../logger.js';
-import { createMdnsAdvertiser } from '../network/mdnsAdvertiser.js';
 import { runGateway } from '../runGateway.js';
+import { waitForReconnections } from '../startup.js';
 
 /** Prints to the terminal, not to the log, what the operator has to do next. */
 async function printInstructions({ pairingStatus, pairingCode, port }) {
     if (pairingStatus === 'removed') {
         console.log('This gateway was removed from its network. To pair it again: npm run gateway -- reset');
     } else if (pairingCode) {
-        const { default: qrCode } = await import('qrcode');
-        console.log(await qrCode.toString(pairingCode, { type: 'terminal', small: true }));
-        console.log(`Pairing code: ${formatCode(pairingCode)}`);
+        await printPairingCode(pairingCode);
         console.log(`In the Ingle app, choose Add device, then Gateway. This gateway listens on port ${port}.`);
     }
 }
@@ -28,7 +27,7 @@ export async function startFromEnvironment(environment) {
         port,
         logger,
         features: createGatewayFeatures({ environment, dataDirectory, host, mdnsInterface }),
-        advertiser: createMdnsAdvertiser({ host, interfaceName: mdnsInterface, logger }),
+        advertiser: createMdnsAdvertiser({ host, interfaceName: mdnsInterface, logger, ready: waitForReconnections() }),
         async connectFirebase() {
             const { connectFirebase } = await import('../cloud/connectFirebase.js');
             return connectFirebase(firebase);

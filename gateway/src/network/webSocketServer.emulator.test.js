@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { afterEach, test } from 'node:test';
+import { startWebSocketServer } from '@ingle/device-kit/host/webSocketServer';
 import { connectClient } from '@ingle/protocol/client';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { MAX_FRAME_BYTES } from '@ingle/protocol/limits';
@@ -11,7 +12,6 @@ import { WebSocket } from 'ws';
 import { openLocalTransport } from '../../../dev/gateway/connectPhone.js';
 import { waitUntil } from '../../../dev/gateway/waitUntil.js';
 import { startTestHome } from '../testing/testHome.js';
-import { startWebSocketServer } from './webSocketServer.js';
 
 const home = await startTestHome({ logLevel: 'debug' });
 const { gateway } = home;

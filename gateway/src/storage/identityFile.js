@@ -1,16 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { keyPairSchema, readIdentityFile, writePrivateFile } from '@ingle/device-kit/host/privateFiles';
 import { PAIRING_CODE_LENGTH, generateCode, pairingCodeSchema } from '@ingle/domain/codes';
 import { IngleError } from '@ingle/domain/errors';
-import { idSchema, publicKeySchema } from '@ingle/domain/fields';
+import { idSchema } from '@ingle/domain/fields';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { createRandomId } from '@ingle/protocol/randomId';
 import { z } from 'zod';
-import { getIdentityPath, writePrivateFile } from './dataDirectory.js';
+import { getIdentityPath } from './dataDirectory.js';
 
 const identitySchema = z.object({
     hubId: idSchema,
-    keyPair: z.object({ publicKey: publicKeySchema, privateKey: z.base64url().length(43) }),
+    keyPair: keyPairSchema,
     secret: z.string().min(1),
     pairingStatus: z.enum(['unpaired', 'provisional', 'paired', 'removed']),
     pairingCode: pairingCodeSchema.nullable(),
@@ -31,20 +31,7 @@ export function createIdentity(hubId = createRandomId(randomBytes)) {
 
 /** Returns null if `dataDirectory` has no identity yet. */
 export function readIdentity(dataDirectory) {
-    const identityPath = getIdentityPath(dataDirectory);
-    if (!existsSync(identityPath)) {
-        return null;
-    }
-    const text = readFileSync(identityPath, 'utf8');
-    try {
-        return identitySchema.parse(JSON.parse(text));
-    } catch {
-        // The parser's error quotes the file, which holds the private key.
-        throw new IngleError(
-            'IDENTITY_CORRUPT',
-            `${identityPath} is corrupt and was left unchanged. Restore a backup.`,
-        );
-    }
+    return readIdentityFile(getIdentityPath(dataDirectory), identitySchema, 'Restore a backup.');
 }
 
 export function requireIdentity(dataDirectory) {

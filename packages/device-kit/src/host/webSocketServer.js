@@ -8,8 +8,10 @@ import { WebSocketServer } from 'ws';
 
 const MAX_TCP_CONNECTIONS = 512;
 const UPGRADE_TIMEOUT_MS = 5 * SECOND_MS;
-const CLOSE_TIMEOUT_MS = SECOND_MS;
 const UPGRADE_REQUIRED_STATUS = 426;
+
+/** The options of `ws` for either end of a connection. Ciphertext does not compress. */
+export const SOCKET_OPTIONS = { maxPayload: MAX_FRAME_BYTES, closeTimeout: SECOND_MS, perMessageDeflate: false };
 
 /** Listens on `host` (default: every interface) and calls `onTransport(transport)` for each WebSocket connection. */
 export async function startWebSocketServer({ host, port, logger, onTransport }) {
@@ -24,11 +26,7 @@ export async function startWebSocketServer({ host, port, logger, onTransport }) 
         throw new IngleError('LISTEN_FAILED', `Cannot listen on port ${port}: ${error.message}`);
     }
 
-    const webSocketServer = new WebSocketServer({
-        server: httpServer,
-        maxPayload: MAX_FRAME_BYTES,
-        closeTimeout: CLOSE_TIMEOUT_MS,
-    });
+    const webSocketServer = new WebSocketServer({ server: httpServer, ...SOCKET_OPTIONS });
     webSocketServer.on('error', (error) => logger.error({ err: error }, 'WebSocket server failed'));
     webSocketServer.on('connection', (socket, request) => {
         onTransport(createWebSocketTransport(socket, request.socket.remoteAddress));

@@ -1,0 +1,3 @@
+export function isLoopbackHost(host) {
+    return /^(localhost$|127\.|::1$)/.test(host);
+}
