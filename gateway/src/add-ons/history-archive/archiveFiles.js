@@ -1,10 +1,10 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { appendFile, mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
+import { PRIVATE_FILE_MODE } from '@ingle/device-kit/host/privateFiles';
 import { IngleError } from '@ingle/domain/errors';
 import { stringify } from 'csv-stringify/sync';
-import { PRIVATE_FILE_MODE } from '../../storage/dataDirectory.js';
 
 // A stored file holds only allowlisted values, which are ASCII and need no quoting.
 
@@ -46,14 +46,17 @@ export async function listArchiveFiles(directory) {
 export async function writeArchiveFile(directory, date, payloads) {
     const temporaryPath = path.join(directory, 'partial.tmp');
     let rowCount = 0;
-    await writeFile(temporaryPath, stringify([COLUMNS]), { mode: PRIVATE_FILE_MODE });
-    for await (const payload of payloads) {
-        const rows = listRows(payload);
-        if (rows.length > 0) {
+
+    async function* generateText() {
+        yield stringify([COLUMNS]);
+        for await (const payload of payloads) {
+            const rows = listRows(payload);
             rowCount += rows.length;
-            await appendFile(temporaryPath, stringify(rows), { flush: true });
+            yield stringify(rows);
         }
     }
+
+    await writeFile(temporaryPath, generateText(), { mode: PRIVATE_FILE_MODE, flush: true });
     await (rowCount > 0 ? rename(temporaryPath, getFilePath(directory, date)) : rm(temporaryPath));
 }
 

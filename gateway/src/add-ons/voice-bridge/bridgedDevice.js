@@ -11,7 +11,7 @@ export async function addBridgedDevice(aggregator, resource, onCommand) {
     const { label, clusters, createType } = findDeviceType(resource);
     const bindings = listBindings(resource, clusters);
     let publishedState = encodeState(resource, bindings);
-    const type = createType().with(BridgedDeviceBasicInformationServer);
+    const type = createType().with(BridgedDeviceBasicInformationServer.set({ nodeLabel: label }));
     const endpoint = new Endpoint(type, { id: resource.id, ...publishedState });
     try {
         await aggregator.add(endpoint);

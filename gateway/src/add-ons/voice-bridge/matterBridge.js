@@ -2,7 +2,6 @@ import { networkInterfaces } from 'node:os';
 import { isDeepStrictEqual } from 'node:util';
 import { Endpoint, Environment, LogFormat, Logger, LogLevel, ServerNode, VendorId } from '@matter/main';
 import { AggregatorEndpoint } from '@matter/main/endpoints/aggregator';
-import { isLoopbackHost } from '../../network/mdnsAdvertiser.js';
 import { addBridgedDevice } from './bridgedDevice.js';
 import { findDeviceType } from './deviceTypes.js';
 
@@ -15,16 +14,16 @@ function getLoopbackInterfaceName() {
     return name;
 }
 
-function configureMatter({ directory, host, mdnsInterface, logger }) {
+function configureMatter({ directory, isOnLan, mdnsInterface, emitEvent }) {
     Logger.level = LogLevel.WARN;
     Logger.format = LogFormat.PLAIN;
-    Logger.destinations.default.write = (text) => logger.warn({ library: 'matter' }, text);
+    Logger.destinations.default.write = (text) => emitEvent('warning', text);
 
     const { vars } = Environment.default;
     vars.set('storage.path', directory);
-    // The gateway handles its own signals, errors and exit code.
-    ['signals', 'exitcode', 'unhandlederrors'].forEach((name) => vars.set(`runtime.${name}`, false));
-    const interfaceName = isLoopbackHost(host) ? getLoopbackInterfaceName() : mdnsInterface;
+    // An uncaught error must end the thread, so that the gateway starts a new one.
+    vars.set('runtime.unhandlederrors', false);
+    const interfaceName = isOnLan ? mdnsInterface : getLoopbackInterfaceName();
     if (interfaceName) {
         vars.set('mdns.networkInterface', interfaceName);
     }
@@ -32,55 +31,66 @@ function configureMatter({ directory, host, mdnsInterface, logger }) {
 
 /**
  * Creates a Matter bridge that knows only the payloads that it is given, and keeps its pairings under
- * `directory/nodeId`. With a loopback `host` it listens and multicasts on the loopback interface alone.
+ * `directory/nodeId`. Without `isOnLan` it listens and multicasts on the loopback interface alone.
+ * It calls `emitEvent` with `command`, `pairingChanged` and `warning`.
  */
-export async function createMatterBridge({ nodeId, onCommand, onPairingChange, ...options }) {
+export async function createMatterBridge(options) {
+    const { nodeId, isOnLan, emitEvent } = options;
     configureMatter(options);
     const node = await ServerNode.create({
         id: nodeId,
         // Controllers find the port by mDNS, and Matter's default one may belong to another bridge on this machine.
-        network: { port: 0, ...(isLoopbackHost(options.host) && LOOPBACK_ADDRESSES) },
+        network: { port: 0, ...(!isOnLan && LOOPBACK_ADDRESSES) },
         productDescription: { name: PRODUCT.productName, deviceType: AggregatorEndpoint.deviceType },
         basicInformation: { ...PRODUCT, hardwareVersion: 1, softwareVersion: 1 },
     });
     const aggregator = new Endpoint(AggregatorEndpoint, { id: 'devices' });
     await node.add(aggregator);
-    node.events.commissioning.fabricsChanged.on(onPairingChange);
+    node.events.commissioning.fabricsChanged.on(() => emitEvent('pairingChanged'));
     const devices = new Map();
 
     async function applyResource(resource) {
         if (devices.has(resource.id)) {
             await devices.get(resource.id).updateState(resource);
         } else {
+            const onCommand = (action) => emitEvent('command', action);
             devices.set(resource.id, await addBridgedDevice(aggregator, resource, onCommand));
         }
     }
 
+    function getStatus() {
+        const { commissioned, pairingCodes } = node.state.commissioning;
+        const { qrPairingCode: qr, manualPairingCode: manual } = pairingCodes;
+        return {
+            pairingCodes: commissioned ? null : { qr, manual },
+            devices: [...devices]
+                .map(([alias, { name }]) => ({ alias, name }))
+                .sort((first, second) => first.name.localeCompare(second.name, 'en', { numeric: true })),
+        };
+    }
+
     return {
-        start: () => node.start(),
         stop: () => node.close(),
-        listDevices: () => [...devices].map(([alias, { name }]) => ({ alias, name })),
 
-        /** Returns null once paired, when the codes no longer work. */
-        getPairingCodes() {
-            const { commissioned, pairingCodes } = node.state.commissioning;
-            return commissioned ? null : { qr: pairingCodes.qrPairingCode, manual: pairingCodes.manualPairingCode };
-        },
-
-        /** Adds, updates and removes devices. A device that Matter rejects does not affect the others. */
-        async applyPayload(payload) {
+        /** Adds and updates devices, and returns the status. With `isComplete` it removes those that `payload` lacks. */
+        async applyPayload({ payload, isComplete }) {
             const resources = new Map(payload.resources.filter(findDeviceType).map((item) => [item.id, item]));
             for (const [alias, device] of devices) {
-                if (!isDeepStrictEqual(resources.get(alias)?.constraints, device.constraints)) {
+                if (isComplete && !isDeepStrictEqual(resources.get(alias)?.constraints, device.constraints)) {
                     devices.delete(alias);
                     await device.removeDevice();
                 }
             }
-            for (const resource of resources.values()) {
+            for (const [alias, resource] of resources) {
                 await applyResource(resource).catch((error) =>
-                    options.logger.warn({ err: error, alias: resource.id }, 'Voice bridge skipped a device'),
+                    emitEvent('warning', `Skipped alias=${alias}: ${error}`),
                 );
             }
+            // A controller that finds the bridge empty forgets its devices, so it goes online only now.
+            if (!node.lifecycle.isOnline) {
+                await node.start();
+            }
+            return getStatus();
         },
     };
 }

@@ -2,14 +2,15 @@ import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { isLoopbackHost } from '@ingle/device-kit/host/loopback';
 import { VOICE_BRIDGE_ID } from '@ingle/domain/add-ons/catalogue';
 import { indexByAlias } from '@ingle/domain/add-ons/idMapping';
 import { createPayload } from '@ingle/domain/add-ons/payload';
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { listGrantedResources } from '@ingle/hub/add-ons/homeData';
 import { executeAddOnCommand, getInstallation, watchInstallations } from '@ingle/hub/add-ons/installations';
-import { waitForReconnections } from '../../startup.js';
 import { createTaskQueue } from '../taskQueue.js';
+import { startBridgeThread } from './bridgeThread.js';
 
 const UPDATE_DELAY_MS = 250;
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -23,12 +24,13 @@ async function eraseOtherInstallations(directory, installationId) {
 }
 
 /** Voice bridge. The owner's collection `voiceBridges` holds its status under the hub's id. */
-export function createVoiceBridgeFeature(context, bridgeOptions) {
+export function createVoiceBridgeFeature(context, { directory, host, mdnsInterface }) {
     const { hubId, clock, events, sessions, logger } = context;
     const queueUpdate = createTaskQueue(updateBridge, handleFailure);
     let bridge = null;
     let status = null;
-    let loggedContent;
+    // The resources to deliver next; null stands for all of them.
+    let changedIds = null;
     let resourcesByAlias = new Map();
     let cancelTimer = null;
     let isStopped = false;
@@ -50,9 +52,9 @@ export function createVoiceBridgeFeature(context, bridgeOptions) {
     }
 
     async function stopBridge() {
-        const stoppingBridge = bridge;
+        await bridge?.stop();
         bridge = null;
-        await stoppingBridge?.stop().catch((error) => logger.warn({ err: error }, 'Voice bridge failed to stop'));
+        changedIds = null;
     }
 
     async function handleFailure(error) {
@@ -63,63 +65,80 @@ export function createVoiceBridgeFeature(context, bridgeOptions) {
         await stopBridge();
     }
 
-    async function executeCommand({ resourceId: alias, ...setting }) {
-        await executeAddOnCommand(context, VOICE_BRIDGE_ID, {
-            resourceId: resourcesByAlias.get(alias)?.id,
-            ...setting,
-        });
+    function markChanged(resources) {
+        if (bridge) {
+            resources.forEach(({ id }) => changedIds?.add(id));
+            scheduleUpdate();
+        }
+    }
+
+    function markAllChanged() {
+        changedIds = null;
         scheduleUpdate();
     }
 
-    /** State changes flow continuously, so the log gets a payload only when its scopes or resources differ. */
+    /** Afterwards the resource is delivered again, which undoes a refused change in the bridge. */
+    async function executeCommand({ resourceId: alias, ...setting }) {
+        const resource = resourcesByAlias.get(alias);
+        if (resource) {
+            await executeAddOnCommand(context, VOICE_BRIDGE_ID, { resourceId: resource.id, ...setting });
+            markChanged([resource]);
+        }
+    }
+
+    /** The log gets each complete payload, and not the state changes that follow it. */
     async function deliverPayload(installation) {
-        const resources = listGrantedResources(context, installation.grantedScopes);
+        const isComplete = changedIds === null;
+        const resources = listGrantedResources(context, installation.grantedScopes).filter(
+            ({ id }) => isComplete || changedIds.has(id),
+        );
+        changedIds = new Set();
         const payload = createPayload({ resources }, installation);
-        const content = [payload.scopes, payload.resources.map(({ id }) => id)];
-        if (!isDeepStrictEqual(content, loggedContent)) {
-            loggedContent = content;
+        if (isComplete) {
             resourcesByAlias = indexByAlias(installation.idKey, resources);
             events.emit('addOnPayloadDelivered', installation, { payload });
         }
-        await bridge.applyPayload(payload);
+        const { pairingCodes, devices } = await bridge.applyPayload({ payload, isComplete });
+        const resolveDevice = ({ alias, name }) => ({ resourceId: resourcesByAlias.get(alias).id, name });
+        setStatus({ state: 'running', pairingCodes, devices: devices.map(resolveDevice) });
     }
 
-    async function startBridge(installation) {
-        setStatus({ state: 'starting' });
-        await waitForReconnections();
-        const { createMatterBridge } = await import('./matterBridge.js');
-        const nodeId = installation.installationId;
-        const listeners = { onCommand: executeCommand, onPairingChange: scheduleUpdate };
-        bridge = { nodeId, ...(await createMatterBridge({ ...bridgeOptions, ...listeners, nodeId, logger })) };
-        // A controller that finds the bridge empty forgets its devices, so they are added before it goes online.
-        await deliverPayload(installation);
-        await bridge.start();
+    async function replaceBridge(installation) {
+        await stopBridge();
+        await eraseOtherInstallations(directory, getInstallation(context, VOICE_BRIDGE_ID)?.installationId);
+        setStatus(installation ? { state: 'starting' } : null);
+        if (installation) {
+            bridge = startBridgeThread(
+                { nodeId: installation.installationId, directory, mdnsInterface, isOnLan: !isLoopbackHost(host) },
+                { logger, onCommand: executeCommand, onChange: scheduleUpdate },
+            );
+        }
     }
 
     async function updateBridge() {
         cancelTimer?.();
         cancelTimer = null;
         const installation = getCurrentInstallation();
-        if (bridge && bridge.nodeId === installation?.installationId) {
-            await deliverPayload(installation);
-        } else {
-            await stopBridge();
-            const installedId = getInstallation(context, VOICE_BRIDGE_ID)?.installationId;
-            await eraseOtherInstallations(bridgeOptions.directory, installedId);
-            if (!installation) {
-                setStatus(null);
-                return;
-            }
-            await startBridge(installation);
+        if (!bridge || bridge.nodeId !== installation?.installationId) {
+            await replaceBridge(installation);
         }
-        const devices = bridge
-            .listDevices()
-            .map(({ alias, name }) => ({ resourceId: resourcesByAlias.get(alias).id, name }));
-        setStatus({ state: 'running', pairingCodes: bridge.getPairingCodes(), devices });
+        // If the installation changed meanwhile, another update is already queued.
+        if (installation && isDeepStrictEqual(getCurrentInstallation(), installation)) {
+            await deliverPayload(installation);
+        }
     }
 
-    watchInstallations(context, (addOnId) => addOnId === VOICE_BRIDGE_ID && queueUpdate());
-    ['stateChanged', 'deviceSaved', 'resourceRemoved'].forEach((eventName) => events.on(eventName, scheduleUpdate));
+    watchInstallations(context, (addOnId) => {
+        if (addOnId === VOICE_BRIDGE_ID) {
+            changedIds = null;
+            queueUpdate();
+        }
+    });
+    events.on('stateChanged', ({ values, availability }) =>
+        markChanged([...values.map(({ resource }) => resource), ...availability]),
+    );
+    events.on('deviceSaved', markAllChanged);
+    events.on('resourceRemoved', markAllChanged);
 
     return {
         collections: {
@@ -131,9 +150,11 @@ export function createVoiceBridgeFeature(context, bridgeOptions) {
         start() {
             queueUpdate();
         },
-        stop() {
+        async stop() {
             isStopped = true;
-            return queueUpdate();
+            // Ending the thread first keeps an update that hangs from delaying the features that stop after this one.
+            await stopBridge();
+            await queueUpdate();
         },
     };
 }
