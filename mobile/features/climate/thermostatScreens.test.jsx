@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@ingle/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
 import { createTestHome, runInAct } from '../../testing/testHome';
@@ -10,7 +10,8 @@ async function openThermostat(pageName = '', model = 'thermostat') {
     return {
         home,
         getState: () => home.getResource(id).state.thermostat,
-        getProgram: () => home.getSession().items.getItem('thermostatConfigurations', id).program,
+        getProgram: (resourceId = id) =>
+            home.getSession().items.getItem('thermostatConfigurations', resourceId).program,
     };
 }
 
@@ -52,4 +53,42 @@ test('a change cannot be added at the time of another', async () => {
         { time: '12:00' },
         { time: '12:15' },
     ]);
+});
+
+test('the off timer turns the thermostat off', async () => {
+    const { getState } = await openThermostat();
+    await pressControl('button', /Turn off later/);
+    await pressControl('radio', '30 min');
+    await pressControl('button', /Turn off at/);
+
+    await runInAct(() => {}, 30 * MINUTE_MS);
+
+    expect(getState().mode).toBe('off');
+});
+
+test('a schedule is copied to another thermostat', async () => {
+    const { home, getProgram } = await openThermostat('schedule');
+    const other = await home.addDevice('thermostat', { name: 'Upstairs' });
+    await pressControl('button', /Working hours/);
+
+    await pressControl('button', 'Copy to…');
+    await pressControl('checkbox', 'Upstairs');
+    await pressControl('button', 'Copy');
+
+    expect(getProgram(other.id)).toEqual(getProgram());
+});
+
+test.each([
+    ['All Away', ['All Away']],
+    ['a vacation', [/Vacation/, 'Save vacation']],
+])('%s sets every thermostat to Away', async (description, buttonNames) => {
+    const home = await createTestHome();
+    const thermostats = [await home.addDevice('thermostat'), await home.addDevice('radiatorValve')];
+    await renderApp(home, home.getPath('thermostats'));
+
+    for (const name of buttonNames) {
+        await pressControl('button', name);
+    }
+
+    expect(thermostats.map(({ id }) => home.getResource(id).state.thermostat.preset)).toEqual(['away', 'away']);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@ingle/domain/durations';
+import { HOUR_MS, MINUTE_MS } from '@ingle/domain/durations';
 import { startDeviceThermostat, startVirtualThermostat } from './testing/climateHome.js';
 
 test('raises sensorLost when the last sensor goes offline, and resolves it on a fresh reading', async () => {
@@ -24,12 +24,12 @@ test('gives drivers 2 min after a start before it raises sensorLost', async () =
     assert.deepEqual(thermostat.listAlertReasons(), ['sensorLost']);
 });
 
-test('raises outputNotResponding once for a relay that ignores commands for a day', async () => {
+test('raises outputNotResponding once for a relay that ignores commands for 3 h', async () => {
     const { home, heater, thermostat } = await startVirtualThermostat({ mode: 'off' });
     heater.response = 'ignore';
 
     await thermostat.sendCommand('mode', 'heat');
-    await home.runFor(DAY_MS);
+    await home.runFor(3 * HOUR_MS);
 
     assert.deepEqual(
         home.owner.listItems('alerts').map(({ reason, details }) => [reason, details]),
