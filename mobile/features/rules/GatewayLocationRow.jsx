@@ -1,4 +1,5 @@
 import { roundToStep } from '@ingle/domain/numbers';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
@@ -8,7 +9,7 @@ import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
 import { Sheet } from '../../components/Sheet';
-import { useIsInSheet } from '../../components/SheetContext';
+import { SheetContext } from '../../components/SheetContext';
 import { TextField } from '../../components/TextField';
 import { colors, spacing } from '../../constants/theme';
 import { useHubItem } from '../../hooks/useHubItem';
@@ -60,7 +61,7 @@ export function GatewayLocationRow({ hubId }) {
     const text = coordinates ? formatCoordinates(coordinates) : '';
     const sheet = useSheet();
     // Two modal sheets would hide each other from a screen reader, so inside one the form opens in place.
-    const isInSheet = useIsInSheet();
+    const isInSheet = useContext(SheetContext) !== null;
     const form = <LocationForm hubId={hubId} initialText={text} onSaved={sheet.close} />;
 
     return (
