@@ -1,0 +1,1 @@
+export { AddOnDetailsScreen as default } from '../../../../../features/add-ons/store/AddOnDetails';

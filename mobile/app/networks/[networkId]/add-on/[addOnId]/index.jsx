@@ -1,0 +1,1 @@
+export { AddOnScreen as default } from '../../../../../features/add-ons/AddOnScreen';

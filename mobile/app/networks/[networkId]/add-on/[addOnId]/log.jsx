@@ -1,0 +1,1 @@
+export { DeliveryLogScreen as default } from '../../../../../features/add-ons/payload/DeliveryLogScreen';

@@ -1,0 +1,87 @@
+import { EmptyState } from '../../../components/EmptyState';
+import { Check, Info, Send, TriangleAlert } from '../../../components/icons';
+import { ListRow } from '../../../components/ListRow';
+import { ListScreen } from '../../../components/ListScreen';
+import { Note } from '../../../components/Note';
+import { PageHeader } from '../../../components/PageHeader';
+import { colors } from '../../../constants/theme';
+import { useHubQuery } from '../../../hooks/useHubQuery';
+import { useNow } from '../../../hooks/useNow';
+import { useSheet } from '../../../hooks/useSheet';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { capitalizeFirst, formatCount, joinDetails } from '../../../utils/formatText';
+import { formatDayAndTime } from '../../../utils/formatTime';
+import { SitePicker } from '../../add-device/SitePicker';
+import { SnapshotGate } from '../../devices/SnapshotGate';
+import { ConnectionBanner } from '../../networks/ConnectionBanner';
+import { describeScopes } from '../addOnAppearance';
+import { AddOnRoute } from '../AddOnRoute';
+import { formatByteCount } from '../formatByteCount';
+import { useAddOnSite } from '../useAddOnSite';
+import { PayloadSheet } from './PayloadSheet';
+
+const FOOTNOTES_BY_RUNTIME = {
+    cloud: 'The latest deliveries are kept in your home. Ingle’s cloud passes them on and stores none.',
+    gateway: 'Between these entries it also gets each change of these devices as it happens.',
+};
+
+function DeliveryRow({ delivery: { at, scopes, resourceCount, byteCount, errorCode }, onPress }) {
+    const nowMs = useNow();
+    const summary = `${describeScopes(scopes)}\n${joinDetails(formatCount(resourceCount, 'device'), formatByteCount(byteCount))}`;
+    return (
+        <ListRow
+            icon={errorCode ? TriangleAlert : Check}
+            color={errorCode ? colors.statusWarning : colors.statusGood}
+            title={capitalizeFirst(formatDayAndTime(at, nowMs))}
+            subtitle={errorCode ? `${summary}\n${getErrorMessage({ errorCode })}` : summary}
+            onPress={onPress}
+        />
+    );
+}
+
+function DeliveryLog({ addOn }) {
+    const site = useAddOnSite(addOn.id);
+    const payloadSheet = useSheet();
+    const params = { deliveryId: payloadSheet.value };
+    const query = useHubQuery(site.hubId, 'getAddOnPayload', params, { enabled: payloadSheet.isOpen });
+    const deliveries = site.record?.deliveries ?? [];
+
+    return (
+        <>
+            <ListScreen
+                header={<PageHeader title="What it was sent" subtitle={addOn.name} />}
+                isGrouped
+                data={deliveries}
+                renderItem={({ item }) => <DeliveryRow delivery={item} onPress={() => payloadSheet.open(item.id)} />}
+                ListHeaderComponent={
+                    <>
+                        <ConnectionBanner hubId={site.hubId} />
+                        <SitePicker target={site} />
+                    </>
+                }
+                ListEmptyComponent={
+                    <SnapshotGate>
+                        <EmptyState
+                            icon={Send}
+                            title="Nothing sent yet"
+                            message={`Each time ${addOn.name} gets data, an exact copy appears here.`}
+                        />
+                    </SnapshotGate>
+                }
+                ListFooterComponent={
+                    deliveries.length > 0 ? <Note icon={Info}>{FOOTNOTES_BY_RUNTIME[addOn.runtime]}</Note> : null
+                }
+            />
+            <PayloadSheet
+                {...payloadSheet.sheetProps}
+                title="Exactly what it got"
+                note="This is everything that was sent. The ids are random and belong to this add-on alone."
+                query={query}
+            />
+        </>
+    );
+}
+
+export function DeliveryLogScreen() {
+    return <AddOnRoute screen={DeliveryLog} />;
+}

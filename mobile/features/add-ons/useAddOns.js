@@ -1,0 +1,43 @@
+import { ADD_ON_CATEGORIES, addOnSchema, installationSchema } from '@ingle/domain/add-ons/documents';
+import { useMemo } from 'react';
+import { useCloudDocuments } from '../../hooks/useCloudDocuments';
+
+/** Leaves out the documents that this version of the app does not understand. */
+function parseDocuments(schema, documents) {
+    return documents.map((document) => schema.safeParse(document).data).filter(Boolean);
+}
+
+/** An add-on that has left the catalogue stays visible until the owner uninstalls it. */
+function createUnlistedAddOn(installation) {
+    return {
+        ...installation,
+        isUnlisted: true,
+        tagline: 'No longer in the store',
+        description: 'This add-on has left the store. Uninstall it to free its place in your plan.',
+        scopes: installation.grantedScopes,
+    };
+}
+
+function mergeAddOns(catalogueDocuments, installationDocuments) {
+    const getRank = ({ category }) => ADD_ON_CATEGORIES.indexOf(category);
+    const listed = parseDocuments(addOnSchema, catalogueDocuments).sort(
+        (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
+    );
+    const installations = parseDocuments(installationSchema, installationDocuments);
+    const unlisted = installations.filter(({ id }) => !listed.some((addOn) => addOn.id === id));
+    return [...listed, ...unlisted.map(createUnlistedAddOn)].map((addOn) => ({
+        ...addOn,
+        installation: installations.find(({ id }) => id === addOn.id),
+    }));
+}
+
+/** Returns the catalogue. For the owner, an installed add-on has its `installation`. */
+export function useAddOns() {
+    const catalogue = useCloudDocuments('addOns');
+    const installations = useCloudDocuments('installations');
+    const addOns = useMemo(
+        () => mergeAddOns(catalogue.documents, installations.documents),
+        [catalogue.documents, installations.documents],
+    );
+    return { addOns, isLoading: catalogue.isLoading || installations.isLoading };
+}
