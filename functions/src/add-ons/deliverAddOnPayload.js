@@ -32,6 +32,7 @@ async function readGrant({ hubId, addOnId }, { firestore, networkReference }) {
     if (runtime !== 'cloud') {
         throw new IngleError('INVALID_REQUEST', `addOnId=${addOnId} has runtime=${runtime}, expected cloud`);
     }
+    assertListed(endpoint);
     if (listDataScopes(grantedScopes).length === 0) {
         throw new IngleError('ADD_ON_SCOPE_DENIED', `addOnId=${addOnId} has no data scope`);
     }

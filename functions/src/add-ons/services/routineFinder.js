@@ -87,6 +87,8 @@ export function findRoutines({ hours, resources }) {
     const routines = observations.flatMap(({ resource, dates }) =>
         groupChanges(resource).flatMap((group) => findBestRoutine(group, dates)),
     );
-    const bestRoutines = listHighest(routines, MAX_ROUTINE_COUNT, ({ score }) => score);
+    const bestRoutines = listHighest(routines, MAX_ROUTINE_COUNT, ({ score }) => score).sort((first, second) =>
+        first.time.localeCompare(second.time),
+    );
     return { kind: 'routines', routines: bestRoutines.map(({ score, ...routine }) => routine) };
 }

@@ -93,17 +93,17 @@ export function answerMessage({ message: { tokens, hasQuestionMark, temperatureU
     if (hasTerm('and')) {
         return createRefusal('severalRequests');
     }
-    if (hasTerm('question') || (hasQuestionMark && !hasTerm('set', 'lock', 'dimmer', 'brighter'))) {
+    if (hasTerm('question') || (hasQuestionMark && !hasTerm('set', 'turn', 'lock', 'dimmer', 'brighter'))) {
         return answerQuestion(clause, targets);
     }
     if (hasTerm('lock', 'open')) {
         return createRefusal('security');
     }
-    if (hasTerm('later')) {
+    if (hasTerm('later') || (hasTerm('at') && !hasTerm('set', 'percent', 'degrees'))) {
         return createRefusal('later');
     }
     const getSetting = findSetting(clause, targets);
-    if (hasTerm('not') || Number.isNaN(clause.number) || (!getSetting && hasTerm('set', 'off', 'unknown'))) {
+    if (hasTerm('not') || Number.isNaN(clause.number) || (!getSetting && hasTerm('set', 'turn', 'off', 'unknown'))) {
         return createRefusal('notUnderstood');
     }
     return getSetting ? planCommands(clause, targets, getSetting, scopes) : answerQuestion(clause, targets);

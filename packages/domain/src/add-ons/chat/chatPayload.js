@@ -8,6 +8,7 @@ export const MAX_MESSAGE_LENGTH = 200;
 
 // A longer number is no setting, and could be a phone number.
 const NUMBER_PATTERN = /^-?\d{1,3}([.,]\d{1,2})?$/;
+const MISSPELLED_OFF_PATTERN = /\b(turn|switch)\s+of\b|\bof(?=\W*$)/i;
 
 const listAliases = (names) => names.map(({ alias }) => alias);
 
@@ -40,7 +41,9 @@ function readToken(words, names) {
 
 function tokenizeMessage(text, names) {
     const knownWords = new Set([...TOKENS_BY_WORD.keys(), ...names.flatMap(({ words }) => words)]);
-    const words = splitWords(text).map((word) => correctSpelling(word, knownWords));
+    const words = splitWords(text.replace(MISSPELLED_OFF_PATTERN, '$&f')).map((word) =>
+        correctSpelling(word, knownWords),
+    );
     const tokens = [];
     while (words.length > 0) {
         const { token, wordCount } = readToken(words, names);

@@ -24,7 +24,9 @@ function isMatch(resource, { ids = [], kind }) {
  */
 export function findTargets(tokens, resources) {
     const references = tokens.filter(({ ids, kind }) => ids || kind);
-    const matches = resources.filter((resource) => references.every((token) => isMatch(resource, token)));
+    // "The jacuzzi" names something that the add-on cannot see, not the whole home.
+    const isUnknown = references.length === 0 && tokens.some(({ term }) => term === 'unknown');
+    const matches = resources.filter((resource) => !isUnknown && references.every((token) => isMatch(resource, token)));
     const hasAll = tokens.some(({ term }) => term === 'all');
     const isZone = ({ ids = [], kind }) => !kind && resources.some(({ zoneId }) => ids.includes(zoneId));
     const isArea = references.every(isZone);

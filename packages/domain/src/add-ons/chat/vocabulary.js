@@ -25,7 +25,8 @@ export const HEX_BY_COLOUR_TERM = {
 const WORDS_BY_TERM = {
     on: 'on start enable activate',
     off: 'off out stop disable deactivate kill',
-    set: 'set turn switch put make change adjust shut',
+    set: 'set',
+    turn: 'turn switch put make change adjust shut',
     up: 'up raise increase higher',
     down: 'down lower decrease reduce',
     warmer: 'warmer hotter',
@@ -51,13 +52,14 @@ const WORDS_BY_TERM = {
     medium: 'medium',
     high: 'high fast',
     not: 'not dont never no except but unless without',
-    later: 'at when if until after before tomorrow tonight am pm : second seconds minute minutes min mins hour hours',
+    at: 'at',
+    later: 'when if until after before tomorrow tonight am pm : second seconds minute minutes min mins hour hours',
     and: 'and & then',
     help: 'help hello hi',
     filler:
         'the a an my our to in of for it its be i me you we can could would will please pls thanks thank hey ok now ' +
         'just bit little much still there currently right left turned switched room inside back again like want ' +
-        'colour color speed ingle',
+        'colour color speed here today ingle',
     ...Object.fromEntries(Object.keys(HEX_BY_COLOUR_TERM).map((term) => [term, term])),
 };
 
