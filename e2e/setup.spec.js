@@ -1,4 +1,6 @@
 import { formatCode } from '@ingle/domain/codes';
+import { resetPairing } from '@ingle/gateway/commands/reset';
+import { connectPhone } from '../dev/gateway/connectPhone.js';
 import {
     expectText,
     fillField,
@@ -8,13 +10,20 @@ import {
     switchTile,
 } from './steps/networkSteps.js';
 import { expect, test } from './support/test.js';
-import { connectPhone } from '../dev/gateway/connectPhone.js';
 
 async function addSimulatedDimmer(page) {
     await pressButton(page, /^Simulated device/);
     await pressButton(page, /^Dimmer/);
     await page.getByRole('dialog').getByRole('button', { name: 'Add device' }).click();
     await expect(page.getByRole('heading', { name: 'Unassigned' })).toBeVisible();
+}
+
+async function selectUnpairedGateway({ app, home, localNetwork, cleanupStack }) {
+    const gateway = await spawnUnpairedGateway(cleanupStack);
+    await localNetwork.addGateway(gateway);
+    await app.signIn(home.owner, home.getPath('add-device/gateway'));
+    await pressButton(app.page, /^Ingle gateway/);
+    return gateway;
 }
 
 test('acceptance 1: a new account creates "Home" and is listed as its owner', async ({ app: { page } }) => {
@@ -53,10 +62,7 @@ test('refuses a wrong pairing code, and then pairs with a scanned one', async ({
     localNetwork,
     cleanupStack,
 }) => {
-    const gateway = await spawnUnpairedGateway(cleanupStack);
-    await localNetwork.addGateway(gateway);
-    await app.signIn(emptyHome.owner, emptyHome.getPath('add-device/gateway'));
-    await pressButton(page, /^Ingle gateway/);
+    const gateway = await selectUnpairedGateway({ app, home: emptyHome, localNetwork, cleanupStack });
 
     await submitPairingCode(page, '0000 0000 0000 0000');
     await expectText(page, /That code doesn’t match/);
@@ -74,10 +80,7 @@ test('repeats a pairing that was interrupted before its registration', async ({
     localNetwork,
     cleanupStack,
 }) => {
-    const gateway = await spawnUnpairedGateway(cleanupStack);
-    await localNetwork.addGateway(gateway);
-    await app.signIn(emptyHome.owner, emptyHome.getPath('add-device/gateway'));
-    await pressButton(page, /^Ingle gateway/);
+    const gateway = await selectUnpairedGateway({ app, home: emptyHome, localNetwork, cleanupStack });
     app.setFirebaseFault('refuse');
     await submitPairingCode(page, gateway.pairingCode);
     await expectText(page, /Can’t reach Ingle/);
@@ -117,4 +120,32 @@ test('moves simulated devices, with their ids, to a gateway paired by address', 
     const client = await connectPhone({ gateway, account: owner, networkId });
     cleanupStack.add(() => client.close());
     expect(client.getItem('resources', resourceId)).toMatchObject({ name: 'Dimmer', state: { onOff: { on: false } } });
+});
+
+test('pairs a reset gateway again at the site limit, with its devices', async ({ app, page, home }) => {
+    await home.addDevice('switch', { name: 'Porch light' });
+    await home.gateway.stop();
+    resetPairing(home.gateway.dataDirectory);
+    await home.gateway.start();
+    await app.signIn(home.owner, home.getPath('add-device/gateway'));
+
+    await pressButton(page, /^Ingle gateway/);
+    await submitPairingCode(page, home.gateway.pairingCode);
+    await expectText(page, 'Your gateway is ready');
+
+    await app.navigateTo(home.getPath('zones/unassigned'));
+    await switchTile(page, 'Porch light', true);
+});
+
+test('pairs a second gateway as a named site', async ({ app, page, createHome, localNetwork, cleanupStack }) => {
+    const home = await createHome({ planTier: 'plus' });
+    const gateway = await selectUnpairedGateway({ app, home, localNetwork, cleanupStack });
+
+    await fillField(page, 'Site name', 'Workshop');
+    await pressButton(page, 'Continue');
+    await submitPairingCode(page, gateway.pairingCode);
+    await pressButton(page, 'Done');
+
+    await app.navigateTo(home.getPath('settings'));
+    await expect(page.getByRole('button', { name: /^Workshop/ })).toContainText('Local');
 });

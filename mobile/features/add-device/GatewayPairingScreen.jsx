@@ -24,33 +24,42 @@ import { formatAddress } from './parseAddress';
 import { MOVE_CONSEQUENCES } from './useDeviceMove';
 import { useGatewayPairing } from './useGatewayPairing';
 
-/** The first site takes the network's name; the user names each further one. */
+/** The first site takes the network's name, a known gateway keeps its site, and the user names any other. */
 function FindStep({ onSelect }) {
-    const { network, editDisabledReason } = useNetwork();
-    const isFirstSite = useHubs().gateways.length === 0;
+    const { network, canEdit, editDisabledReason } = useNetwork();
+    const { gateways } = useHubs();
     const { isReached: isLimitReached } = usePlanUsage().sites;
     const siteSheet = useSheet();
-    const isBlocked = isLimitReached || Boolean(editDisabledReason);
+    const isFirstSite = gateways.length === 0;
     const instruction = isLimitReached
-        ? 'To replace a gateway instead, first remove it in the network’s settings.'
+        ? 'If you’ve reset one of this network’s gateways, you can still pair it again here.'
         : 'Switch the new gateway on and connect it to the router.';
+
+    function selectGateway(address) {
+        const siteName = isFirstSite ? network.name : gateways.find(({ id }) => id === address.id)?.siteName;
+        if (siteName) {
+            onSelect({ address, siteName });
+        } else {
+            siteSheet.open(address);
+        }
+    }
 
     return (
         <>
             <EmptyState
                 icon={Router}
-                isInactive={isBlocked}
+                isInactive={!canEdit || isLimitReached}
                 title={isFirstSite ? 'Find your gateway' : 'Add another site'}
                 message={editDisabledReason ?? instruction}
             />
             <PlanLimitNotice limitName="sites" />
-            {!isBlocked && (
+            {canEdit && (
                 <DiscoveryList
                     serviceRole="gateway"
                     icon={Router}
                     title="Ingle gateway"
                     defaultPort={DEFAULT_GATEWAY_PORT}
-                    onSelect={isFirstSite ? (address) => onSelect({ address, siteName: network.name }) : siteSheet.open}
+                    onSelect={selectGateway}
                 />
             )}
             <RenameSheet

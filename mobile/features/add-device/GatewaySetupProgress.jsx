@@ -45,7 +45,7 @@ export function GatewaySetupProgress({ hubId }) {
     const move = useDeviceMove();
     const { canMove, moveDevices, status: moveStatus } = move;
     const hasMoveStep = moveStatus !== 'idle' || Boolean(embeddedHub && isConnected(embeddedHub.link));
-    const isReady = link.hasSnapshot && (!hasMoveStep || moveStatus === 'success');
+    const isReady = isConnected(link) && (!hasMoveStep || moveStatus === 'success');
 
     useEffect(() => {
         if (canMove && moveStatus === 'idle') {
@@ -66,8 +66,8 @@ export function GatewaySetupProgress({ hubId }) {
             <ListGroup>
                 <StepRow status="success" title="Paired" subtitle={`Part of ${network.name}`} />
                 <StepRow
-                    status={link.hasSnapshot ? 'success' : 'pending'}
-                    title={link.hasSnapshot ? 'Connected' : 'Connecting…'}
+                    status={isConnected(link) ? 'success' : 'pending'}
+                    title={isConnected(link) ? 'Connected' : 'Connecting…'}
                     subtitle={
                         link.state === 'offline'
                             ? 'Still trying. Check that the gateway is online.'

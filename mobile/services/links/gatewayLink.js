@@ -31,13 +31,18 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
     function createPath({ localAddress, ...options }) {
         const onConnected = (newClient) => adoptClient(newClient, localAddress);
         const handlers = { onConnected, onEvent, onClose: handleClose, onFailure: recordRefusal };
-        return { ...createGatewayPath({ ...options, ...handlers, credentials }), localAddress };
+        return { ...createGatewayPath({ ...handlers, ...options, credentials }), localAddress };
     }
 
     function createLocalPath({ host, port }) {
         const localAddress = { host, port };
         const openTransport = () => transports.openLocal(localAddress);
-        return createPath({ localAddress, openTransport, maxDelayMs: MAX_LOCAL_RETRY_DELAY_MS });
+        return createPath({
+            localAddress,
+            openTransport,
+            maxDelayMs: MAX_LOCAL_RETRY_DELAY_MS,
+            onFailure: handleLocalFailure,
+        });
     }
 
     /** Anyone can advertise `hubId`, so the cached address stays a candidate until another completes a handshake. */
@@ -88,6 +93,15 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
     function recordRefusal({ code }) {
         if (isKeyRefusal(code)) {
             store.setState({ errorCode: code });
+        }
+    }
+
+    /** A gateway that refuses the key locally would also refuse it on the relay, where each attempt is billed. */
+    function handleLocalFailure(error) {
+        if (isKeyRefusal(error.code) && !client) {
+            relayPath.stop();
+            relayPath.start(MAX_LOCAL_RETRY_DELAY_MS + RELAY_DELAY_MS);
+            recordRefusal(error);
         }
     }
 

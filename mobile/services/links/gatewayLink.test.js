@@ -112,6 +112,19 @@ test('closes the relay session when a local path returns', async () => {
     expect([...server.sessions].map(({ isRemote }) => isRemote)).toEqual([false]);
 });
 
+test('retries a refused key locally, without the relay, until it is admitted', async () => {
+    const isKeyAdmitted = jest.fn(() => false);
+    const { link, attemptedPaths } = await startLink(['cached', 'relay'], { isKeyAdmitted });
+    await advanceTime(OFFLINE_TIMEOUT_MS);
+    expect(link.store.getState()).toMatchObject({ state: 'offline', errorCode: 'UNKNOWN_KEY' });
+
+    isKeyAdmitted.mockReturnValue(true);
+    await advanceTime(MAX_LOCAL_RETRY_DELAY_MS);
+
+    expect(link.store.getState()).toMatchObject({ state: 'local', errorCode: null });
+    expect(attemptedPaths).not.toContain('relay');
+});
+
 test('refuses a request at once while offline', async () => {
     const { link, getState } = await startLink([]);
 

@@ -95,6 +95,7 @@ export async function loadHubMirror(context, hub) {
     }
 
     return {
+        publicKey: hub.publicKey,
         link,
         saveSnapshot,
 

@@ -23,14 +23,22 @@ export function createHubMirrors(context) {
         }
     }
 
-    async function addMirror(hub) {
-        mirrorsByHubId.set(hub.id, await loadHubMirror(context, hub));
+    async function stopMirror(hubId) {
+        await mirrorsByHubId.get(hubId)?.stop();
+        mirrorsByHubId.delete(hubId);
+        releasesByHubId.delete(hubId);
+    }
+
+    /** A gateway that is reset and paired again keeps its id, but has a new key. */
+    async function updateMirror(hub) {
+        if (mirrorsByHubId.get(hub.id)?.publicKey !== hub.publicKey) {
+            await stopMirror(hub.id);
+            mirrorsByHubId.set(hub.id, await loadHubMirror(context, hub));
+        }
     }
 
     async function eraseMirror(hubId) {
-        await mirrorsByHubId.get(hubId).stop();
-        mirrorsByHubId.delete(hubId);
-        releasesByHubId.delete(hubId);
+        await stopMirror(hubId);
         items.replaceSnapshot(hubId, []);
         networkStore.setState(({ links: { [hubId]: removedLink, ...links } }) => ({ links }));
         await getHubCache(hubId).erase();
@@ -42,8 +50,7 @@ export function createHubMirrors(context) {
     async function reconcileMirrors() {
         const { hubs = [] } = networkStore.getState().documents;
         const removedHubIds = [...mirrorsByHubId.keys()].filter((hubId) => !hubs.some(({ id }) => id === hubId));
-        const addedHubs = hubs.filter(({ id }) => !mirrorsByHubId.has(id));
-        await Promise.all([...removedHubIds.map(eraseMirror), ...addedHubs.map(addMirror)]);
+        await Promise.all([...removedHubIds.map(eraseMirror), ...hubs.map(updateMirror)]);
         setActive(isActive);
     }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createRetryingTask } from '../scheduling';
 import { createCache } from '../storage/cache';
 
-export const newProfileSchema = z.object({ displayName: nameSchema, isDeveloper: z.boolean() });
+const newProfileSchema = z.object({ displayName: nameSchema, isDeveloper: z.boolean() });
 
 export const profileSchema = z.looseObject({
     ...newProfileSchema.shape,
