@@ -23,7 +23,12 @@ export function createAdjustableClock(startTimeMs) {
         advanceClock(elapsedMs);
     }, TICK_INTERVAL_MS);
 
-    return { ...clock, advanceClock, stepClock: (stepMs) => queueAdjustment(() => clock.stepWallTime(stepMs)) };
+    return {
+        ...clock,
+        advanceClock,
+        advanceClockTo: (timeMs) => queueAdjustment(() => clock.advanceTo(timeMs)),
+        stepClock: (stepMs) => queueAdjustment(() => clock.stepWallTime(stepMs)),
+    };
 }
 
 /** The emulators' time differs from an adjustable clock, so this feature confirms the clock in their place. */

@@ -6,6 +6,7 @@ import { createLogger } from '@ingle/gateway/logger';
 import { runGateway } from '@ingle/gateway/runGateway';
 import { LOOPBACK_HOST } from '../ports.js';
 import { createAdjustableClock, createClockConfirmationFeature } from './adjustableClock.js';
+import { createFaultyDriverFeature } from './faultyDriver.js';
 
 const {
     dataDirectory,
@@ -14,6 +15,7 @@ const {
     emulatorPorts,
     startTimeMs,
     advertisesOnLan,
+    hasFaultyDriver,
     logLevel,
     environment = {},
 } = JSON.parse(process.argv[2]);
@@ -23,6 +25,7 @@ let deadlineClockOffsetMs = 0;
 
 const controlHandlers = {
     advanceClock: (durationMs) => clock.advanceClock(durationMs),
+    advanceClockTo: (timeMs) => clock.advanceClockTo(timeMs),
     stepClock: (stepMs) => clock.stepClock(stepMs),
     advanceDeadlineClock: (durationMs) => (deadlineClockOffsetMs += durationMs),
     measureMemory() {
@@ -56,6 +59,7 @@ await runGateway({
     clock,
     features: [
         ...(clock ? [createClockConfirmationFeature] : []),
+        ...(hasFaultyDriver ? [createFaultyDriverFeature] : []),
         ...createGatewayFeatures({ environment, dataDirectory, host }),
     ],
     advertiser: advertisesOnLan ? createMdnsAdvertiser({ host, logger }) : null,

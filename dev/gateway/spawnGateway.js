@@ -8,7 +8,7 @@ import { startGatewayProcess } from './gatewayProcess.js';
  * Spawns a gateway that uses the emulators, and resolves when it listens. Call `dispose()` when done.
  * By default it has a temporary data directory, a free loopback port, which it keeps across restarts, and no mDNS.
  * With `startTimeMs`, its hub's clock starts there and can be advanced, which runs timers, or stepped, which does not.
- * `environment` holds the settings of its features, such as INGLE_ZIGBEE_PORT.
+ * `environment` holds the settings of its features, such as INGLE_ZIGBEE_PORT. `hasFaultyDriver` adds faultyDriver.js.
  */
 export async function spawnGateway({ dataDirectory, host = LOOPBACK_HOST, port = 0, startTimeMs, ...options } = {}) {
     const temporaryDirectory = dataDirectory ? null : await mkdtemp(path.join(tmpdir(), 'ingle-gateway-'));
@@ -67,6 +67,14 @@ export async function spawnGateway({ dataDirectory, host = LOOPBACK_HOST, port =
 
         advanceClock: (durationMs) => adjustClock('advanceClock', durationMs),
         stepClock: (stepMs) => adjustClock('stepClock', stepMs),
+        async advanceClockTo(timeMs) {
+            await gatewayProcess.callControlHandler('advanceClockTo', timeMs);
+            gateway.setStartTime(timeMs);
+        },
+        /** Sets the time that the clock of a process started now would show. */
+        setStartTime(timeMs) {
+            clockOffsetMs = timeMs - Date.now();
+        },
         /** Calls one of the `controlHandlers` of main.js. */
         callControlHandler: (name, argument) => gatewayProcess.callControlHandler(name, argument),
     };

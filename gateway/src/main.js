@@ -1,7 +1,7 @@
 import path from 'node:path';
+import { exitWithError } from '@ingle/device-kit/host/runProcess';
 import { IngleError } from '@ingle/domain/errors';
 import { readDataDirectory } from './config.js';
-import { exitWithError } from './runGateway.js';
 
 const USAGE = `Usage: npm run gateway -- [COMMAND]
 

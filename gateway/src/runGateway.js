@@ -1,8 +1,6 @@
 import { registerShutdown } from '@ingle/device-kit/host/runProcess';
 import { startGateway } from './startGateway.js';
 
-export { exitWithError } from '@ingle/device-kit/host/runProcess';
-
 /** Runs a gateway as the whole process. A signal or an uncaught exception stops it in order. */
 export async function runGateway(options) {
     const { logger } = options;

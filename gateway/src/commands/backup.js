@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { chmod, cp, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { PRIVATE_FILE_MODE } from '@ingle/device-kit/host/privateFiles';
 import { IngleError } from '@ingle/domain/errors';
 import Database from 'better-sqlite3';
 import { create as createArchive } from 'tar';
-import { DATABASE_FILE_NAME, LOCK_FILE_NAME, PRIVATE_FILE_MODE, getDatabasePath } from '../storage/dataDirectory.js';
+import { DATABASE_FILE_NAME, LOCK_FILE_NAME, getDatabasePath } from '../storage/dataDirectory.js';
 import { requireIdentity } from '../storage/identityFile.js';
 
 function isPlainFile(filePath) {

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { writePrivateFile } from '@ingle/device-kit/host/privateFiles';
 import { IngleError } from '@ingle/domain/errors';
 import { z } from 'zod';
-import { writePrivateFile } from '../storage/dataDirectory.js';
 
 const KEY_BYTE_COUNT = 16;
 

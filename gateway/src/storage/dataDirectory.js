@@ -1,13 +1,10 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { createPrivateDirectory } from '@ingle/device-kit/host/privateFiles';
 import { IngleError } from '@ingle/domain/errors';
 import Database from 'better-sqlite3';
 
 export const DATABASE_FILE_NAME = 'hub.sqlite';
 export const LOCK_FILE_NAME = 'gateway.lock';
-export const PRIVATE_FILE_MODE = 0o600;
-
-const PRIVATE_DIRECTORY_MODE = 0o700;
 
 export function getDatabasePath(dataDirectory) {
     return path.join(dataDirectory, DATABASE_FILE_NAME);
@@ -17,18 +14,12 @@ export function getIdentityPath(dataDirectory) {
     return path.join(dataDirectory, 'identity.json');
 }
 
-/** Replaces a file atomically and durably. Only its owner can read it. */
-export function writePrivateFile(filePath, text) {
-    writeFileSync(`${filePath}.tmp`, text, { mode: PRIVATE_FILE_MODE, flush: true });
-    renameSync(`${filePath}.tmp`, filePath);
-}
-
 /**
  * Creates `dataDirectory` if needed, locks it against other processes and returns a function that unlocks it.
  * Node has no file lock, so this holds SQLite's, which the kernel releases however the process ends.
  */
 export function lockDataDirectory(dataDirectory) {
-    mkdirSync(dataDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
+    createPrivateDirectory(dataDirectory);
     const lockDatabase = new Database(path.join(dataDirectory, LOCK_FILE_NAME), { timeout: 0 });
     try {
         lockDatabase.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');

@@ -1,1 +1,0 @@
-export { isLoopbackHost } from '@ingle/device-kit/host/loopback';
