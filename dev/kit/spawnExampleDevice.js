@@ -1,22 +1,21 @@
 import path from 'node:path';
 import { loadDeviceIdentity } from '@ingle/device-kit/deviceIdentity';
-import { execaNode } from 'execa';
+import { execa } from 'execa';
 import { waitUntil } from '../gateway/waitUntil.js';
 import { ROOT_DIRECTORY } from '../paths.js';
 import { LOOPBACK_HOST } from '../ports.js';
 import { createDeviceDirectory } from './localDevices.js';
 
-export function getExamplePath(exampleName) {
+function getExamplePath(exampleName) {
     return path.join(ROOT_DIRECTORY, 'packages/device-kit/examples', `${exampleName}.js`);
 }
 
 /** Runs the example 'dimmer' or 'thermostat' as a process on a free port, and resolves when it listens. */
 export async function spawnExampleDevice(cleanupStack, exampleName, options = {}) {
-    const { host = LOOPBACK_HOST, extraArguments = [] } = options;
+    const { host = LOOPBACK_HOST, extraArguments = [], runCommand = execa } = options;
     const dataDirectory = options.dataDirectory ?? (await createDeviceDirectory(cleanupStack));
     const commandArguments = ['--host', host, '--port', '0', '--data-directory', dataDirectory, ...extraArguments];
-    const subprocess = execaNode(getExamplePath(exampleName), commandArguments, {
-        nodeOptions: [],
+    const subprocess = runCommand(process.execPath, [getExamplePath(exampleName), ...commandArguments], {
         all: true,
         reject: false,
     });
