@@ -23,6 +23,9 @@ const SLIDER_RANGES = {
     energyKwh: { min: 0, max: 1000 },
 };
 
+// The hub or the simulated thermostat computes these.
+const COMPUTED_ATTRIBUTES = ['preset', 'operatingState'];
+
 function BooleanControl({ label, value, formatValue, ...toggleProps }) {
     return <ToggleRow title={label} subtitle={formatValue(value)} value={value === true} {...toggleProps} />;
 }
@@ -99,6 +102,7 @@ export function listSimulatedAttributes(resource) {
         .flatMap((capability) =>
             Object.keys(resource.constraints[capability]).map((attribute) => ({ capability, attribute })),
         )
+        .filter(({ attribute }) => !COMPUTED_ATTRIBUTES.includes(attribute))
         .filter(({ capability, attribute }) => {
             const { type, values } = getResourceAttribute(resource, capability, attribute);
             return type === 'boolean' || type === 'number' || values?.length > 1;
