@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { writePrivateFile } from '@ingle/device-kit/host/privateFiles';
+import { createPrivateDirectory, writePrivateFile } from '@ingle/device-kit/host/privateFiles';
 import { IngleError } from '@ingle/domain/errors';
 import { z } from 'zod';
 
@@ -21,7 +21,7 @@ export function loadNetworkKeys({ storageDirectory, hasDevices, schema, generate
     const keysPath = path.join(storageDirectory, 'keys.json');
     if (!existsSync(keysPath) && !hasDevices) {
         // The libraries write their own files, which also hold keys, with default permissions.
-        mkdirSync(storageDirectory, { recursive: true, mode: 0o700 });
+        createPrivateDirectory(storageDirectory);
         writePrivateFile(keysPath, JSON.stringify(generateKeys()));
     }
     try {
