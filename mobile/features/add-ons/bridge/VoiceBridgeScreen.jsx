@@ -78,7 +78,7 @@ export function VoiceBridgeScreen({ addOn }) {
                     icon={TriangleAlert}
                     isInactive
                     title="The bridge couldn’t start"
-                    message="Matter needs IPv6 on the gateway. It tries again every minute, and the rest of your home isn’t affected."
+                    message="Check that the gateway has IPv6 and free storage. It tries again every minute, and the rest of your home isn’t affected."
                 />
             );
         }
@@ -94,7 +94,7 @@ export function VoiceBridgeScreen({ addOn }) {
             isGrouped
             data={devices}
             keyExtractor={({ resourceId }) => resourceId}
-            renderItem={({ item }) => <DeviceRow resourceId={item.resourceId} value={`“${item.name}”`} />}
+            renderItem={({ item }) => <DeviceRow resourceId={item.resourceId} subtitle={`Appears as “${item.name}”`} />}
             ListHeaderComponent={
                 <>
                     <ConnectionBanner hubId={site.hubId} />

@@ -41,8 +41,11 @@ export function createCloudRuns(context, records) {
     async function performRun(installation) {
         const addOnId = installation.id;
         const { result, commands, errorCode } = await deliverHomeData(installation).catch((error) => {
-            logger.warn({ err: error, addOnId }, 'Add-on run failed');
-            return { errorCode: error instanceof IngleError ? error.code : 'INTERNAL_ERROR' };
+            if (error instanceof IngleError) {
+                return { errorCode: error.code };
+            }
+            logger.error({ err: error, addOnId }, 'Add-on run failed');
+            return { errorCode: 'INTERNAL_ERROR' };
         });
         if (!isCurrent(installation)) {
             return;

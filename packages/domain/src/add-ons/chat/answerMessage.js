@@ -47,7 +47,9 @@ function answerQuestion({ hasTerm }, targets) {
     }
     const readings = targets.resources
         .map((resource) => readFirstAttribute(resource, ATTRIBUTES_BY_TOPIC[topic] ?? DEFAULT_ATTRIBUTES))
-        .filter(Boolean);
+        .filter(Boolean)
+        // What is on, open or highest comes first.
+        .sort((first, second) => (Number(second.value) || 0) - (Number(first.value) || 0));
     return readings.length > 0 ? { type: 'readings', items: readings } : createRefusal('noDevice');
 }
 

@@ -1,0 +1,164 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { getAddOnRecord, installAddOn, loadDevCatalogue } from '../../dev/add-ons/devCatalogue.js';
+import { startTestAddOn } from '../../dev/add-ons/testAddOn.js';
+import { getEmulatorAdmin } from '../../dev/emulators/emulatorClients.js';
+import { waitUntil } from '../../dev/gateway/waitUntil.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { test } from '../support/test.js';
+
+const ALL_SIZES = { hasAllSizes: true };
+
+function createSteps(page) {
+    const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
+    return {
+        pressButton,
+        /** Captures `add-ons-<name>` once `text` is visible. */
+        async captureWhenShown(text, name, options) {
+            await page.getByText(text).filter({ visible: true }).first().waitFor();
+            await captureScreen(page, `add-ons-${name}`, options);
+        },
+        async sendMessage(text) {
+            await page.getByRole('textbox', { name: 'Message' }).fill(text);
+            await pressButton('Send');
+        },
+    };
+}
+
+test('add-ons in the demo home', async ({ demoHome: home, app, page }) => {
+    const { pressButton, captureWhenShown, sendMessage } = createSteps(page);
+    await app.signIn(home.owner, home.getPath('add-ons'));
+    for (const addOnId of ['energy-report', 'anomaly-watch', 'routine-finder']) {
+        await home.sendRequest('runAddOn', { addOnId });
+    }
+    await captureWhenShown(/routines found/, 'store', ALL_SIZES);
+
+    await pressButton(/^Energy report/);
+    await captureWhenShown('Top consumers', 'energy-report', { ...ALL_SIZES, isFullLength: true });
+    await pressButton('Manage Energy report');
+    await captureWhenShown('Its access', 'manage', { isFullLength: true });
+    await pressButton('Change');
+    await captureWhenShown('Save access', 'change-scopes');
+    await pressButton('Save access');
+    await pressButton('Uninstall');
+    await captureWhenShown('Uninstall Energy report?', 'uninstall');
+    await pressButton('Cancel');
+    await pressButton(/^What it was sent/);
+    await captureWhenShown(/^Today at/, 'log');
+    await pressButton(/^Today at/);
+    await captureWhenShown('"version"', 'log-payload');
+    await pressButton('Done');
+
+    await app.navigateTo(home.getPath('add-on/anomaly-watch'));
+    await captureWhenShown(/usually/, 'anomaly-watch', ALL_SIZES);
+    await app.navigateTo(home.getPath('add-on/routine-finder'));
+    await captureWhenShown('Make it a rule', 'routine-finder', ALL_SIZES);
+    await pressButton('Make it a rule');
+    await captureWhenShown('Add condition', 'routine-editor');
+
+    await app.navigateTo(home.getPath('add-on/history-archive'));
+    await captureWhenShown('Daily files', 'archive', ALL_SIZES);
+    await page.getByRole('button', { name: /\.csv/ }).first().click();
+    await captureWhenShown(/device_id/, 'archive-file');
+
+    await app.navigateTo(home.getPath('add-on/chat-control'));
+    await captureWhenShown('What would you like?', 'chat-start');
+    for (const text of ['set the bedroom to 21', 'is the front door locked?', 'unlock it', 'kitchen light off']) {
+        await sendMessage(text);
+    }
+    await captureWhenShown('Which one do you mean?', 'chat', ALL_SIZES);
+    await pressButton('All of them');
+    await sendMessage('turn on the floor fan');
+    await captureWhenShown('Turned off', 'chat-results');
+    await pressButton(/^See what it got/);
+    await captureWhenShown('"tokens"', 'chat-payload');
+});
+
+test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) => {
+    const { pressButton, captureWhenShown } = createSteps(page);
+    const home = await createHome({ planTier: 'plus' });
+    const zoneId = await home.addZone('Living room');
+    await home.addDevice('socket', { name: 'TV socket', zoneId });
+    await home.addDevice('thermostat', { name: 'Thermostat', zoneId });
+    await home.addDevice('dimmer', { name: 'Reading lamp beside the big red armchair', zoneId });
+    await loadDevCatalogue();
+    await app.signIn(home.owner, home.getPath('add-ons'));
+    await captureWhenShown('In the store', 'store-new');
+    await pressButton(/^Energy report/);
+    await captureWhenShown('It asks to see', 'details', ALL_SIZES);
+    await pressButton('Choose access and install');
+    await captureWhenShown('Choose what it may see', 'scopes-off');
+    await page.getByRole('switch', { name: 'Energy' }).click();
+    await captureWhenShown('Install with Energy only', 'scopes', ALL_SIZES);
+    await page.getByRole('dialog').getByText('See exactly what it gets').click();
+    await captureWhenShown('"version"', 'preview');
+    await pressButton('Done');
+    await pressButton('Install with Energy only');
+    await captureWhenShown('Still collecting history', 'too-little-history');
+
+    await installAddOn(home, 'history-archive', ['energy']);
+    await app.navigateTo(home.getPath('add-on/history-archive'));
+    await captureWhenShown('No days saved yet', 'archive-empty');
+
+    const bridgeDirectory = path.join(home.gateway.dataDirectory, 'add-ons/voice-bridge');
+    await writeFile(bridgeDirectory, 'a file where the storage directory belongs');
+    await installAddOn(home, 'voice-bridge', ['climate']);
+    await app.navigateTo(home.getPath('add-on/voice-bridge'));
+    await captureWhenShown('The bridge couldn’t start', 'voice-bridge-failed');
+    await rm(bridgeDirectory);
+    await home.owner.callFunction('updateAddOnScopes', {
+        networkId: home.networkId,
+        addOnId: 'voice-bridge',
+        grantedScopes: ['climate', 'lighting'],
+    });
+    await waitUntil(() => home.client.getItem('voiceBridges', home.hubId)?.devices);
+    await captureWhenShown('Pair your assistant', 'voice-bridge', { ...ALL_SIZES, isFullLength: true });
+
+    const addOn = await startTestAddOn(getEmulatorAdmin().firestore);
+    cleanupStack.add(addOn.dispose);
+    addOn.createReply = ({ resources: [{ id }] }) => ({
+        result: {
+            kind: 'notes',
+            notes: [
+                {
+                    title: 'Cheaper after 23:00',
+                    text: 'This device runs mostly in the most expensive hours.',
+                    resourceId: id,
+                },
+            ],
+        },
+    });
+    await installAddOn(home, addOn.id, ['energy']);
+    await waitUntil(() => getAddOnRecord(home, addOn.id)?.result);
+    addOn.createReply = () => '<html>';
+    await app.navigateTo(home.getPath('add-on', addOn.id));
+    await pressButton('Update now');
+    await captureWhenShown('Try again', 'third-party-failed');
+
+    await home.gateway.stop();
+    await installAddOn(home, 'anomaly-watch', ['energy']);
+    await app.navigateTo(home.getPath('add-on/anomaly-watch'));
+    await captureWhenShown('Nothing to show yet', 'offline');
+});
+
+test('add-ons without a gateway', async ({ emptyHome: home, createAccount, createApp, app, page }) => {
+    const { pressButton, captureWhenShown } = createSteps(page);
+    await loadDevCatalogue();
+    await installAddOn(home, 'energy-report', ['energy']);
+    await app.signIn(home.owner, home.getPath('add-ons'));
+    await pressButton(/^History archive/);
+    await captureWhenShown('Needs a gateway', 'needs-gateway');
+    await pressButton('Back');
+    await installAddOn(home, 'chat-control', ['lighting']);
+    await captureWhenShown('Add-on limit reached', 'limit');
+    await pressButton(/^Energy report/);
+    await captureWhenShown('No devices to work with', 'no-devices');
+    await app.navigateTo(home.getPath('add-on/energy-report/log'));
+    await captureWhenShown('Nothing sent yet', 'log-empty');
+
+    const member = await createAccount({ displayName: 'Sam' });
+    await home.addMember(member, { accessMode: 'all' });
+    const memberApp = await createApp();
+    await memberApp.signIn(member, home.getPath('add-ons'));
+    await createSteps(memberApp.page).captureWhenShown('Energy report', 'member');
+});
