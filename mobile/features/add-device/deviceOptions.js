@@ -16,6 +16,8 @@ const DEVICE_OPTIONS = [
         color: colors.statusGood,
         title: 'Kit device',
         description: 'Made for Ingle, on your Wi-Fi',
+        // A device that was reset pairs again into its own slot. The next screen blocks a new one.
+        isOfferedAtLimit: true,
     },
     {
         subpath: 'thermostat',
@@ -24,7 +26,7 @@ const DEVICE_OPTIONS = [
         title: 'Make a thermostat',
         description: 'From a sensor and a switch you have',
         needsGateway: true,
-        isOutsidePlan: true,
+        isOfferedAtLimit: true,
     },
     {
         subpath: 'simulated',
@@ -40,7 +42,7 @@ function getUnavailableReason(option, { hasGateway, isLimitReached }) {
     if (option.needsGateway && !hasGateway) {
         return 'Needs a gateway';
     }
-    return isLimitReached && !option.isOutsidePlan ? 'Your plan has no room for more' : undefined;
+    return isLimitReached && !option.isOfferedAtLimit ? 'Your plan has no room for more' : undefined;
 }
 
 /** Returns the kinds of device that the user can choose from, each with an `unavailableReason` where one applies. */

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
@@ -7,6 +6,7 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { goBack } from '../../utils/navigation';
+import { openAddedDeviceZone } from '../add-device/addedDevice';
 import { SitePicker } from '../add-device/SitePicker';
 import { InclusionFrame } from './InclusionFrame';
 import { NodeSetupStep } from './NodeSetupStep';
@@ -74,8 +74,7 @@ export function InclusionFlow({ radio, target }) {
             selectNode(null);
             return;
         }
-        router.dismissTo(getPath());
-        router.push(getPath(`zones/${zoneId ?? 'unassigned'}`));
+        openAddedDeviceZone(getPath, zoneId);
     }
 
     function handleRemoved() {

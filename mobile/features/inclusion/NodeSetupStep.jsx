@@ -1,8 +1,7 @@
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { playHaptic } from '../../utils/haptics';
-import { showToast } from '../../utils/toast';
+import { announceAddedDevice } from '../add-device/addedDevice';
 import { NameAndZoneForm } from '../add-device/NameAndZoneForm';
 import { describeNode, getModelName } from './describeNode';
 import { useRadioRequest } from './useRadioRequest';
@@ -13,8 +12,7 @@ export function NodeSetupStep({ radio, node, disabledReason, onAdded, onRemove }
 
     async function addDevice({ name, zoneId }) {
         await sendRadioRequest('setUpNode', { address: node.address, name, zoneId });
-        playHaptic('success');
-        showToast(`Added ${name}`, { tone: 'success' });
+        announceAddedDevice(name);
         onAdded(zoneId);
     }
 

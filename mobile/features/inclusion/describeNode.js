@@ -52,7 +52,7 @@ export function getModelName({ manufacturer, model }) {
     return [manufacturer, model].filter(Boolean).join(' ');
 }
 
-function describeAbilities(capabilities) {
+export function describeAbilities(capabilities) {
     const isImplied = (capability) => capability === 'temperature' && capabilities.includes('thermostat');
     const names = Object.entries(ABILITY_NAMES)
         .filter(([capability]) => capabilities.includes(capability) && !isImplied(capability))

@@ -5,6 +5,7 @@ import { createMemoryStore } from '@ingle/hub/storage/memoryStore';
 import { getPhoneTimeZone } from '../phoneTimeZone';
 import { deleteByPrefix, readText, writeText } from '../storage/chunkedStorage';
 import { getEmbeddedHubKeyPrefix } from '../storage/phoneIdentity';
+import { createEmbeddedKitFeature } from './embeddedKit';
 
 // Each commit serializes the whole store, so its history is short.
 const MAX_ROW_COUNT = 1000;
@@ -15,7 +16,7 @@ const getStorageKey = ({ userId, networkId }) => `${getEmbeddedHubKeyPrefix(user
 
 /** Builds a network's embedded hub from its stored snapshot. Throws, and leaves it in place, if that is corrupt. */
 export async function loadEmbeddedHub(context) {
-    const { networkId, embeddedHubId: hubId, cloud, getRandomBytes } = context;
+    const { networkId, embeddedHubId: hubId, cloud, connectivity, getRandomBytes } = context;
     const storageKey = getStorageKey(context);
     return createHub({
         hubId,
@@ -30,7 +31,7 @@ export async function loadEmbeddedHub(context) {
         getRandomBytes,
         logger,
         cloud: { callFunction: (name, data) => cloud.callFunction(name, { ...data, networkId, hubId }) },
-        features: STANDARD_FEATURES,
+        features: [createEmbeddedKitFeature(connectivity), ...STANDARD_FEATURES],
     });
 }
 

@@ -1,0 +1,1 @@
+export { KitPairingScreen as default } from '../../../../features/kit/KitPairingScreen';
