@@ -40,7 +40,9 @@ test('a backtest finds the firings that the live rule had', async () => {
         async (fields, events) => {
             const home = await startRulesHome(fields);
             for (const { gapMinutes, applyEvent } of events) {
-                await home.arriveAt(formatTestTime(home.testHub.clock.getWallTimeMs() + gapMinutes * MINUTE_MS));
+                await home.advanceBeforeTimers(
+                    formatTestTime(home.testHub.clock.getWallTimeMs() + gapMinutes * MINUTE_MS),
+                );
                 applyEvent(home);
             }
             await home.advanceTo('15:00');

@@ -121,7 +121,7 @@ describe('joins and active windows', () => {
 
     test('the end of the window is exclusive', async () => {
         const home = await startRulesHome({ conditions: [IS_COLD], activeWindow });
-        await home.arriveAt('11:00');
+        await home.advanceBeforeTimers('11:00');
 
         home.sendReport('room', 'temperature', 17);
 

@@ -2,6 +2,7 @@ import { runActions } from '../scenes/runActions.js';
 import { createRuleChains } from './ruleChains.js';
 
 const isScheduledFiring = ({ entry }) => entry.type === 'fired' && entry.reason === 'schedule';
+const isImmediateFiring = ({ entry }) => entry.type === 'fired' && entry.reason === 'conditions';
 
 /** Carries out the engine's outcomes: runs actions, notifies the owner and writes the log. Emits `ruleFired`. */
 export function createRuleExecutor(context, { records, log, saveState }) {
@@ -35,7 +36,7 @@ export function createRuleExecutor(context, { records, log, saveState }) {
             publishEntry(rule, entry);
             return;
         }
-        const chain = chains.extendChain(rule, entry.reason === 'conditions' ? parentChain : undefined);
+        const chain = chains.extendChain(rule, parentChain);
         if (chain) {
             fireRule(rule, entry, chain);
         } else {
@@ -54,8 +55,12 @@ export function createRuleExecutor(context, { records, log, saveState }) {
                 scheduledFirings.forEach(({ rule }) => saveState(rule.id));
                 storage.commit();
             }
-            const parentChain = update && chains.findChain(update);
-            registry.batchUpdates(() => outcomes.forEach((outcome) => applyOutcome(outcome, parentChain)));
+            const parentChains = outcomes.map((outcome) =>
+                update && isImmediateFiring(outcome) ? chains.findChain(update, outcome.rule) : undefined,
+            );
+            registry.batchUpdates(() =>
+                outcomes.forEach((outcome, index) => applyOutcome(outcome, parentChains[index])),
+            );
         },
 
         /** Runs a rule's actions whatever its conditions, and leaves its armed state and timers as they are. */

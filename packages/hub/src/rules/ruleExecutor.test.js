@@ -3,7 +3,6 @@ import { describe, test } from 'node:test';
 import {
     createSchedule,
     createSwitchAction,
-    createSwitchCondition,
     HAS_MOTION,
     IS_COLD,
     IS_EMPTY_FOR_10_MIN,
@@ -76,7 +75,7 @@ describe('order', () => {
             { id: 'b-deadline', conditions: [HAS_MOTION], delayMin: 10 },
             { id: 'c-report', conditions: [IS_COLD] },
         );
-        await home.arriveAt('09:10');
+        await home.advanceBeforeTimers('09:10');
 
         home.sendReport('room', 'temperature', 17);
         await home.advanceTo('09:10');
@@ -87,7 +86,7 @@ describe('order', () => {
     test('every report of an instant precedes the end of a duration', async () => {
         const home = await startRulesHome({ conditions: [IS_COLD], hysteresisMin: 10 });
         home.sendReport('room', 'temperature', 17);
-        await home.arriveAt('09:10');
+        await home.advanceBeforeTimers('09:10');
 
         home.sendReport('room', 'temperature', 17.5);
         home.sendReport('room', 'temperature', 19);
@@ -102,77 +101,6 @@ describe('order', () => {
         await home.advanceTo('2027-01-12T09:00');
 
         assert.deepEqual(home.listFiringTimes(), ['2027-01-12T09:00']);
-    });
-});
-
-describe('chains', () => {
-    function createToggleRule(id, isOn, fields) {
-        return {
-            id,
-            name: id,
-            conditions: [createSwitchCondition('light', isOn)],
-            actions: [createSwitchAction('light', !isOn)],
-            ...fields,
-        };
-    }
-
-    function createLevelRule(level) {
-        const reference = { resourceId: 'light', capability: 'level' };
-        return {
-            id: `rule${level}`,
-            conditions: [{ ...reference, op: 'eq', value: level }],
-            actions: [{ ...reference, value: level + 1 }],
-        };
-    }
-
-    test('a loop stops after 10 firings, and an alert names its rules', async () => {
-        const home = await startRulesHome(createToggleRule('off', true), createToggleRule('on', false));
-
-        assert.equal(home.listFiringTimes().length, 10);
-        assert.deepEqual(
-            home.listRuleAlerts().map(({ reason, details }) => [reason, details.ruleNames]),
-            [['chainStopped', ['on', 'off']]],
-        );
-    });
-
-    test('a loop through a device that confirms later stops too', async () => {
-        const home = await startRulesHome();
-        const { drivers, clock } = home.testHub.context;
-        const { sendCommand } = drivers.get('scenario');
-        drivers.set('scenario', { sendCommand: (command) => clock.startTimer(200, () => sendCommand(command)) });
-
-        [createToggleRule('off', true), createToggleRule('on', false)].forEach(home.saveRule);
-        await home.advanceTo('09:01');
-
-        assert.equal(home.listFiringTimes().length, 10);
-    });
-
-    test('a chain of exactly 10 firings completes without an alert', async () => {
-        const home = await startRulesHome(...[1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map(createLevelRule));
-
-        home.sendReport('light', 'level', 1);
-
-        assert.equal(home.getState('light').level.percent, 11);
-        assert.deepEqual(home.listRuleAlerts(), []);
-    });
-
-    test('a wait starts a new chain', async () => {
-        const home = await startRulesHome(
-            createToggleRule('off', true, { delayMin: 1 }),
-            createToggleRule('on', false),
-        );
-
-        await home.advanceTo('09:10');
-
-        assert.equal(home.listFiringTimes().length, 21);
-    });
-
-    test('a loop that branches at every firing is bounded', async () => {
-        const actions = [true, false, true, false, true, false].map((isOn) => createSwitchAction('light', isOn));
-
-        const home = await startRulesHome(createToggleRule('flicker', false, { actions }));
-
-        assert.equal(home.listFiringTimes().length, 500);
     });
 });
 

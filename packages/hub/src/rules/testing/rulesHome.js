@@ -10,7 +10,7 @@ const RESOURCES = {
     room: { temperature: 20, humidity: null },
     motion: { occupancy: true },
     remote: { button: null },
-    heater: { onOff: false },
+    heater: { onOff: false, meter: 0 },
     light: { onOff: false, level: 0 },
 };
 
@@ -46,7 +46,7 @@ export async function startRulesHome(...ruleFields) {
         saveRule: (fields) => testHub.putReplicaDocument('rules', createRule(fields)),
         advanceTo: (time) => testHub.clock.advanceTo(parseTestTime(time)),
         /** Moves to `time` without running the timers that are due at that instant. */
-        async arriveAt(time) {
+        async advanceBeforeTimers(time) {
             await testHub.clock.advanceTo(parseTestTime(time) - 1);
             testHub.clock.skipTo(parseTestTime(time));
         },
