@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { EVERY_DAY, HAS_MOTION, IS_COLD, IS_PRESSED } from '@ingle/domain/rules/testing/ruleBuilders';
+import {
+    EVERY_DAY,
+    HAS_MOTION,
+    IS_COLD,
+    IS_EMPTY_FOR_10_MIN,
+    IS_PRESSED,
+} from '@ingle/domain/rules/testing/ruleBuilders';
 import { startRulesHome } from './testing/rulesHome.js';
 
 describe('arming', () => {
@@ -102,6 +108,16 @@ describe('buttons', () => {
         home.sendReport('room', 'temperature', 17);
 
         assert.deepEqual(home.listFiringTimes(), []);
+    });
+
+    test('a press counts at the instant at which another condition reaches its duration', async () => {
+        const home = await startRulesHome({ conditions: [IS_PRESSED, IS_EMPTY_FOR_10_MIN] });
+        home.sendReport('motion', 'occupancy', false);
+        await home.advanceBeforeTimers('09:10');
+
+        home.sendReport('remote', 'button', '1:press');
+
+        assert.deepEqual(home.listFiringTimes(), ['09:10']);
     });
 
     test('a press rearms a rule that another condition holds true', async () => {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@ingle/domain/durations';
 import { compareReading, isButtonCondition } from '@ingle/domain/rules/conditions';
 import { addOutcome, updateState } from './activeRule.js';
 
-const MAX_BRIDGED_OUTAGE_MS = 5 * MINUTE_MS;
+const MAX_TOLERATED_OUTAGE_MS = 5 * MINUTE_MS;
 
 /** Returns undefined while the value is unknown. A button reads as its matching press during it, and else as null. */
 function readValue(condition, { getResource, presses }) {
@@ -44,7 +44,7 @@ function trackComparison(activeRule, index, nowMs) {
         setConditionState(activeRule, index, null, null);
         return wasCounting ? { reason: 'interrupted', elapsedMs: nowMs - trueSinceMs } : null;
     }
-    if (outageSinceMs !== null && nowMs - outageSinceMs > MAX_BRIDGED_OUTAGE_MS) {
+    if (outageSinceMs !== null && nowMs - outageSinceMs > MAX_TOLERATED_OUTAGE_MS) {
         setConditionState(activeRule, index, nowMs, null);
         return { reason: 'outage', elapsedMs: nowMs - outageSinceMs };
     }
@@ -57,15 +57,15 @@ export function getDurationEndMs({ state, durationsMs }, index) {
     return state.conditions[index].trueSinceMs + durationsMs[index];
 }
 
-function getConditionResult(activeRule, index, { nowMs, dueMs }) {
+function getConditionResult(activeRule, index, { nowMs, dueMs, presses }) {
     if (activeRule.readings[index] === undefined) {
         return 'unknown';
     }
     if (activeRule.state.conditions[index].trueSinceMs === null) {
         return 'false';
     }
-    // A duration that the timer completed stays complete for the reports that follow at the same instant.
-    const limitMs = activeRule.results[index] === 'true' ? nowMs : dueMs;
+    // A duration that ends at this instant waits for the timer, unless that has run or a press would be lost.
+    const limitMs = activeRule.results[index] === 'true' || presses.length > 0 ? nowMs : dueMs;
     return activeRule.durationsMs[index] === 0 || getDurationEndMs(activeRule, index) <= limitMs ? 'true' : 'counting';
 }
 
