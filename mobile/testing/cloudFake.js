@@ -41,7 +41,6 @@ export function createCloudFake() {
         getAuthTimeSeconds: async () => user.authTimeSeconds,
         sendPasswordReset: async () => assertReachable(),
         signOut: async () => setUser(null),
-        reconnect: async () => {},
 
         subscribeToAuth(listener) {
             authListeners.add(listener);

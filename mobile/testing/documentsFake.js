@@ -68,6 +68,19 @@ export function createDocumentsFake() {
             subscriptions.forEach(emitSnapshot);
         },
 
+        /** Cuts the internet without telling the listeners, as on a connection that stays open. */
+        stallConnection() {
+            isReachable = false;
+        },
+
+        async reconnect() {
+            for (const subscription of subscriptions) {
+                subscription.onStale?.();
+                subscription.lastJson = JSON.stringify(null);
+                emitSnapshot(subscription);
+            }
+        },
+
         subscribeToDocuments(source, handlers) {
             const subscription = { source, ...handlers };
             subscriptions.add(subscription);

@@ -6,11 +6,17 @@ import { createReferenceCounter } from '../scheduling';
 // iOS reports 'inactive' during a system prompt such as Face ID, which must not close any link.
 const isForegroundState = (appState) => appState !== 'background';
 
+export function hasNetworkChanged({ networkType, isInternetReachable }, previous) {
+    return networkType !== previous.networkType || isInternetReachable !== previous.isInternetReachable;
+}
+
 /** Tracks the app state, the phone's network and, while `retainDiscovery()` is held, the services that mDNS finds. */
 export function createConnectivity(discovery) {
     const store = createStore(() => ({
         isForeground: isForegroundState(AppState.currentState),
         networkType: NetworkStateType.UNKNOWN,
+        // Only a hint: iOS reports true on any network, and Android false where its probe is blocked.
+        isInternetReachable: true,
         // Increments whenever a failed connection is worth retrying at once.
         hintCount: 0,
         discoveredServices: [],
@@ -53,16 +59,24 @@ export function createConnectivity(discovery) {
         store.setState({ isForeground });
     }
 
-    function handleNetworkState({ type }) {
-        store.setState({ networkType: type });
-        refresh();
+    function saveNetworkState({ type, isInternetReachable }) {
+        store.setState({ networkType: type, isInternetReachable });
+    }
+
+    /** Android repeats an unchanged state whenever the signal strength changes, which must not restart discovery. */
+    function handleNetworkState(networkState) {
+        const previous = store.getState();
+        saveNetworkState(networkState);
+        if (hasNetworkChanged(store.getState(), previous)) {
+            refresh();
+        }
     }
 
     const subscriptions = [
         AppState.addEventListener('change', handleAppState),
         addNetworkStateListener(handleNetworkState),
     ];
-    getNetworkStateAsync().then(({ type }) => store.setState({ networkType: type }), console.warn);
+    getNetworkStateAsync().then(saveNetworkState, console.warn);
 
     return {
         store,

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
-import { createConnectivity } from '../links/connectivity';
+import { createConnectivity, hasNetworkChanged } from '../links/connectivity';
 import { SNAPSHOT_TIMEOUT_MS } from '../networks/networkSession';
 import { waitForState } from '../scheduling';
 import { createCache } from '../storage/cache';
@@ -80,11 +80,17 @@ export async function loadAccount(services, { userId, onRevoked }) {
         cloudSubscriptions = [];
     }
 
-    connectivity.store.subscribe(({ hintCount }, previous) => {
-        if (hintCount !== previous.hintCount && store.getState().cloudState === 'stale') {
+    function handleConnectivityChange(current, previous) {
+        const { cloudState } = store.getState();
+        const hasResumed = current.isForeground && !previous.isForeground;
+        if (cloudState === 'stale' && current.hintCount !== previous.hintCount) {
             cloud.reconnect();
+        } else if (cloudState === 'live' && (hasResumed || hasNetworkChanged(current, previous))) {
+            networkList.checkConnection();
         }
-    });
+    }
+
+    connectivity.store.subscribe(handleConnectivityChange);
     store.subscribe(({ cloudState }, previous) => {
         if (cloudState === 'live' && previous.cloudState === 'stale') {
             connectivity.refresh();

@@ -17,7 +17,8 @@ const cachedListSchema = z.object({
 export function createNetworkList(context) {
     const { userId, accountStore, cloud, cache } = context;
     const enqueueTask = createTaskQueue();
-    const staleTimer = setTimeout(markStale, STALE_TIMEOUT_MS);
+    let staleTimer = setTimeout(markStale, STALE_TIMEOUT_MS);
+    let isCheckingConnection = false;
 
     function markStale() {
         enqueueTask(() =>
@@ -48,12 +49,24 @@ export function createNetworkList(context) {
             .sort((first, second) => first.joinedAt - second.joinedAt);
         const list = { memberships, syncedAt: Date.now() };
         clearTimeout(staleTimer);
+        isCheckingConnection = false;
         cache.writeEntry('networkList', list);
         enqueueTask(() => applyMemberships({ ...list, cloudState: 'live' }));
     }
 
     return {
         markStale,
+
+        /**
+         * An open stream is slow to notice that its network is gone, so this opens a new one. Firestore reports each
+         * reconnection as an outage; it counts as one only if no snapshot follows within STALE_TIMEOUT_MS.
+         */
+        checkConnection() {
+            isCheckingConnection = true;
+            clearTimeout(staleTimer);
+            staleTimer = setTimeout(markStale, STALE_TIMEOUT_MS);
+            cloud.reconnect();
+        },
 
         async loadCache() {
             const list = await cache.readEntry('networkList', cachedListSchema);
@@ -65,7 +78,11 @@ export function createNetworkList(context) {
         subscribe: () =>
             cloud.subscribeToDocuments(
                 { collectionGroupId: 'memberships', filters: { userId } },
-                { onDocuments: handleDocuments, onStale: markStale, onError: markStale },
+                {
+                    onDocuments: handleDocuments,
+                    onStale: () => isCheckingConnection || markStale(),
+                    onError: markStale,
+                },
             ),
 
         stop() {
