@@ -1,4 +1,4 @@
-import { hasSameTarget } from '@ingle/domain/rules/ruleWarnings';
+import { hasSameTarget } from '@ingle/domain/rules/targets';
 import { View } from 'react-native';
 import { Sparkles } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';

@@ -1,5 +1,5 @@
 import { MAX_CONDITION_COUNT } from '@ingle/domain/rules/ruleSchema';
-import { hasSameTarget } from '@ingle/domain/rules/ruleWarnings';
+import { hasSameTarget } from '@ingle/domain/rules/targets';
 import { Info } from '../../../components/icons';
 import { Note } from '../../../components/Note';
 import { SegmentedControl } from '../../../components/SegmentedControl';

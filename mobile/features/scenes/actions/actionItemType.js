@@ -1,4 +1,4 @@
-import { hasSameTarget } from '@ingle/domain/rules/ruleWarnings';
+import { hasSameTarget } from '@ingle/domain/rules/targets';
 import { MAX_ACTION_COUNT } from '@ingle/domain/scenes/sceneSchema';
 import { describeAction } from '../../devices/describeValue';
 import { ActionControl } from './ActionControl';

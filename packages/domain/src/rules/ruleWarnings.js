@@ -1,18 +1,15 @@
-import { WEEK_MS } from '../durations.js';
+import { DAY_MS, MINUTE_MS, WEEK_MS } from '../durations.js';
+import { parseTimeOfDay } from '../localTime.js';
 import { getValue } from '../resources.js';
 import { getWindowState } from '../timeWindow.js';
 import { compareReading, getRequiredDurationMs, isButtonCondition } from './conditions.js';
 import { getTriggerKey } from './ruleIdentity.js';
 import { findNextOccurrence, MAX_INTERVAL_WEEKS } from './schedule.js';
+import { hasSameTarget } from './targets.js';
 
 // What the editor checks before saving. Every rule here has its defaults filled in.
 
 const CONFLICT_HORIZON_MS = MAX_INTERVAL_WEEKS * WEEK_MS;
-
-/** Returns whether two actions or conditions refer to the same attribute of the same resource. */
-export function hasSameTarget(first, second) {
-    return ['resourceId', 'capability', 'attribute'].every((field) => first[field] === second[field]);
-}
 
 function satisfiesJoin({ conditions, conditionJoin }, isTrue) {
     return conditions.length > 0 && (conditionJoin === 'all' ? conditions.every(isTrue) : conditions.some(isTrue));
@@ -33,24 +30,33 @@ export function isTriggeredOnSave(rule, savedRule, { getResource, nowMs, timeZon
     return isActivation && !rule.schedule && isWindowOpen && satisfiesJoin(rule, isTrueNow);
 }
 
-function hasSharedOccurrence(firstSchedule, secondSchedule, nowMs, location) {
+/** Returns when a scheduled rule next runs its actions after `afterMs`, with its delay, or null. */
+function findNextRunTime({ schedule, delayMin }, afterMs, location) {
+    const delayMs = delayMin * MINUTE_MS;
+    const occurrence = findNextOccurrence(schedule, afterMs - delayMs, location);
+    return occurrence && occurrence.at + delayMs;
+}
+
+function hasSharedRunTime(firstRule, secondRule, nowMs, location) {
     let afterMs = nowMs;
     while (afterMs < nowMs + CONFLICT_HORIZON_MS) {
-        const first = findNextOccurrence(firstSchedule, afterMs, location);
-        const second = findNextOccurrence(secondSchedule, afterMs, location);
-        if (!first || !second) {
+        const firstMs = findNextRunTime(firstRule, afterMs, location);
+        const secondMs = findNextRunTime(secondRule, afterMs, location);
+        if (firstMs === null || secondMs === null) {
             return false;
         }
-        if (first.at === second.at) {
+        if (firstMs === secondMs) {
             return true;
         }
-        afterMs = Math.max(first.at, second.at) - 1;
+        afterMs = Math.max(firstMs, secondMs) - 1;
     }
     return false;
 }
 
-function hasSameTimeOfDay(first, second) {
-    return ['time', 'sunEvent', 'offsetMinutes'].every((field) => first[field] === second[field]);
+/** Returns a text that is equal for rules that run at the same time of day. It spares most pairs the search. */
+function getTimeOfDayKey({ schedule: { time, sunEvent, offsetMinutes }, delayMin }) {
+    const minutes = (sunEvent ? offsetMinutes : parseTimeOfDay(time)) + delayMin;
+    return `${sunEvent}/${minutes % (DAY_MS / MINUTE_MS)}`;
 }
 
 /** Returns `[{ rule, action }]` for the other rules that set an attribute differently at the same scheduled time. */
@@ -61,12 +67,9 @@ export function findScheduleConflicts(rule, otherRules, nowMs, location) {
     const isContradiction = (action) =>
         rule.actions.some((own) => hasSameTarget(own, action) && own.value !== action.value);
     return otherRules
-        .filter((other) => other.enabled && other.schedule && hasSameTimeOfDay(rule.schedule, other.schedule))
+        .filter((other) => other.enabled && other.schedule && getTimeOfDayKey(rule) === getTimeOfDayKey(other))
         .map((other) => ({ rule: other, action: other.actions.find(isContradiction) }))
-        .filter(
-            (conflict) =>
-                conflict.action && hasSharedOccurrence(rule.schedule, conflict.rule.schedule, nowMs, location),
-        );
+        .filter((conflict) => conflict.action && hasSharedRunTime(rule, conflict.rule, nowMs, location));
 }
 
 /** Returns whether the actions of `source` can make `target` fire without a person or a schedule. */

@@ -41,8 +41,9 @@ describe('isTriggeredOnSave', () => {
 describe('findScheduleConflicts', () => {
     const schedule = createSchedule('06:30', { days: [1], intervalWeeks: 2, startDate: '2027-01-04' });
 
-    function countConflicts(scheduleChanges, isOn) {
+    function countConflicts(scheduleChanges, isOn, delayMin = 0) {
         const other = parseRule({
+            delayMin,
             schedule: { ...schedule, ...scheduleChanges },
             actions: [createSwitchAction('heater', isOn)],
         });
@@ -55,6 +56,14 @@ describe('findScheduleConflicts', () => {
 
     test('ignores the same value', () => {
         assert.equal(countConflicts({}, true), 0);
+    });
+
+    test('ignores a rule whose delay moves it to a later time', () => {
+        assert.equal(countConflicts({}, false, 30), 0);
+    });
+
+    test('finds a rule whose delay ends at the same time', () => {
+        assert.equal(countConflicts({ time: '06:00' }, false, 30), 1);
     });
 
     test('ignores alternating weeks', () => {

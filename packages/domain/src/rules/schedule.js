@@ -20,7 +20,7 @@ export const MAX_SUN_OFFSET_MINUTES = 720;
 // Longer than the longest interval plus a polar night.
 const MAX_SEARCH_DAY_COUNT = 800;
 // A late sunset with an offset can fall up to two dates after the day that it belongs to.
-const MAX_SPILL_DAY_COUNT = 2;
+const MAX_OVERFLOW_DAY_COUNT = 2;
 
 /** Parsing fills in the defaults and clears the fields that do not apply, so that equal schedules have equal JSON. */
 export const scheduleSchema = z
@@ -89,7 +89,7 @@ export function findNextOccurrence(schedule, afterMs, location) {
         return null;
     }
     const today = getLocalTime(afterMs, location.timeZone).localDate;
-    const earliestDate = sunEvent ? addLocalDays(today, -MAX_SPILL_DAY_COUNT) : today;
+    const earliestDate = sunEvent ? addLocalDays(today, -MAX_OVERFLOW_DAY_COUNT) : today;
     const firstDate = startDate !== null && startDate > earliestDate ? startDate : earliestDate;
     for (let dayOffset = 0; dayOffset < MAX_SEARCH_DAY_COUNT; dayOffset += 1) {
         const localDate = addLocalDays(firstDate, dayOffset);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@ingle/domain/durations';
 import { addLocalDays, getLocalTime, getStartOfLocalDay } from '@ingle/domain/localTime';
-import { hasSameTarget } from '@ingle/domain/rules/ruleWarnings';
+import { hasSameTarget } from '@ingle/domain/rules/targets';
 import { createVirtualClock } from '../clock/virtualClock.js';
 import { AVAILABILITY_SERIES } from '../history/history.js';
 import { compareRows } from '../storage/rowOrder.js';
