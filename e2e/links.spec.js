@@ -86,6 +86,20 @@ test('switches between Local, Remote and Offline by itself', async ({ app, page,
     await expectText(page, 'Local');
 });
 
+test('connects locally at an entered address where multicast is blocked', async ({ createApp, home }) => {
+    const { page, signIn } = await createApp({ isAway: true });
+    await signIn(home.owner, home.getPath(`gateways/${home.hubId}`));
+    await expectText(page, 'Remote');
+
+    await pressButton(page, /^Address on your Wi-Fi/);
+    await fillField(page, 'Address', `127.0.0.1:${home.gateway.port}`);
+    await pressButton(page, 'Connect');
+    await expectText(page, 'Local');
+
+    await page.reload();
+    await expectText(page, 'Local');
+});
+
 test('keeps one site usable while the other is down', async ({ app, page, createHome, localNetwork, cleanupStack }) => {
     const home = await createHome({ planTier: 'plus' });
     const workshop = await addSite({ home, localNetwork, cleanupStack }, { siteName: 'Workshop', switchName: 'Lathe' });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
@@ -7,16 +8,19 @@ import { parseAddress } from './parseAddress';
 
 const MAX_ADDRESS_LENGTH = 300;
 
-function AddressForm({ defaultPort, onSubmit }) {
+function AddressForm({ defaultPort, submitLabel = 'Continue', onSubmit, onClose }) {
     const example = defaultPort ? '192.168.1.20' : '192.168.1.20:7421';
     const addressSchema = z
         .string()
         .transform((text) => parseAddress(text, defaultPort))
         .refine(Boolean, `Enter an address like ${example}.`);
-    const { control, submitForm } = useSubmitForm({
+    const { control, submitForm, isSubmitting, submitError } = useSubmitForm({
         schema: z.object({ address: addressSchema }),
         defaultValues: { address: '' },
-        onSubmit: ({ address }) => onSubmit(address),
+        async onSubmit({ address }) {
+            await onSubmit(address);
+            onClose();
+        },
     });
 
     return (
@@ -32,10 +36,11 @@ function AddressForm({ defaultPort, onSubmit }) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 maxLength={MAX_ADDRESS_LENGTH}
-                enterKeyHint="next"
+                enterKeyHint="go"
                 onSubmitEditing={submitForm}
             />
-            <Button label="Continue" onPress={submitForm} />
+            <InlineError message={submitError?.message} />
+            <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
         </>
     );
 }
@@ -49,7 +54,7 @@ export function AddressSheet({ isOpen, onClose, ...formProps }) {
             title="Enter an address"
             subtitle="Some Wi-Fi networks hide their devices."
         >
-            <AddressForm {...formProps} />
+            <AddressForm onClose={onClose} {...formProps} />
         </Sheet>
     );
 }

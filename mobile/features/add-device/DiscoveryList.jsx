@@ -20,11 +20,6 @@ export function DiscoveryList({ serviceRole, icon, title, defaultPort, onSelect 
 
     useEffect(() => connectivity.retainDiscovery(), [connectivity]);
 
-    function selectAddress(address) {
-        addressSheet.close();
-        onSelect(address);
-    }
-
     if (isPermissionDenied) {
         return <LocalNetworkBanner consequence="Ingle can’t look for anything on your Wi-Fi." />;
     }
@@ -50,7 +45,7 @@ export function DiscoveryList({ serviceRole, icon, title, defaultPort, onSelect 
                 />
             </ListGroup>
             <Button variant="text" label="Enter an address instead" onPress={addressSheet.open} />
-            <AddressSheet {...addressSheet.sheetProps} defaultPort={defaultPort} onSubmit={selectAddress} />
+            <AddressSheet {...addressSheet.sheetProps} defaultPort={defaultPort} onSubmit={onSelect} />
         </>
     );
 }

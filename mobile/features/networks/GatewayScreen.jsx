@@ -22,6 +22,7 @@ import { goBack } from '../../utils/navigation';
 import { RadioStatusRows } from '../inclusion/RadioStatusRows';
 import { GatewayLocationRow } from '../rules/GatewayLocationRow';
 import { ConnectionBanner } from './ConnectionBanner';
+import { GatewayAddressRow } from './GatewayAddressRow';
 import { LinkChip } from './LinkChip';
 import { NoGatewayNote } from './NoGatewayNote';
 import { RemoveHubSheet } from './RemoveHubSheet';
@@ -73,6 +74,7 @@ function HubDetails({ hub }) {
                 )}
                 <TimeZoneRow hubId={hubId} />
                 {isOwner && <GatewayLocationRow hubId={hubId} />}
+                {isGateway && <GatewayAddressRow hubId={hubId} />}
             </ListGroup>
             {isGateway ? <RadioStatusRows hubId={hubId} /> : <NoGatewayNote />}
             {isOwner && (

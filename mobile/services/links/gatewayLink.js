@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@ingle/domain/durations';
+import { IngleError } from '@ingle/domain/errors';
 import { createStore } from 'zustand';
 import { applyTimeout, createReferenceCounter, waitForState } from '../scheduling';
 import { createGatewayPath } from './gatewayPath';
@@ -12,7 +13,7 @@ const PROBE_TIMEOUT_MS = 20 * SECOND_MS;
 export const PATH_CHECK_TIMEOUT_MS = 2 * SECOND_MS;
 export const MAX_LOCAL_RETRY_DELAY_MS = 3 * SECOND_MS;
 
-const isSameAddress = (first, second) => first?.host === second?.host && first?.port === second?.port;
+const isSameAddress = (first, second) => first.host === second.host && first.port === second.port;
 
 /**
  * Keeps the best path to one gateway open while the link is retained: its cached address and the one that mDNS
@@ -23,6 +24,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
     const store = createStore(() => ({ state: 'connecting', errorCode: null, address, lostAt: null }));
     const relayPath = createPath({ openTransport: transports.openRelay });
     let localPaths = [];
+    let enteredAddress = null;
     let client = null;
     let offlineTimer;
     let stopObserving = null;
@@ -48,9 +50,11 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
     /** Anyone can advertise `hubId`, so the cached address stays a candidate until another completes a handshake. */
     function listLocalAddresses() {
         const { discoveredServices, isPermissionDenied } = connectivity.store.getState();
-        const cachedAddress = store.getState().address;
-        const service = discoveredServices.find((entry) => entry.id === hubId && !isSameAddress(entry, cachedAddress));
-        return isPermissionDenied ? [] : [cachedAddress, service].filter(Boolean);
+        const service = discoveredServices.find(({ id }) => id === hubId);
+        const candidates = [store.getState().address, service, enteredAddress].filter(Boolean);
+        const isFirstOccurrence = (candidate) =>
+            candidates.find((other) => isSameAddress(other, candidate)) === candidate;
+        return isPermissionDenied || isStopped ? [] : candidates.filter(isFirstOccurrence);
     }
 
     function startLocalPaths() {
@@ -148,6 +152,22 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         return client;
     }
 
+    function setEnteredAddress(localAddress) {
+        enteredAddress = localAddress;
+        if (store.getState().state !== 'local') {
+            startLocalPaths();
+        }
+    }
+
+    async function connectToAddress({ host, port }) {
+        setEnteredAddress({ host, port });
+        const isLocal = await waitForState(store, ({ state }) => state === 'local', OFFLINE_TIMEOUT_MS);
+        setEnteredAddress(null);
+        if (!isLocal) {
+            throw new IngleError('NO_GATEWAY_AT_ADDRESS', `hubId=${hubId} did not answer at host=${host} port=${port}`);
+        }
+    }
+
     const retain = createReferenceCounter(setActive);
 
     function runRetained(operation) {
@@ -162,6 +182,9 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         /** Connects for just long enough to learn the link state and receive a snapshot. */
         probe: () => runRetained(() => waitForState(store, isConnected, PROBE_TIMEOUT_MS)),
         sendRequest: (method, params) => runRetained(() => sendWithFailover({ waitForClient, method, params })),
+        /** Tries an address that the user entered. It replaces the cached one only after a handshake. */
+        connectToAddress: (localAddress) => runRetained(() => connectToAddress(localAddress)),
+
         /** Shows an offline link as connecting while every path is tried again. */
         retry: () =>
             runRetained(() => {

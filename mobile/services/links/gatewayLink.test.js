@@ -101,6 +101,25 @@ test('keeps trying the cached address when mDNS advertises a wrong one', async (
     expect(link.store.getState()).toMatchObject({ state: 'local', address: CACHED_ADDRESS });
 });
 
+test('moves from the relay to an entered address, and caches it', async () => {
+    const { link } = await startLink(['entered', 'relay']);
+    await advanceTime(RELAY_CONNECT_MS);
+
+    await Promise.all([link.connectToAddress({ host: 'entered', port: 7420 }), advanceTime(1)]);
+
+    expect(link.store.getState()).toMatchObject({ state: 'local', address: { host: 'entered' } });
+});
+
+test('keeps the cached address when nothing answers at an entered one', async () => {
+    const { link } = await startLink(['relay']);
+    const errorCode = link.connectToAddress({ host: 'mistyped', port: 7420 }).catch(({ code }) => code);
+
+    await advanceTime(OFFLINE_TIMEOUT_MS);
+
+    expect(await errorCode).toBe('NO_GATEWAY_AT_ADDRESS');
+    expect(link.store.getState()).toMatchObject({ state: 'remote', address: CACHED_ADDRESS });
+});
+
 test('closes the relay session when a local path returns', async () => {
     const { getState, openPaths, server } = await startLink(['relay']);
     await advanceTime(RELAY_CONNECT_MS);

@@ -14,7 +14,7 @@ const FILTERABLE_COLLECTIONS = ['resources', 'hubStatus'];
 export async function loadHubMirror(context, hub) {
     const { networkStore, items, queryClient, onKeyRefused } = context;
     const cache = context.getHubCache(hub.id);
-    const [address, cachedSnapshot] = await Promise.all([
+    const [cachedAddress, cachedSnapshot] = await Promise.all([
         cache.readEntry('address', addressSchema),
         cache.readEntry('snapshot', snapshotSchema),
     ]);
@@ -23,13 +23,13 @@ export async function loadHubMirror(context, hub) {
     let saveTimer = null;
 
     items.replaceSnapshot(hub.id, cachedSnapshot?.changes ?? []);
-    const link = createLink(context, { hub, address, onEvent: handleSync });
+    const link = createLink(context, { hub, address: cachedAddress, onEvent: handleSync });
     const unsubscribe = link.store.subscribe(handleLinkChange);
     publishStatus();
 
     function publishStatus() {
-        const { state, errorCode } = link.store.getState();
-        const status = { state, errorCode, lastSeenAt, hasSnapshot: lastSeenAt !== null };
+        const { state, errorCode, address } = link.store.getState();
+        const status = { state, errorCode, address, lastSeenAt, hasSnapshot: lastSeenAt !== null };
         networkStore.setState(({ links }) => ({ links: { ...links, [hub.id]: status } }));
     }
 

@@ -60,6 +60,14 @@ export function createHubMirrors(context) {
         await Promise.all(mirrors.map(operation));
     }
 
+    async function getLink(hubId) {
+        const mirror = await enqueueTask(() => mirrorsByHubId.get(hubId));
+        if (!mirror) {
+            throw new IngleError('HUB_REMOVED', `hubId=${hubId} is not an active hub of the network`);
+        }
+        return mirror.link;
+    }
+
     const unsubscribe = networkStore.subscribe(({ documents }, previous) => {
         if (documents.hubs !== previous.documents.hubs) {
             enqueueTask(reconcileMirrors);
@@ -72,13 +80,8 @@ export function createHubMirrors(context) {
         load: () => enqueueTask(reconcileMirrors),
         hasSession: (hubId) => mirrorsByHubId.get(hubId)?.link.hasSession() ?? false,
 
-        async sendRequest(hubId, method, params) {
-            const mirror = await enqueueTask(() => mirrorsByHubId.get(hubId));
-            if (!mirror) {
-                throw new IngleError('HUB_REMOVED', `hubId=${hubId} is not an active hub of the network`);
-            }
-            return mirror.link.sendRequest(method, params);
-        },
+        sendRequest: async (hubId, method, params) => (await getLink(hubId)).sendRequest(method, params),
+        connectToAddress: async (hubId, address) => (await getLink(hubId)).connectToAddress(address),
 
         stop() {
             unsubscribe();

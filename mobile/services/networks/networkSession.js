@@ -114,6 +114,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
         writeDocuments: documents.writeDocuments,
         renameNetwork: documents.renameNetwork,
         sendRequest: mirrors.sendRequest,
+        connectToAddress: mirrors.connectToAddress,
         probeLinks: () => mirrors.runForEach(({ link }) => link.probe()),
 
         open: createReferenceCounter((isRetained) => {
