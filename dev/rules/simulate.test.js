@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
+import { createRule, HAS_MOTION } from '@ingle/domain/rules/testing/ruleBuilders';
 import { execa } from 'execa';
 import { runScenario } from './runScenario.js';
 
@@ -54,4 +55,53 @@ test('rejects an event for a resource that the scenario does not declare', async
     const scenario = { start: at, end: at, resources: {}, events: [{ at, type: 'offline', resourceId: 'fan' }] };
 
     await assert.rejects(runScenario(scenario), { message: 'events.0: resourceId=fan is not in resources' });
+});
+
+describe('accepted input', () => {
+    const at = '2027-01-11T09:00:00Z';
+
+    async function listFiredRuleIds({ ruleFields = [{}], ...fields }) {
+        const rules = ruleFields.map((overrides) => createRule({ conditions: [HAS_MOTION], ...overrides }));
+        const firings = await runScenario({
+            start: at,
+            end: at,
+            resources: { motion: { occupancy: true } },
+            rules,
+            ...fields,
+        });
+        return firings.map(({ ruleId }) => ruleId);
+    }
+
+    test('a rule id can be any text, and keeps its order', async () => {
+        const ruleFields = [{ id: 'rule/2' }, { id: 'rule 1' }];
+
+        assert.deepEqual(await listFiredRuleIds({ ruleFields }), ['rule 1', 'rule/2']);
+    });
+
+    test('a resource id can be any text', async () => {
+        const resources = { 'hall.motion': { occupancy: true } };
+        const ruleFields = [{ conditions: [{ ...HAS_MOTION, resourceId: 'hall.motion' }] }];
+
+        assert.deepEqual(await listFiredRuleIds({ resources, ruleFields }), ['rule1']);
+    });
+
+    test('a rule name can have any length', async () => {
+        assert.deepEqual(await listFiredRuleIds({ ruleFields: [{ name: 'x'.repeat(200) }] }), ['rule1']);
+    });
+
+    test('an instant can omit its seconds', async () => {
+        assert.deepEqual(await listFiredRuleIds({ start: '2027-01-11T10:00+01:00' }), ['rule1']);
+    });
+
+    test('an optional field can be null', async () => {
+        const ruleFields = [{ conditions: [{ ...HAS_MOTION, attribute: null }], shouldNotifyOwner: null }];
+
+        assert.deepEqual(await listFiredRuleIds({ ruleFields }), ['rule1']);
+    });
+
+    test('a report can name a capability that has no initial value', async () => {
+        const events = [{ at, type: 'report', resourceId: 'motion', capability: 'occupancy', value: true }];
+
+        assert.deepEqual(await listFiredRuleIds({ resources: { motion: {} }, events }), ['rule1']);
+    });
 });
