@@ -26,14 +26,33 @@ export function createMemory(type) {
     };
 }
 
-function isFrostProtectionActive({ type, settings, traits, readings, memory, nowMs }, temperatureC) {
+/** Discards the durations that are being measured, which a clock step or downtime would distort. */
+export function resetTimings(memory) {
+    const { learning, alerts, regulation } = memory;
+    const { controller } = regulation;
+    return {
+        ...memory,
+        learning: { ...learning, recovery: null },
+        alerts: { ...alerts, progress: null },
+        regulation: controller
+            ? { ...regulation, lastRise: null, controller: { ...controller, updatedAt: null } }
+            : regulation,
+    };
+}
+
+function isFrostProtectionActive({ settings, traits, readings, memory, nowMs }, temperatureC) {
     if (!settings.isFrostProtectionEnabled || !traits.modes.some(isHeatingMode)) {
         return false;
     }
-    if (type === 'boiler') {
-        return listUsableSources(readings.demandSources, nowMs).some((source) => source.isFrostActive);
+    const demandSources = listUsableSources(readings.demandSources, nowMs);
+    if (demandSources.length > 0) {
+        return demandSources.some((source) => source.isFrostActive);
     }
-    return temperatureC !== null && temperatureC < (memory.isFrostActive ? FROST_SETPOINT_C : FROST_START_C);
+    // Losing the reading does not show that the frost has ended.
+    if (temperatureC === null) {
+        return memory.isFrostActive && readings.sensors.length + readings.demandSources.length > 0;
+    }
+    return temperatureC < (memory.isFrostActive ? FROST_SETPOINT_C : FROST_START_C);
 }
 
 /** Applies frost protection, else the window pause, else preheat, to what the user asked for. */

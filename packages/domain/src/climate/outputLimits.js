@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../durations.js';
 import { COMPRESSOR_LIMITS, EQUIPMENT, START_WINDOW_MS } from './equipment.js';
 
 const CHANGEOVER_MS = 10 * MINUTE_MS;
+const HYDRONIC_TYPES = ['radiator', 'underfloor'];
 
 const OPPOSITE_ROLES = {
     heater: ['cooler'],
@@ -43,8 +44,9 @@ export function applyOutputLimits({
             .map((oppositeRole) => outputs[oppositeRole])
             .filter((opposite) => opposite && (opposite.isOnline || !isFrostActive));
         const limits = role === 'cooler' ? COMPRESSOR_LIMITS : EQUIPMENT[equipmentType].limits;
-        // Without airflow a duct heater overheats and a cooling coil freezes.
-        const isFanMissing = outputs.fan?.isOnline === false;
+        // Without airflow a duct heater overheats and a cooling coil freezes. Hot water is safe, so frost overrides.
+        const canRunWithoutFan = isFrostActive && role === 'heater' && HYDRONIC_TYPES.includes(equipmentType);
+        const isFanMissing = outputs.fan?.isOnline === false && !canRunWithoutFan;
         if (
             output.isStopping ||
             stoppedRoles.includes(role) ||

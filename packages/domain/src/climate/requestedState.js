@@ -10,6 +10,7 @@ import { isHoldActive, isProgramRunning, isVacationActive, resolveTarget } from 
 
 export const MAX_TIMER_MINUTES = 24 * 60;
 const VACATION_HOLD_MS = 2 * HOUR_MS;
+const FALLBACK_MODES = { heatCool: ['heat', 'cool'], emergencyHeat: ['heat'] };
 
 export const timerMinutesSchema = z.int().min(1).max(MAX_TIMER_MINUTES);
 
@@ -99,6 +100,28 @@ export function applyChange(requestedState, field, value, time) {
     return applyEntry(requestedState, { setpoints: moveSetpoint(target, field, value) }, time);
 }
 
+/** Undoes the change from `previousState` to `changedState`, unless a later change has replaced it. */
+export function revertChange(requestedState, previousState, changedState) {
+    const changedKeys = Object.keys(changedState).filter((key) => changedState[key] !== previousState[key]);
+    if (changedKeys.some((key) => requestedState[key] !== changedState[key])) {
+        return requestedState;
+    }
+    return { ...requestedState, ...Object.fromEntries(changedKeys.map((key) => [key, previousState[key]])) };
+}
+
+/** Replaces the mode, and the one to resume after an off timer, with the closest of `modes`. */
+export function restrictModes(requestedState, modes) {
+    const { mode, offAt, resumption } = requestedState;
+    const findClosestMode = (name) =>
+        [name, ...(FALLBACK_MODES[name] ?? []), 'off'].find((candidate) => modes.includes(candidate));
+    return {
+        ...requestedState,
+        mode: findClosestMode(mode),
+        offAt: findClosestMode(mode) === 'off' ? null : offAt,
+        resumption: resumption && { ...resumption, mode: findClosestMode(resumption.mode) },
+    };
+}
+
 /** Returns the state with a device's reported value in place of an unknown one, or null if it is already known. */
 export function adoptInitialValue(requestedState, field, value) {
     const { setpoints } = requestedState.manual;
@@ -128,6 +151,20 @@ export function setHold(requestedState, end, time) {
     return { ...requestedState, hold: { ...getCurrentEntry(requestedState, time), type: end.type, endsAt } };
 }
 
+/** Moves the end of whatever lasts until the next transition, after the program, the clock or the time zone changed. */
+export function alignWithNextTransition(requestedState, time) {
+    const { program, hold, resumption } = requestedState;
+    if (!program.isEnabled) {
+        return requestedState;
+    }
+    const nextTransitionAt = getNextTransitionAt(requestedState, time);
+    return {
+        ...requestedState,
+        hold: hold?.type === 'nextTransition' ? { ...hold, endsAt: nextTransitionAt } : hold,
+        resumption: resumption && { ...resumption, at: nextTransitionAt },
+    };
+}
+
 /** A program without transitions is off. Turning it off keeps the current setpoints. */
 export function updateProgram(requestedState, changes, time) {
     const program = { ...requestedState.program, ...changes };
@@ -141,14 +178,7 @@ export function updateProgram(requestedState, changes, time) {
             resumption: null,
         };
     }
-    const { hold, resumption } = requestedState;
-    const nextTransitionAt = getNextTransitionAt({ program }, time);
-    return {
-        ...requestedState,
-        program,
-        hold: hold?.type === 'nextTransition' ? { ...hold, endsAt: nextTransitionAt } : hold,
-        resumption: resumption && { ...resumption, at: nextTransitionAt },
-    };
+    return alignWithNextTransition({ ...requestedState, program }, time);
 }
 
 /** `vacation` matches `vacationSchema`; null cancels it. */

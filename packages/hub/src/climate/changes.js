@@ -1,10 +1,12 @@
-import { adoptInitialValue, applyChange } from '@ingle/domain/climate/requestedState';
+import { adoptInitialValue, applyChange, revertChange } from '@ingle/domain/climate/requestedState';
 import { SETPOINT_ATTRIBUTES } from '@ingle/domain/climate/setpoints';
 import { isVacationActive } from '@ingle/domain/climate/target';
 import { IngleError } from '@ingle/domain/errors';
 import { DEVICE_CAUSE } from '../devices/registry.js';
 
-/** Runs a command from a member, scene, rule or add-on. A change that the device refuses is taken back. */
+const MAX_OFF_SETPOINT_C = 8;
+
+/** Runs a command from a member, scene, rule or add-on. A change that the device refuses is reverted. */
 export async function executeThermostatCommand(thermostat, field, value, cause) {
     const { record, resource, equipment } = thermostat;
     const time = thermostat.getTime();
@@ -23,8 +25,8 @@ export async function executeThermostatCommand(thermostat, field, value, cause) 
     equipment.retryWrites?.(writtenFields);
     thermostat.setRequestedState(requestedState, cause);
     const result = await thermostat.waitForResult(writtenFields);
-    if (result.status === 'failed' && record.requestedState === requestedState) {
-        thermostat.setRequestedState(previousState, DEVICE_CAUSE);
+    if (result.status === 'failed') {
+        thermostat.setRequestedState(revertChange(record.requestedState, previousState, requestedState), DEVICE_CAUSE);
     }
     return result;
 }
@@ -32,8 +34,8 @@ export async function executeThermostatCommand(thermostat, field, value, cause) 
 function applyManualSetpoint(thermostat, field, valueC) {
     const { record, traits } = thermostat;
     const time = thermostat.getTime();
-    // Many devices report their lowest setpoint while they are off.
-    if (record.device.reported.mode === 'off' && valueC <= traits.ranges[field].min) {
+    // Many devices report their lowest setpoint, or their own frost setpoint, while they are off.
+    if (record.device.reported.mode === 'off' && valueC <= Math.max(traits.ranges[field].min, MAX_OFF_SETPOINT_C)) {
         return;
     }
     let requestedState = applyChange(record.requestedState, field, valueC, time);

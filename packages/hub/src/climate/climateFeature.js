@@ -2,12 +2,7 @@ import { getResourceAccess } from '@ingle/domain/access';
 import { STARTUP_GRACE_MS } from './alertTracker.js';
 import { executeThermostatCommand, handleDeviceReport } from './changes.js';
 import { createControlRequests } from './controlRequests.js';
-import {
-    assertOutputsOff,
-    createDeviceRecord,
-    handleResourceRemoved,
-    prepareDeviceRemoval,
-} from './deviceLifecycle.js';
+import { createDeviceRecord, handleResourceRemoved, prepareDeviceRemoval } from './deviceLifecycle.js';
 import { findField } from './fields.js';
 import { createHistoryRequests } from './historyRequests.js';
 import { createOutputInUseError, createSetupRequests } from './setupRequests.js';
@@ -82,8 +77,8 @@ export function createClimateFeature(context) {
         availability.forEach(({ id }) => index.notifyWatchers(id));
     }
 
-    function evaluateAll() {
-        index.listThermostats().forEach((thermostat) => thermostat.requestEvaluation());
+    function handleTimeChange() {
+        index.listThermostats().forEach((thermostat) => thermostat.handleTimeChange());
     }
 
     function createCollection(getItem) {
@@ -96,12 +91,12 @@ export function createClimateFeature(context) {
     registry.listDevices().forEach(trackDevice);
     commands.addInterceptor(interceptCommand);
     registry.addReportInterceptor(interceptReport);
-    devices.addRemovalHook((device) => prepareDeviceRemoval(index, device));
+    devices.addRemovalHook((device, options) => prepareDeviceRemoval(index, device, options));
     events.on('stateChanged', handleUpdate);
     events.on('deviceSaved', trackDevice);
     events.on('resourceRemoved', (resource) => handleResourceRemoved(index, resource));
-    events.on('clockStepped', evaluateAll);
-    events.on('settingsChanged', evaluateAll);
+    events.on('clockStepped', handleTimeChange);
+    events.on('settingsChanged', handleTimeChange);
 
     return {
         start() {
@@ -115,7 +110,6 @@ export function createClimateFeature(context) {
                 thermostat.saveRecord();
             }
         },
-        drivers: { virtual: { removeDevice: (device, { isForced }) => isForced || assertOutputsOff(index, device) } },
         collections: {
             thermostats: createCollection(getThermostatItem),
             thermostatConfigurations: createCollection(getConfigurationItem),

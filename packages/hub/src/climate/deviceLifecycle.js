@@ -25,20 +25,25 @@ function isStoppedByRemoval({ id, type, settings }, removedIds) {
     return type !== 'device' && (losesLastSource || [id, ...listOutputIds(settings)].some(isRemoved));
 }
 
-/** Turns off the outputs of each virtual thermostat that loses itself, an output or its last sensor with `device`. */
-export function prepareDeviceRemoval(index, device) {
-    const removedIds = device.resources.map(({ id }) => id);
-    const thermostats = index.listThermostats().filter(({ record }) => isStoppedByRemoval(record, removedIds));
-    return Promise.all(thermostats.map(({ equipment }) => equipment.suspendOutputs(REMOVAL_SUSPENSION_MS)));
-}
-
-/** Nothing would turn a relay off once its thermostat is gone, so a removal waits for it unless it is forced. */
-export function assertOutputsOff(index, device) {
-    const output = index.getThermostat(device.resources[0].id).equipment.findRunningOutput();
+/** Nothing would turn an output off once it or its thermostat is gone. */
+function assertOutputsOff({ record, equipment }, removedIds) {
+    const output = equipment
+        .listRunningOutputs()
+        .find(({ id }) => removedIds.includes(id) || removedIds.includes(record.id));
     if (output) {
         throw new IngleError('OUTPUT_STILL_ON', `resourceId=${output.id} has not confirmed off`, {
             outputName: output.name,
         });
+    }
+}
+
+/** Turns off the outputs of each virtual thermostat that loses itself, an output or its last sensor with `device`. */
+export async function prepareDeviceRemoval(index, device, { isForced }) {
+    const removedIds = device.resources.map(({ id }) => id);
+    const thermostats = index.listThermostats().filter(({ record }) => isStoppedByRemoval(record, removedIds));
+    await Promise.all(thermostats.map(({ equipment }) => equipment.suspendOutputs(REMOVAL_SUSPENSION_MS)));
+    if (!isForced) {
+        thermostats.forEach((thermostat) => assertOutputsOff(thermostat, removedIds));
     }
 }
 

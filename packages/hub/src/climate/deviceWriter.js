@@ -12,6 +12,7 @@ const RESEND_DELAYS_MS = {
 };
 const LATE_CONFIRMATION_TIMEOUT_MS = 25 * HOUR_MS;
 const REORDERING_TIMEOUT_MS = MINUTE_MS;
+const SETPOINT_RESTORE_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_SENT_VALUE_COUNT = 32;
 const FAULT_ATTEMPT_COUNT = 2;
 
@@ -26,8 +27,9 @@ export function createDeviceWriter({ clock, commands }, thermostat) {
     record.device ??= { reported: {}, expected: {}, sent: [] };
     const { device } = record;
     const writesByField = new Map();
-    // Until the next evaluation, a report of one of these fields is overwritten instead of taken as manual.
-    let enforcedFields = [];
+    // The fields that were unsettled at the last evaluation.
+    let pendingFields = [];
+    let modeConfirmedAtMs = -Infinity;
     let wasOnline = false;
 
     function isSameValue(field, first, second) {
@@ -95,13 +97,11 @@ export function createDeviceWriter({ clock, commands }, thermostat) {
             wasOnline = resource.online;
             writesByField.clear();
         }
-        const fields = listUnsettledFields();
-        // A device may restore a setpoint of its own when its mode changes.
-        enforcedFields = [...(resource.online ? [] : fields), ...(fields.includes('mode') ? SETPOINT_ATTRIBUTES : [])];
+        pendingFields = listUnsettledFields();
         if (!resource.online) {
             return Infinity;
         }
-        const dueFields = fields.includes('mode') && !getFieldResult('mode') ? ['mode'] : fields;
+        const dueFields = pendingFields.includes('mode') && !getFieldResult('mode') ? ['mode'] : pendingFields;
         dueFields.filter((field) => getSendDelayMs(field) <= 0).forEach((field) => sendWrite(field, cause));
         return Math.min(...dueFields.map(getSendDelayMs));
     }
@@ -121,6 +121,15 @@ export function createDeviceWriter({ clock, commands }, thermostat) {
         return device.sent.length < liveValues.length;
     }
 
+    /** Returns whether a report of `field` is overwritten now instead of taken as a manual change. */
+    function isEnforced(field) {
+        const wasMissedOffline = !wasOnline && pendingFields.includes(field);
+        // A device may restore a setpoint of its own just before or after it confirms a mode.
+        const isModeChanging =
+            pendingFields.includes('mode') || clock.getMonotonicMs() - modeConfirmedAtMs < SETPOINT_RESTORE_TIMEOUT_MS;
+        return wasMissedOffline || (isModeChanging && SETPOINT_ATTRIBUTES.includes(field));
+    }
+
     return {
         applyState,
 
@@ -131,8 +140,11 @@ export function createDeviceWriter({ clock, commands }, thermostat) {
             const fields = isShared ? SETPOINT_ATTRIBUTES : [field];
             const isAnswer = fields.map((name) => consumeSentValue(name, value)).includes(true);
             fields.forEach((name) => (device.reported[name] = value));
+            if (field === 'mode' && isAnswer && value !== 'deviceProgram') {
+                modeConfirmedAtMs = clock.getMonotonicMs();
+            }
             const isExpected = isSameValue(field, device.expected[field], value);
-            return isChanged && !isAnswer && !isExpected && !enforcedFields.includes(field);
+            return isChanged && !isAnswer && !isExpected && !isEnforced(field);
         },
 
         /** Returns the command result for `fields`, or null while one of them awaits an answer. */

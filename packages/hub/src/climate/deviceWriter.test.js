@@ -56,6 +56,15 @@ test('reverts a value that the device refuses, with an error', async () => {
     assert.equal(thermostat.getConfiguration().hold, null);
 });
 
+test('reverts a refused mode although a scene changed the preset at the same time', async () => {
+    const { device, thermostat } = await startDeviceThermostat();
+    device.response = 'refuse';
+
+    await Promise.all([thermostat.startCommand('mode', 'cool'), thermostat.startCommand('preset', 'home')]);
+
+    assert.deepEqual([thermostat.getState().mode, thermostat.getState().preset], ['heat', 'home']);
+});
+
 test('replaces a queued write when the user returns to the reported value', async () => {
     const { device, thermostat } = await startDeviceThermostat();
     device.response = 'queue';
@@ -98,13 +107,38 @@ test('takes a turn of the dial to a value that was written earlier for a manual 
     assert.equal(thermostat.getState().heatSetpointC, 19);
 });
 
-test('keeps the setpoint when a device reports its minimum while off', async () => {
-    const { device, thermostat } = await startDeviceThermostat();
-    await thermostat.sendCommand('mode', 'off');
+for (const [description, reportedC] of [
+    ['minimum', 5],
+    ['own frost setpoint', 7],
+]) {
+    test(`keeps the setpoint when a device reports its ${description} while off`, async () => {
+        const { device, thermostat } = await startDeviceThermostat();
+        await device.setValue('off', 'thermostat.mode');
 
-    await device.setValue(5, SETPOINT_PATH);
+        await device.setValue(reportedC, SETPOINT_PATH);
 
-    assert.equal(thermostat.getState().heatSetpointC, 21);
+        assert.equal(thermostat.getState().heatSetpointC, 21);
+    });
+}
+
+test('overwrites the setpoint that a device restores just after the hub has changed its mode', async () => {
+    const { home, device, thermostat } = await startDeviceThermostat(undefined, { 'thermostat.mode': 'off' });
+    await thermostat.sendCommand('heatSetpointC', 19);
+    await thermostat.sendCommand('mode', 'heat');
+
+    await device.setValue(16, SETPOINT_PATH);
+    await home.runFor(SECOND_MS);
+
+    assert.equal(device.getValue(SETPOINT_PATH), 19);
+});
+
+test('takes the mode and the setpoint from a dial that turns the device on', async () => {
+    const { device, thermostat } = await startDeviceThermostat(undefined, { 'thermostat.mode': 'off' });
+
+    await device.setValue('heat', 'thermostat.mode');
+    await device.setValue(16, SETPOINT_PATH);
+
+    assert.deepEqual([thermostat.getState().mode, thermostat.getState().heatSetpointC], ['heat', 16]);
 });
 
 test('rejects a command to an offline device and changes nothing', async () => {

@@ -11,12 +11,12 @@ const OUTPUT_SETTINGS = Object.entries(OUTPUT_SETTING_NAMES);
 
 /**
  * Switches a virtual thermostat's outputs and tracks when each one changed. An output counts as on from the moment
- * that it is told to turn on until it reports off.
+ * that it is told to turn on until it reports off. One that the settings no longer list stays owned until then.
  *
  * Its times are uptime: they advance only while the hub runs. No clock change or restart can then shorten a minimum
  * off time, also on a gateway that has no real-time clock.
  */
-export function createOutputDriver({ clock, commands, history, registry, storage }, thermostat) {
+export function createOutputDriver({ clock, commands, history, registry, storage }, thermostat, onOutputReleased) {
     const { record } = thermostat;
     record.outputs ??= { uptimeMs: 0, statesById: {} };
     const { statesById } = record.outputs;
@@ -54,6 +54,23 @@ export function createOutputDriver({ clock, commands, history, registry, storage
             role,
             resource: registry.getResource(record.settings[settingName]),
         }));
+    }
+
+    const listOwnedIds = () => [...new Set([...listOutputIds(record.settings), ...Object.keys(statesById)])];
+    const listOwnedResources = () => listOwnedIds().map(registry.getResource);
+    const listRunningOutputs = () => listOwnedResources().filter((resource) => getOutputState(resource).isOn);
+
+    /** Forgets each output that the settings no longer list, once it is off or removed. Returns the others. */
+    function releaseUnlistedOutputs() {
+        const listedIds = listOutputIds(record.settings);
+        const unlistedIds = Object.keys(statesById).filter((id) => !listedIds.includes(id));
+        const isReleasable = (id) => !statesById[id].isOn || !registry.getResource(id);
+        for (const id of unlistedIds.filter(isReleasable)) {
+            delete statesById[id];
+            lastCommandsById.delete(id);
+            onOutputReleased();
+        }
+        return unlistedIds.filter((id) => statesById[id]).map(registry.getResource);
     }
 
     function isFaulty(resource) {
@@ -106,20 +123,21 @@ export function createOutputDriver({ clock, commands, history, registry, storage
         return isOn && resource.constraints.onOff.on.supportsTimeout ? RENEWAL_INTERVAL_MS - ageMs : Infinity;
     }
 
-    function turnOffOutputs(outputIds) {
-        const resources = outputIds
-            .map(registry.getResource)
-            .filter((resource) => resource && getOutputState(resource).isOn);
-        return Promise.all(resources.reverse().map((resource) => switchOutput(resource, false)));
+    function driveOutput(resource, isOn) {
+        if (getCommandDelayMs(resource, isOn) <= 0) {
+            switchOutput(resource, isOn);
+        }
+        return getCommandDelayMs(resource, isOn);
     }
 
     return {
+        listOwnedIds,
+        listRunningOutputs,
         getResult: () => ({ status: 'confirmed' }),
-        findRunningOutput: () => listOutputs().find(({ resource }) => getOutputState(resource).isOn)?.resource,
 
         getFault() {
-            const output = listOutputs().find(({ resource }) => isFaulty(resource));
-            return output ? { outputName: output.resource.name } : null;
+            const output = listOwnedResources().find(isFaulty);
+            return output ? { outputName: output.name } : null;
         },
 
         /** Returns the outputs by role, as `decideThermostat` reads them, with their times on the wall clock. */
@@ -145,14 +163,13 @@ export function createOutputDriver({ clock, commands, history, registry, storage
         /** Sends what is due, and returns the delay until it should be called again. */
         applyState({ outputs }) {
             record.outputs.uptimeMs = getUptimeMs();
-            const delaysMs = listOutputs().map(({ role, resource }) => {
-                const isOn = outputs[role] && getUptimeMs() >= suspendedUntilMs;
-                if (getCommandDelayMs(resource, isOn) <= 0) {
-                    switchOutput(resource, isOn);
-                }
-                return getCommandDelayMs(resource, isOn);
-            });
-            return Math.min(...[...delaysMs, suspendedUntilMs - getUptimeMs()].filter((delayMs) => delayMs > 0));
+            const suspensionMs = suspendedUntilMs - getUptimeMs();
+            const delaysMs = [
+                ...releaseUnlistedOutputs().map((resource) => driveOutput(resource, false)),
+                ...listOutputs().map(({ role, resource }) => driveOutput(resource, outputs[role] && suspensionMs <= 0)),
+                suspensionMs,
+            ];
+            return Math.min(...delaysMs.filter((delayMs) => delayMs > 0));
         },
 
         recordOutputReport({ resource, value, isChanged }) {
@@ -172,17 +189,11 @@ export function createOutputDriver({ clock, commands, history, registry, storage
         suspendOutputs(durationMs) {
             record.outputs.uptimeMs = getUptimeMs();
             suspendedUntilMs = getUptimeMs() + durationMs;
-            return turnOffOutputs(listOutputIds(record.settings));
-        },
-
-        /** Turns off and forgets the outputs that the settings no longer list. */
-        releaseUnusedOutputs() {
-            const unusedIds = Object.keys(statesById).filter((id) => !listOutputIds(record.settings).includes(id));
-            turnOffOutputs(unusedIds);
-            for (const id of unusedIds) {
-                delete statesById[id];
-                lastCommandsById.delete(id);
-            }
+            return Promise.all(
+                listRunningOutputs()
+                    .reverse()
+                    .map((resource) => switchOutput(resource, false)),
+            );
         },
     };
 }

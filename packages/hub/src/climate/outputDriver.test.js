@@ -113,6 +113,18 @@ describe('without a sensor', () => {
         assert.equal(await measureFallbackDuty({ equipmentType: 'heatPump', heatingHours: 20 }), 0.3);
     });
 
+    test('a radiator continues when the sensor does not return after a power cut of 2 days', async () => {
+        const { home, sensor, thermostat } = await startVirtualThermostat();
+        await home.runFor(6 * HOUR_MS);
+        await home.stop();
+        sensor.isOnline = false;
+
+        await home.clock.advanceBy(2 * DAY_MS);
+        await home.start();
+
+        assert.equal(thermostat.getStatus().reason.code, 'sensorLostHeating');
+    });
+
     test('an electric heater stays off', async () => {
         assert.equal(await measureFallbackDuty({ equipmentType: 'electric', heatingHours: 20 }), 0);
     });
@@ -142,6 +154,15 @@ describe('auxiliary heat', () => {
             false,
             true,
         ]);
+    });
+
+    test('does not take a clock step for 30 min without a rise', async () => {
+        const { home, auxiliaryHeater } = await startHeatPump({ roomC: 20 });
+
+        home.clock.stepWallTime(HOUR_MS);
+        await home.runFor(MINUTE_MS);
+
+        assert.equal(auxiliaryHeater.getValue(), false);
     });
 
     test('never starts for preheat', async () => {

@@ -168,6 +168,15 @@ describe('window', () => {
         });
     }
 
+    test('resumes 30 s after the open contact is removed', async () => {
+        const { home, device, contact } = await startWithOpenWindow(90);
+
+        await home.owner.sendRequest('removeDevice', { deviceId: contact.deviceId });
+        await home.runFor(30 * SECOND_MS);
+
+        assert.equal(device.getValue('thermostat.mode'), 'heat');
+    });
+
     test('stays off when mode off is chosen during the pause', async () => {
         const { home, device, thermostat, contact } = await startWithOpenWindow(90);
 
@@ -204,6 +213,30 @@ describe('frost protection', () => {
 
         assert.deepEqual(heaterStates, [false, true, true, false]);
     });
+
+    test('continues at the fallback duty when the sensor is lost during the frost', async () => {
+        const { home, sensor, thermostat } = await startVirtualThermostat({ mode: 'off', roomC: 2 });
+        await home.runFor(6 * HOUR_MS);
+
+        await sensor.setOnline(false);
+
+        assert.equal(thermostat.getStatus().reason.code, 'sensorLostHeating');
+    });
+
+    for (const [equipmentType, isHeaterOn] of [
+        ['radiator', true],
+        ['electric', false],
+    ]) {
+        test(`${isHeaterOn ? 'runs' : 'does not run'} equipment type ${equipmentType} while its fan is offline`, async () => {
+            const options = { equipmentType, mode: 'off', extraRoles: ['fan'] };
+            const { sensor, heater, fan } = await startVirtualThermostat(options);
+            await fan.setOnline(false);
+
+            await sensor.setValue(2);
+
+            assert.equal(heater.getValue(), isHeaterOn);
+        });
+    }
 
     test('does not lower a higher setpoint', async () => {
         const { device } = await startDeviceThermostat(undefined, { [TEMPERATURE_PATH]: 3 });

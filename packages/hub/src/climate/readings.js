@@ -42,8 +42,10 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
         return percents.length > 0 ? Math.round(getMean(percents)) : (getValue(resource, 'humidity') ?? null);
     }
 
-    function getRecentDuty(nowMs) {
-        const range = { startMs: nowMs - DAY_MS, endMs: nowMs };
+    /** Measures the 24 h before the last reading, so that a power cut since then does not lower the result. */
+    function getRecentDuty(sources) {
+        const endMs = Math.max(0, ...sources.map(({ lastSeenAt }) => lastSeenAt));
+        const range = { startMs: endMs - DAY_MS, endMs };
         return getOverlapMs(listRuns(context, record.id, range).heating, range) / DAY_MS;
     }
 
@@ -52,8 +54,9 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
         const isVirtual = record.type !== 'device';
         const sensors = temperatureSensorIds.map((id) => readSensor(registry.getResource(id), nowMs));
         const demandSources = demandThermostatIds.map((id) => readDemandSource(registry.getResource(id), nowMs));
-        const usableSources = listUsableSources([...sensors, ...demandSources], nowMs);
-        isMissingSource = usableSources.length < sensors.length + demandSources.length;
+        const sources = [...sensors, ...demandSources];
+        const usableSources = listUsableSources(sources, nowMs);
+        isMissingSource = usableSources.length < sources.length;
         const isFallbackStarting = usableSources.length === 0 && record.memory.regulation.fallbackDuty === null;
         return {
             sensors,
@@ -65,13 +68,12 @@ export function createReadingsCollector(context, thermostat, thermostatsById) {
                     id,
                     openedAt: correctTimestamp(`opened/${id}`, changedAt.zone, nowMs),
                 })),
-
             isOnline: resource.online,
             humidityPercent: getHumidityPercent(usableSources),
             deviceTemperatureC: isVirtual || !resource.online ? null : (getValue(resource, 'temperature') ?? null),
             operatingState: getValue(resource, 'thermostat', 'operatingState'),
             outputs: isVirtual ? thermostat.equipment.readOutputs(nowMs) : {},
-            recentDuty: isFallbackStarting ? getRecentDuty(nowMs) : null,
+            recentDuty: isFallbackStarting ? getRecentDuty(sources) : null,
         };
     }
 

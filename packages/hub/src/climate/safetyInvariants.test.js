@@ -86,8 +86,10 @@ test('invariant 2: only mode off, a window pause or a fault cuts the minimum on 
 test('invariant 3: without a sensor only the fallback heats, and an alert is raised', () =>
     checkRandomScenarios({
         checkState(scenario) {
-            const { equipmentType, relays, thermostat } = scenario;
-            const hasFallback = equipmentType !== 'electric' && isHeatingMode(thermostat.getState().mode);
+            const { equipmentType, relays, sensor, thermostat } = scenario;
+            const wasFrostPossible = getValue(getResource(scenario, sensor), 'temperature') < 7;
+            const hasFallback =
+                equipmentType !== 'electric' && (isHeatingMode(thermostat.getState().mode) || wasFrostPossible);
             if (isSensorLost(scenario)) {
                 assert.ok(!(hasFallback ? ['cooler'] : MAIN_ROLES).some((role) => isRunning(relays[role])));
             }

@@ -1,6 +1,6 @@
 import { getThermostatTraits } from '@ingle/domain/climate/constraints';
-import { decideThermostat } from '@ingle/domain/climate/decideThermostat';
-import { applyExpirations } from '@ingle/domain/climate/requestedState';
+import { decideThermostat, resetTimings } from '@ingle/domain/climate/decideThermostat';
+import { alignWithNextTransition, applyExpirations } from '@ingle/domain/climate/requestedState';
 import { isHeatingMode } from '@ingle/domain/climate/setpoints';
 import isEqual from 'fast-deep-equal';
 import { createAlertTracker } from './alertTracker.js';
@@ -16,7 +16,7 @@ import { createRecordWriter } from './thermostatStorage.js';
  * Runs one thermostat: feeds `decideThermostat` and carries out its decision.
  * `record` is the stored `{ id, type, settings, requestedState, memory }`, to which each part adds its own state.
  */
-export function createThermostat(context, record, { thermostatsById, onHeatDemandChange }) {
+export function createThermostat(context, record, { thermostatsById, onHeatDemandChange, onOutputReleased }) {
     const { clock, registry, sessions, settings } = context;
     const resource = registry.getResource(record.id);
     const { saveRecord, saveState, saveStateWhenDue } = createRecordWriter(context, record);
@@ -92,6 +92,7 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
     }
 
     function runEvaluation() {
+        clock.detectClockStep();
         const time = getTime();
         const cause = takeCause(time);
         const requestedState = applyExpirations(record.requestedState, time);
@@ -152,7 +153,6 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         resource,
         traits: readTraits(),
         status: null,
-
         heatDemand: { needsHeat: false, isFrostActive: false },
         getTime,
         requestEvaluation,
@@ -164,7 +164,7 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         start(alertDelayMs = 0) {
             if (record.evaluatedAt !== undefined) {
                 // What the equipment did while the hub was down is unknown, so it does not count as runtime.
-                rememberDecision({ memory: record.memory, operatingState: 'idle' }, record.evaluatedAt);
+                rememberDecision({ memory: resetTimings(record.memory), operatingState: 'idle' }, record.evaluatedAt);
             }
             if (record.type !== 'device') {
                 registry.setDeviceOnline(resource.deviceId, true, clock.getWallTimeMs());
@@ -185,6 +185,14 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
             requestEvaluation();
         },
 
+        /** Call after the wall clock or the time zone has changed. */
+        handleTimeChange() {
+            const time = getTime();
+            record.memory = resetTimings(record.memory);
+            const requestedState = alignWithNextTransition(applyExpirations(record.requestedState, time), time);
+            thermostat.setRequestedState(requestedState, takeCause(time));
+        },
+
         setRequestedState(requestedState, cause) {
             record.requestedState = requestedState;
             changeCause = cause;
@@ -201,6 +209,9 @@ export function createThermostat(context, record, { thermostatsById, onHeatDeman
         },
     };
     thermostat.readingsCollector = createReadingsCollector(context, thermostat, thermostatsById);
-    thermostat.equipment = (record.type === 'device' ? createDeviceWriter : createOutputDriver)(context, thermostat);
+    thermostat.equipment =
+        record.type === 'device'
+            ? createDeviceWriter(context, thermostat)
+            : createOutputDriver(context, thermostat, onOutputReleased);
     return thermostat;
 }

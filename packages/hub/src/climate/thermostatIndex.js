@@ -1,7 +1,7 @@
 import { createVirtualConstraints } from '@ingle/domain/climate/constraints';
 import { createMemory } from '@ingle/domain/climate/decideThermostat';
-import { applyChange } from '@ingle/domain/climate/requestedState';
-import { listLinkedIds, listOutputIds } from '@ingle/domain/climate/settings';
+import { restrictModes } from '@ingle/domain/climate/requestedState';
+import { listLinkedIds } from '@ingle/domain/climate/settings';
 import { DEVICE_CAUSE } from '../devices/registry.js';
 import { createThermostat } from './thermostat.js';
 import { deleteRecord, loadRecords } from './thermostatStorage.js';
@@ -32,32 +32,26 @@ export function createThermostatIndex(context) {
         ownersByOutputId.clear();
         for (const thermostat of thermostatsById.values()) {
             const { id, type, settings } = thermostat.record;
-            for (const resourceId of new Set([...listLinkedIds(settings), ...(type === 'device' ? [id] : [])])) {
+            const outputIds = thermostat.equipment.listOwnedIds?.() ?? [];
+            for (const resourceId of new Set([...listLinkedIds(settings), ...(type === 'device' ? [id] : outputIds)])) {
                 watchersByResourceId.set(resourceId, [...listWatchers(resourceId), thermostat]);
             }
-            listOutputIds(settings).forEach((outputId) => ownersByOutputId.set(outputId, thermostat));
+            outputIds.forEach((outputId) => ownersByOutputId.set(outputId, thermostat));
         }
     }
 
     function loadThermostat(record) {
-        thermostatsById.set(
-            record.id,
-            createThermostat(context, record, { thermostatsById, onHeatDemandChange: notifyWatchers }),
-        );
+        const options = { thermostatsById, onHeatDemandChange: notifyWatchers, onOutputReleased: rebuildLookups };
+        thermostatsById.set(record.id, createThermostat(context, record, options));
         return thermostatsById.get(record.id);
     }
 
-    /** A virtual thermostat's modes follow from its outputs. When its mode goes, Auto becomes heat and others off. */
+    /** A virtual thermostat's modes follow from its outputs. */
     function updateVirtualDevice(thermostat) {
         const { record, resource } = thermostat;
-        thermostat.equipment.releaseUnusedOutputs();
         devices.updateDevice(resource.deviceId, { resources: createVirtualResources(record.type, record.settings) });
         const modes = resource.constraints.thermostat.mode.values;
-        if (!modes.includes(record.requestedState.mode)) {
-            const mode = record.requestedState.mode === 'heatCool' && modes.includes('heat') ? 'heat' : 'off';
-            const requestedState = applyChange(record.requestedState, 'mode', mode, thermostat.getTime());
-            thermostat.setRequestedState(requestedState, DEVICE_CAUSE);
-        }
+        thermostat.setRequestedState(restrictModes(record.requestedState, modes), DEVICE_CAUSE);
     }
 
     loadRecords(storage).forEach(loadThermostat);

@@ -63,7 +63,7 @@ export function createDevices(context) {
 
     async function removeDevice(deviceId, { isForced = false } = {}) {
         const device = requireDevice(deviceId);
-        await Promise.all(removalHooks.map((prepareRemoval) => prepareRemoval(device)));
+        await Promise.all(removalHooks.map((prepareRemoval) => prepareRemoval(device, { isForced })));
         await drivers.get(device.kind)?.removeDevice?.(device, { isForced });
         registry.deleteDevice(requireDevice(deviceId));
         if (isCountedByPlan(device)) {
@@ -93,7 +93,7 @@ export function createDevices(context) {
             const countedDevices = registry.listDevices().filter(isCountedByPlan);
             return slots.reserveExistingSlots(countedDevices.map(({ id }) => id));
         },
-        /** `prepareRemoval(device)` is awaited while the device can still be commanded. */
+        /** `prepareRemoval(device, { isForced })` runs while the device can still be commanded, and may refuse. */
         addRemovalHook: (prepareRemoval) => removalHooks.push(prepareRemoval),
     };
 }
