@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { NATIVE_KEY_EXCHANGE } from '@ingle/device-kit/host/nativeKeyExchange';
 import { startWebSocketServer } from '@ingle/device-kit/host/webSocketServer';
 import { createSystemClock } from '@ingle/hub/clock/systemClock';
 import { createServer } from '@ingle/protocol/server';
@@ -31,6 +32,7 @@ async function startServices(options, addCleanup) {
     });
     const server = createServer({
         keyPair: identity.keyPair,
+        keyExchange: NATIVE_KEY_EXCHANGE,
         getRandomBytes: randomBytes,
         getMonotonicMs: getDeadlineClockMs,
         isKeyAdmitted: hub.isKeyAdmitted,

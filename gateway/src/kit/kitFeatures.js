@@ -1,3 +1,4 @@
+import { NATIVE_KEY_EXCHANGE } from '@ingle/device-kit/host/nativeKeyExchange';
 import { SOCKET_OPTIONS } from '@ingle/device-kit/host/webSocketServer';
 import { createKitFeature } from '@ingle/hub/kit/kitFeature';
 import { openWebSocketTransport } from '@ingle/protocol/transports/webSocketTransport';
@@ -16,7 +17,7 @@ const openTransport = (address) => openWebSocketTransport({ WebSocket: DeviceWeb
 export function createKitFeatures({ host, mdnsInterface }) {
     function createFeature(context) {
         const discovery = createMdnsBrowser({ host, interfaceName: mdnsInterface, logger: context.logger });
-        return createKitFeature(context, { openTransport, discovery });
+        return createKitFeature(context, { openTransport, discovery, keyExchange: NATIVE_KEY_EXCHANGE });
     }
     return [createFeature];
 }

@@ -3,6 +3,7 @@ import { IngleError, parseInput } from '@ingle/domain/errors';
 import { deviceCommandSchema, pairingRequestSchema } from '@ingle/domain/kit/messages';
 import { createServer } from '@ingle/protocol/server';
 import { loadDeviceIdentity, writeDeviceIdentity } from './deviceIdentity.js';
+import { NATIVE_KEY_EXCHANGE } from './host/nativeKeyExchange.js';
 
 // The only client is the paired hub, which has already applied its own limits to members and rules.
 const REQUEST_RATE = { burst: 100_000, perSecond: 100_000 };
@@ -69,6 +70,7 @@ export function createDeviceServer({ dataDirectory, description, controller, log
 
     const server = createServer({
         keyPair: identity.keyPair,
+        keyExchange: NATIVE_KEY_EXCHANGE,
         getRandomBytes: randomBytes,
         requestRate: REQUEST_RATE,
         pairing: { getPairingCode: () => (identity.isPaired ? null : identity.pairingCode), handlePairing },

@@ -19,6 +19,9 @@ export function createKeyPair(getRandomBytes) {
     return { publicKey: encodeKey(publicKey), privateKey: encodeKey(privateKey) };
 }
 
-export function computeSharedSecret(privateKey, publicKey) {
-    return x25519.getSharedSecret(decodeKey(privateKey), decodeKey(publicKey));
+function computeSharedSecret(keyPair, publicKey) {
+    return x25519.getSharedSecret(decodeKey(keyPair.privateKey), decodeKey(publicKey));
 }
+
+/** The default `keyExchange` of a handshake. It also runs on Hermes. */
+export const PORTABLE_KEY_EXCHANGE = { createKeyPair, computeSharedSecret };

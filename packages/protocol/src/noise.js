@@ -5,7 +5,7 @@ import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { KEY_BYTES, computeSharedSecret, createKeyPair, decodeKey, encodeKey } from './keys.js';
+import { KEY_BYTES, PORTABLE_KEY_EXCHANGE, decodeKey, encodeKey } from './keys.js';
 
 export const TAG_BYTES = 16;
 
@@ -89,6 +89,7 @@ function createSymmetricState(protocolName) {
  */
 export function createHandshake(options) {
     const { pattern, isInitiator, prologue, keyPair, remotePublicKey, presharedKey, getRandomBytes } = options;
+    const { createKeyPair, computeSharedSecret } = options.keyExchange ?? PORTABLE_KEY_EXCHANGE;
     const { initiatorTokens, responderTokens } = PATTERNS[pattern];
     const state = createSymmetricState(`Noise_${pattern}_25519_ChaChaPoly_SHA256`);
     const localKeyPairs = { s: keyPair };
@@ -113,7 +114,7 @@ export function createHandshake(options) {
             return;
         }
         const [localName, remoteName] = isInitiator ? [token[0], token[1]] : [token[1], token[0]];
-        state.mixKey(computeSharedSecret(localKeyPairs[localName].privateKey, remotePublicKeys[remoteName]));
+        state.mixKey(computeSharedSecret(localKeyPairs[localName], remotePublicKeys[remoteName]));
     }
 
     function writeMessage(payload = EMPTY_BYTES) {

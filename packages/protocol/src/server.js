@@ -23,6 +23,7 @@ function findConnections(idsByConnection, id) {
  * - `pairing.getPairingCode()` returns the code, or null when pairing is closed. `pairing.handlePairing(payload)`
  *   validates the client's payload and returns the server's.
  * - `requestRate`, `{ burst, perSecond }`, applies to each client key. `logger` is optional and has pino's interface.
+ * - `keyExchange`, optional, replaces PORTABLE_KEY_EXCHANGE.
  */
 export function createServer({
     requestRate = DEFAULT_REQUEST_RATE,

@@ -9,7 +9,8 @@ const PAIRING_RATE = { burst: 5, perSecond: 1 / 12 };
 
 /** Returns the responder of session and pairing handshakes. `options` are those of `createServer`, and `bootId`. */
 export function createHandshakeResponder(options) {
-    const { bootId, keyPair, getRandomBytes, getMonotonicMs, isKeyAdmitted, openSession, pairing } = options;
+    const { bootId, keyPair, keyExchange, getRandomBytes, getMonotonicMs } = options;
+    const { isKeyAdmitted, openSession, pairing } = options;
     const handshakeLimiter = createRateLimiter(HANDSHAKE_RATE, getMonotonicMs);
     const pairingLimiter = createRateLimiter(PAIRING_RATE, getMonotonicMs);
 
@@ -23,7 +24,7 @@ export function createHandshakeResponder(options) {
         if (!handshakeLimiter.takeToken(transport.peerId)) {
             throw new IngleError('TOO_MANY_CONNECTIONS', `peerId=${transport.peerId} exceeds the handshake rate`);
         }
-        const handshake = createSessionHandshake({ isInitiator: false, keyPair, getRandomBytes });
+        const handshake = createSessionHandshake({ isInitiator: false, keyPair, keyExchange, getRandomBytes });
         handshake.readFrame(frame);
         const publicKey = handshake.getRemotePublicKey();
         if (!isKeyAdmitted(publicKey)) {
@@ -52,7 +53,7 @@ export function createHandshakeResponder(options) {
         if (!pairingLimiter.takeToken(transport.peerId)) {
             throw new IngleError('TOO_MANY_PAIRING_ATTEMPTS', `peerId=${transport.peerId} exceeds the pairing rate`);
         }
-        const handshake = createPairingHandshake({ isInitiator: false, pairingCode, getRandomBytes });
+        const handshake = createPairingHandshake({ isInitiator: false, pairingCode, keyExchange, getRandomBytes });
         handshake.readFrame(frame);
 
         function handleRequest(method, payload) {

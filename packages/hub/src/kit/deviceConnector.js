@@ -5,7 +5,7 @@ import { createKeyPair } from '@ingle/protocol/keys';
 import { pairWithCode } from '@ingle/protocol/pairing/pairingClient';
 
 /** Opens connections to kit devices with the hub's kit key, which its first pairing creates. */
-export function createDeviceConnector({ storage, getRandomBytes }, openTransport) {
+export function createDeviceConnector({ storage, getRandomBytes }, { openTransport, keyExchange }) {
     let [keyPair] = storage.listDocuments('kitKeys');
 
     function getKeyPair() {
@@ -26,7 +26,7 @@ export function createDeviceConnector({ storage, getRandomBytes }, openTransport
 
     /** Resolves to `{ client, description }` once the device at `address` has proved that it holds `publicKey`. */
     async function openSession({ address, publicKey, onEvent, onClose }) {
-        const keys = { keyPair: getKeyPair(), serverPublicKey: publicKey };
+        const keys = { keyPair: getKeyPair(), serverPublicKey: publicKey, keyExchange };
         const transport = await openTransport(address);
         const client = await connectClient({ transport, ...keys, getRandomBytes, onEvent, onClose });
         try {

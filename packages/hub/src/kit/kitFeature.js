@@ -8,6 +8,7 @@ import { createDeviceLink } from './deviceLink.js';
 import { getDescribedFields } from './deviceSession.js';
 
 const KIND = 'native';
+const LINKS_STARTED_PER_TURN = 8;
 
 const addressSchema = z.object({ host: z.union([z.ipv4(), z.ipv6(), z.hostname()]), port: z.int().min(1).max(65535) });
 const pairingSchema = z.object({ address: addressSchema, pairingCode: pairingCodeSchema });
@@ -20,12 +21,12 @@ const newDeviceSchema = z.object({
 
 /**
  * The driver for kit devices, and the two requests with which the owner adds one. The host provides
- * `openTransport({ host, port })` and, optionally, `discovery.watchService(id, onAddress)`, which returns a function
- * that stops watching.
+ * `openTransport({ host, port })` and, optionally, the protocol's `keyExchange` and
+ * `discovery.watchService(id, onAddress)`, which returns a function that stops watching.
  */
-export function createKitFeature(context, { openTransport, discovery }) {
-    const { registry, devices, storage } = context;
-    const connector = createDeviceConnector(context, openTransport);
+export function createKitFeature(context, { openTransport, keyExchange, discovery }) {
+    const { registry, devices, storage, clock } = context;
+    const connector = createDeviceConnector(context, { openTransport, keyExchange });
     const linksByDeviceId = new Map();
     const additionsByPublicKey = new Map();
     let isStopped = false;
@@ -44,6 +45,15 @@ export function createKitFeature(context, { openTransport, discovery }) {
             const link = createDeviceLink(context, { connector, discovery, deviceId });
             linksByDeviceId.set(deviceId, link);
             await link.connect();
+        }
+    }
+
+    /** Started all at once, no link would work until the handshakes of all the others had been computed. */
+    function startLinksInTurns(deviceIds) {
+        // Not awaited: a device can be switched off.
+        deviceIds.slice(0, LINKS_STARTED_PER_TURN).filter(registry.getDevice).forEach(startLink);
+        if (deviceIds.length > LINKS_STARTED_PER_TURN) {
+            clock.startTimer(0, () => startLinksInTurns(deviceIds.slice(LINKS_STARTED_PER_TURN)));
         }
     }
 
@@ -112,8 +122,7 @@ export function createKitFeature(context, { openTransport, discovery }) {
     }
 
     return {
-        // Not awaited: a device can be switched off.
-        start: () => listKitDevices().forEach(({ id }) => startLink(id)),
+        start: () => startLinksInTurns(listKitDevices().map(({ id }) => id)),
         stop() {
             isStopped = true;
             linksByDeviceId.forEach((link) => link.stop());
