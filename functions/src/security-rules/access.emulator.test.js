@@ -55,10 +55,11 @@ const DOCUMENTS = {
         list: OWNER_AND_HUB,
     },
     'networks/home/installations/report': { data: { grantedScopes: [] }, get: OWNER_AND_HUB, list: OWNER_AND_HUB },
-    'networks/home/installations/report/ids/device1': { data: { randomId: 'a1' } },
+    'networks/home/addOnIdMappings/report': { data: { idKey: 'a1' } },
     'networks/home/hubSecrets/hub': { data: { secretHash: 'abc' } },
     'networks/home/deviceSlots/slot1': { data: { hubId: 'hub' } },
     'invites/7K4M9QXD2HTW': { data: { networkId: 'home' }, get: ['owner'] },
+    'addOnEndpoints/report': { data: { signingSecret: 'secret' } },
     'addOns/report': { data: { name: 'Energy report' }, get: CATALOGUE_READERS, list: CATALOGUE_READERS },
     'usedReceipts/receipt1': { data: { planTier: 'plus' } },
 };

@@ -66,6 +66,7 @@ export function ScopeSheet({ addOn, isOpen, onClose }) {
         <>
             <Sheet
                 isOpen={isOpen && !previewSheet.isOpen}
+                isDirty={isInstalled && grantedScopes.join() !== addOn.installation.grantedScopes.join()}
                 onClose={closeSheet}
                 title={addOn.name}
                 subtitle={addOn.tagline}
