@@ -2,9 +2,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Workflow } from '../../../components/icons';
 import { useHubs } from '../../../hooks/useHubs';
 import { useNetwork } from '../../../hooks/useNetwork';
-import { IdeaList } from '../templates/IdeaList';
+import { SuggestionList } from '../templates/SuggestionList';
 
-export function NoRules({ onCreate, onSelectIdea }) {
+export function NoRules({ onCreate, onSelectSuggestion }) {
     const { isOwner, hasFullAccess, editDisabledReason } = useNetwork();
     const { gateways } = useHubs();
 
@@ -27,7 +27,7 @@ export function NoRules({ onCreate, onSelectIdea }) {
             disabledReason={editDisabledReason}
             onAction={onCreate}
         >
-            <IdeaList onSelect={onSelectIdea} />
+            <SuggestionList onSelect={onSelectSuggestion} />
         </EmptyState>
     );
 }

@@ -9,8 +9,8 @@ import { useLink } from '../../../hooks/useLink';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { useSheet } from '../../../hooks/useSheet';
 import { SnapshotGate } from '../../devices/SnapshotGate';
-import { IdeaList } from '../templates/IdeaList';
-import { IdeaSheet } from '../templates/IdeaSheet';
+import { SuggestionList } from '../templates/SuggestionList';
+import { SuggestionSheet } from '../templates/SuggestionSheet';
 import { useRules } from '../useRules';
 import { NoRules } from './NoRules';
 import { RuleList } from './RuleList';
@@ -24,15 +24,15 @@ export function RulesScreen() {
     const hasThermostats = useHubSelector('thermostats', (thermostats) => thermostats.length > 0);
     const [{ view, query }, setFilter] = useState({ view: 'rules', query: '' });
     const newRuleSheet = useSheet();
-    const ideaSheet = useSheet();
+    const suggestionSheet = useSheet();
 
     const hasRules = hasSnapshot && rules.length + invalidRules.length > 0;
     const hasViews = hasRules || (hasFullAccess && hasThermostats);
     const createRule = () => router.push(getPath('rule/new'));
 
-    function selectIdea(idea) {
+    function selectSuggestion(suggestion) {
         newRuleSheet.close();
-        ideaSheet.open(idea);
+        suggestionSheet.open(suggestion);
     }
 
     const header = (
@@ -56,7 +56,11 @@ export function RulesScreen() {
         return (
             <Screen header={header} hasTabBar isWide>
                 <SnapshotGate skeleton={<SkeletonList />}>
-                    {isLoading ? <SkeletonList /> : <NoRules onCreate={createRule} onSelectIdea={selectIdea} />}
+                    {isLoading ? (
+                        <SkeletonList />
+                    ) : (
+                        <NoRules onCreate={createRule} onSelectSuggestion={selectSuggestion} />
+                    )}
                 </SnapshotGate>
             </Screen>
         );
@@ -70,10 +74,14 @@ export function RulesScreen() {
                 title="New rule"
                 footer={<Button label="Start from scratch" onPress={createRule} />}
             >
-                <IdeaList onSelect={selectIdea} />
+                <SuggestionList onSelect={selectSuggestion} />
             </Sheet>
-            {ideaSheet.value && (
-                <IdeaSheet key={ideaSheet.value.template.title} {...ideaSheet.sheetProps} idea={ideaSheet.value} />
+            {suggestionSheet.value && (
+                <SuggestionSheet
+                    key={suggestionSheet.value.template.title}
+                    {...suggestionSheet.sheetProps}
+                    suggestion={suggestionSheet.value}
+                />
             )}
         </>
     );

@@ -11,8 +11,8 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { spacing } from '../../../constants/theme';
 import { useHubItems } from '../../../hooks/useHubItems';
+import { useHubNow } from '../../../hooks/useHubNow';
 import { useNetwork } from '../../../hooks/useNetwork';
-import { useNow } from '../../../hooks/useNow';
 import { formatRelativeDay, getPhoneTimeZone } from '../../../utils/formatTime';
 import { useStaticHome } from '../useStaticHome';
 import { UpcomingChangeRow, UpcomingRunRow } from './UpcomingRow';
@@ -51,7 +51,7 @@ export function UpcomingList({ header, rules, onCreate }) {
     const { events, isLoading, error, refetch } = useUpcomingEvents();
     const hubStatuses = useHubItems('hubStatus');
     const home = useStaticHome();
-    const nowMs = useNow();
+    const nowMs = useHubNow(events[0]?.hubId);
     const [source, setSource] = useState('all');
     const hasBothSources = new Set(events.map(getSource)).size > 1;
     const findRule = ({ ruleId }) => rules.find(({ id }) => id === ruleId);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { createTestHome, runInAct } from '../../../testing/testHome';
-import { createIdeaDrafts, findRuleIdeas } from './findRuleIdeas';
+import { createSuggestionDrafts, findRuleSuggestions } from './findRuleSuggestions';
 
 const advanceMinutes = (minutes) => runInAct(() => {}, minutes * MINUTE_MS);
 
@@ -11,8 +11,10 @@ async function applyTemplate(title, models) {
     for (const model of models) {
         resources.push(await home.addDevice(model));
     }
-    const { template, matches } = findRuleIdeas(resources, []).find((idea) => idea.template.title === title);
-    for (const draft of createIdeaDrafts(template, matches[0])) {
+    const { template, matches } = findRuleSuggestions(resources, []).find(
+        (suggestion) => suggestion.template.title === title,
+    );
+    for (const draft of createSuggestionDrafts(template, matches[0])) {
         await home.writeDocument('rules', draft);
     }
     return { home, ids: resources.map(({ id }) => id), getState: () => home.getResource(resources[0].id).state };
@@ -64,4 +66,13 @@ test('auto-lock waits until the door is closed', async () => {
     await home.setValue(ids[1], 'zone', false);
     await advanceMinutes(6);
     expect(getState().lock.locked).toBe(true);
+});
+
+test('a template does not combine devices of two sites', async () => {
+    const home = await createTestHome();
+    const resources = [await home.addDevice('dimmer'), { ...(await home.addDevice('motionSensor')), hubId: 'shop' }];
+
+    const titles = findRuleSuggestions(resources, []).map(({ template }) => template.title);
+
+    expect(titles).not.toContain('Light that follows motion');
 });

@@ -1,12 +1,12 @@
 import { useThermostatOutputIds } from '../../scenes/actions/useThermostatOutputIds';
 import { useRules } from '../useRules';
 import { useStaticHome } from '../useStaticHome';
-import { findRuleIdeas } from './findRuleIdeas';
+import { findRuleSuggestions } from './findRuleSuggestions';
 
-export function useRuleIdeas() {
+export function useRuleSuggestions() {
     const { resources } = useStaticHome();
     const outputIds = useThermostatOutputIds();
-    return findRuleIdeas(
+    return findRuleSuggestions(
         resources.filter(({ id }) => !outputIds.includes(id)),
         useRules().rules,
     );

@@ -20,16 +20,16 @@ import { useAutomationStore } from '../useAutomationStore';
 import { useRuleHome } from '../useRuleHome';
 import { useRules } from '../useRules';
 import { describeWarnings } from '../wording/describeWarnings';
-import { createIdeaDrafts } from './findRuleIdeas';
+import { createSuggestionDrafts } from './findRuleSuggestions';
 
 /** Shows the rules that a template makes for a device of the owner's choice, and adds them. */
-export function IdeaSheet({ idea: { template, matches }, isOpen, onClose }) {
+export function SuggestionSheet({ suggestion: { template, matches }, isOpen, onClose }) {
     const { canEdit, editDisabledReason, getPath } = useNetwork();
     const { saveAutomations } = useAutomationStore();
     const { rules: otherRules } = useRules();
     const [deviceId, setDeviceId] = useState(null);
     const match = matches.find(({ device }) => device.id === deviceId) ?? matches[0];
-    const drafts = createIdeaDrafts(template, match);
+    const drafts = createSuggestionDrafts(template, match);
     const home = useRuleHome(drafts[0], drafts.flatMap(listRuleResourceIds));
     const { run, isRunning, errorMessage, closeSheet } = useSheetAction(addRules, onClose);
 
