@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
-import { createRule, createSwitchAction, IS_COLD } from '@ingle/domain/rules/testing/ruleBuilders';
+import { createRule, createSchedule, createSwitchAction, IS_COLD } from '@ingle/domain/rules/testing/ruleBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
 import { createTestHome, runInAct } from '../../testing/testHome';
@@ -52,6 +52,18 @@ test('the editor accepts a decimal comma, and asks before saving a rule that run
     expect(isHeaterOn()).toBe(true);
 });
 
+test('a rule that is switched off in the editor is saved without running', async () => {
+    const { home, sensor, getStoredRule, isHeaterOn } = await createHomeWithRule();
+    await renderApp(home, home.getPath('rule/rule1/edit'));
+
+    await pressElement('switch', /Switched on/);
+    await pressElement('button', 'Save rule');
+    await home.setValue(sensor.id, 'temperature', 15);
+
+    expect(getStoredRule().enabled).toBe(false);
+    expect(isHeaterOn()).toBe(false);
+});
+
 test('saving a rule that lost a condition switches it on again', async () => {
     const { home, getStoredRule } = await createHomeWithRule({ enabled: false, disabledReason: 'conditionRemoved' });
     await renderApp(home, home.getPath('rules'));
@@ -92,6 +104,15 @@ test('the editor opens a suggested draft from its route parameter', async () => 
     expect(screen.getByText('100% warm & dry?')).toBeOnTheScreen();
 });
 
+test('the editor offers no hysteresis for a schedule alone', async () => {
+    const { home } = await createHomeWithRule({ conditions: [], schedule: createSchedule('06:30') });
+
+    await renderApp(home, home.getPath('rule/rule1/edit'));
+
+    expect(await screen.findByRole('radio', { name: 'Delay' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Hysteresis' })).toBeNull();
+});
+
 test('a malformed draft parameter opens an empty editor', async () => {
     const { home } = await createHomeWithRule();
 
@@ -100,7 +121,7 @@ test('a malformed draft parameter opens an empty editor', async () => {
     expect(await screen.findByText('New rule')).toBeOnTheScreen();
 });
 
-test('an idea becomes a rule, and can set the location that it needs', async () => {
+test('a template becomes a rule, and can set the location that it needs', async () => {
     const home = await createTestHome();
     await home.addDevice('dimmer', { name: 'Porch' });
     await renderApp(home, home.getPath('rules'));

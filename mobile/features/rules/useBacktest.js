@@ -22,8 +22,3 @@ export function useBacktest(rule, hubId) {
     const query = useHubQuery(settledRule && hubId, 'backtestRule', { rule: settledRule });
     return { ...query, isAvailable: Boolean(settledRule && hubId), isOutdated: settledJson !== ruleJson };
 }
-
-/** Returns "once" or "11 times". */
-export function formatFiringCount(firingCount) {
-    return firingCount === 1 ? 'once' : `${firingCount} times`;
-}

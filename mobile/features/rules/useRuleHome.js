@@ -1,8 +1,8 @@
 import { listRuleResourceIds } from '@ingle/domain/rules/ruleSchema';
 import { useHubItem } from '../../hooks/useHubItem';
+import { useHubNow } from '../../hooks/useHubNow';
 import { useHubs } from '../../hooks/useHubs';
 import { useHubSelector } from '../../hooks/useHubSelector';
-import { useNow } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
 import { getPhoneTimeZone } from '../../utils/formatTime';
 import { useZoneNames } from '../zones/useZoneNames';
@@ -34,7 +34,7 @@ export function useRuleHome(rule, extraResourceIds = []) {
         hubId: hub?.id,
         isOnGateway: hub?.kind === 'gateway',
         isOffline: hub !== undefined && (hub.link.state === 'offline' || !hub.link.hasSnapshot),
-        nowMs: useNow(REFRESH_INTERVAL_MS),
+        nowMs: useHubNow(hub?.id, REFRESH_INTERVAL_MS),
         timeZone: hubStatus?.timeZone ?? getPhoneTimeZone(),
         coordinates: hubStatus?.coordinates ?? null,
     };

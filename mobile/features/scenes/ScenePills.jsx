@@ -20,7 +20,7 @@ export function ScenePills() {
                 key={scene.id}
                 isLarge
                 icon={getSceneIcon(scene)}
-                color={runner.findObstacle(scene) ? colors.mutedText : colors.accentText}
+                color={runner.getDisabledReason(scene) ? colors.mutedText : colors.accentText}
                 label={scene.name}
                 aria-label={`Run ${scene.name}`}
                 isLoading={runner.isRunning(scene)}

@@ -5,9 +5,9 @@ import { formatCount } from '../../utils/formatText';
 import { getSceneIcon } from './sceneIcons';
 
 export function SceneTile({ scene, runner, onOpenOptions }) {
-    const obstacle = runner.findObstacle(scene);
+    const disabledReason = runner.getDisabledReason(scene);
     const isRunning = runner.isRunning(scene);
-    const status = obstacle?.label ?? (isRunning ? 'Running…' : formatCount(scene.actions.length, 'action'));
+    const status = disabledReason?.label ?? (isRunning ? 'Running…' : formatCount(scene.actions.length, 'action'));
 
     return (
         <Tile
@@ -15,7 +15,7 @@ export function SceneTile({ scene, runner, onOpenOptions }) {
             title={scene.name}
             status={status}
             aria-label={`Run ${scene.name}, ${status}`}
-            isOffline={Boolean(obstacle)}
+            isOffline={Boolean(disabledReason)}
             isPending={isRunning}
             onPress={() => runner.runScene(scene)}
             corner={

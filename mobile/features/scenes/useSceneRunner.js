@@ -26,7 +26,7 @@ export function useSceneRunner() {
     const isRunning = (scene) => runningIds.includes(scene.id);
 
     /** Returns `{ label, message }` if the scene cannot run now. */
-    function findObstacle({ actions }) {
+    function getDisabledReason({ actions }) {
         if (actions.length === 0) {
             return { label: 'No actions left', message: 'Its devices were removed, so it has nothing to do.' };
         }
@@ -61,9 +61,9 @@ export function useSceneRunner() {
     }
 
     function runScene(scene) {
-        const obstacle = findObstacle(scene);
-        if (obstacle) {
-            showToast(obstacle.message);
+        const disabledReason = getDisabledReason(scene);
+        if (disabledReason) {
+            showToast(disabledReason.message);
         } else if (!isRunning(scene)) {
             runActions(scene, scene.actions, []);
         }
@@ -79,5 +79,5 @@ export function useSceneRunner() {
         );
     }
 
-    return { runScene, retryFailures, isRunning, findObstacle, resultSheet };
+    return { runScene, retryFailures, isRunning, getDisabledReason, resultSheet };
 }

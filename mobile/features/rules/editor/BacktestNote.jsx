@@ -1,8 +1,10 @@
 import { History } from '../../../components/icons';
 import { Note } from '../../../components/Note';
 import { useSheet } from '../../../hooks/useSheet';
+import { capitalizeFirst } from '../../../utils/formatText';
 import { BacktestSheet } from '../BacktestSheet';
-import { formatFiringCount, useBacktest } from '../useBacktest';
+import { useBacktest } from '../useBacktest';
+import { describeBacktest } from '../wording/describeBacktest';
 
 /** Says how often the draft would have run in the last 7 days. */
 export function BacktestNote({ draft, hubId }) {
@@ -22,13 +24,10 @@ export function BacktestNote({ draft, hubId }) {
     if (!backtest || isOutdated) {
         return <Note icon={History}>Replaying last week…</Note>;
     }
-    if (backtest.firingCount === 0) {
-        return <Note icon={History}>Would not have run last week</Note>;
-    }
     return (
         <>
-            <Note icon={History} actionLabel="See when" onAction={sheet.open}>
-                Would have run {formatFiringCount(backtest.firingCount)} last week
+            <Note icon={History} actionLabel={backtest.firingCount > 0 ? 'See when' : undefined} onAction={sheet.open}>
+                {capitalizeFirst(describeBacktest(backtest))} last week
             </Note>
             <BacktestSheet {...sheet.sheetProps} backtest={backtest} />
         </>

@@ -7,7 +7,7 @@ function createRange(first, last, step) {
 }
 
 // The steps grow with the value, so that a whole day is within reach.
-const MINUTE_STOPS = [
+const MINUTE_VALUES = [
     ...createRange(0, 15, 1),
     ...createRange(20, 60, 5),
     ...createRange(75, 180, 15),
@@ -16,16 +16,16 @@ const MINUTE_STOPS = [
 
 /** Steps through durations of up to a day. Zero is offered only with a `zeroLabel`. */
 export function MinutesStepper({ label, minutes, zeroLabel, onChange }) {
-    const stops = [...new Set([...MINUTE_STOPS, minutes])].sort((first, second) => first - second);
+    const values = [...new Set([...MINUTE_VALUES, minutes])].sort((first, second) => first - second);
 
     return (
         <Stepper
             label={label}
-            value={stops.indexOf(minutes)}
+            value={values.indexOf(minutes)}
             min={zeroLabel ? 0 : 1}
-            max={stops.length - 1}
-            formatValue={(index) => (index === 0 ? zeroLabel : formatDuration(stops[index] * MINUTE_MS))}
-            onChange={(index) => onChange(stops[index])}
+            max={values.length - 1}
+            formatValue={(index) => (index === 0 ? zeroLabel : formatDuration(values[index] * MINUTE_MS))}
+            onChange={(index) => onChange(values[index])}
         />
     );
 }

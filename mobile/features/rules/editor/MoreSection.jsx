@@ -1,4 +1,4 @@
-import { Bell } from '../../../components/icons';
+import { Bell, Power } from '../../../components/icons';
 import { InlineError } from '../../../components/InlineError';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -10,7 +10,7 @@ import { CopySceneRow } from './CopySceneRow';
 
 export function MoreSection({ form: { draft, updateDraft, errors } }) {
     const scenes = useScenes().scenes.filter(({ actions }) => actions.length > 0);
-    const { activeWindow, schedule, shouldNotifyOwner } = draft;
+    const { enabled, activeWindow, schedule, shouldNotifyOwner } = draft;
 
     return (
         <>
@@ -37,6 +37,14 @@ export function MoreSection({ form: { draft, updateDraft, errors } }) {
                         onChange={(actions) => updateDraft({ actions })}
                     />
                 )}
+                <ToggleRow
+                    icon={Power}
+                    color={enabled ? colors.accentText : colors.mutedText}
+                    title="Switched on"
+                    subtitle={enabled ? 'It works as soon as you save' : 'It is saved, but doesn’t run'}
+                    value={enabled}
+                    onChange={(value) => updateDraft({ enabled: value })}
+                />
             </ListGroup>
             <InlineError message={errors.activeWindow?.message} />
         </>

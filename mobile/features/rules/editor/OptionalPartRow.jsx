@@ -20,7 +20,7 @@ export function OptionalPartRow({
     ...rowProps
 }) {
     const sheet = useSheet();
-    const { value, isRemovable } = sheet.value ?? {};
+    const { value, isRemovable, isDirty } = sheet.value ?? {};
     const { data: validValue } = schema.safeParse(value);
 
     function applyValue(nextValue) {
@@ -42,8 +42,9 @@ export function OptionalPartRow({
                 onPress={() => sheet.open({ value: initialValue, isRemovable: isPresent })}
                 {...rowProps}
             />
-            <Sheet {...sheet.sheetProps} title={sheetTitle} subtitle={sheetSubtitle} footer={footer}>
-                {value && renderForm(value, (nextValue) => sheet.open({ value: nextValue, isRemovable }))}
+            <Sheet {...sheet.sheetProps} title={sheetTitle} subtitle={sheetSubtitle} footer={footer} isDirty={isDirty}>
+                {value &&
+                    renderForm(value, (nextValue) => sheet.open({ value: nextValue, isRemovable, isDirty: true }))}
             </Sheet>
         </View>
     );

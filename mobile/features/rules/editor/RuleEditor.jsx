@@ -41,7 +41,7 @@ export function RuleEditor({ initialDraft, savedRule }) {
 
     const name = draft.name || suggestRuleName(draft, home);
     const warnings = describeWarnings(draft, { savedRule, otherRules }, home);
-    const hasErrors = Object.keys(errors).length > 0;
+    const [firstError] = Object.values(errors);
 
     async function requestSave() {
         if (!(await form.trigger())) {
@@ -68,8 +68,13 @@ export function RuleEditor({ initialDraft, savedRule }) {
     );
     const footer = (
         <>
-            {hasErrors ? (
-                <InlineError message={form.submitError?.message ?? 'Not saved yet. Fix what is marked above.'} />
+            {firstError ? (
+                <InlineError
+                    message={
+                        form.submitError?.message ??
+                        `Not saved yet. ${firstError.message ?? 'Check its conditions and actions.'}`
+                    }
+                />
             ) : (
                 <BacktestNote draft={draft} hubId={home.hubId} />
             )}

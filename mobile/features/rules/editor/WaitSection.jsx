@@ -1,30 +1,31 @@
+import { isButtonCondition } from '@ingle/domain/rules/conditions';
 import { Card } from '../../../components/Card';
 import { InlineError } from '../../../components/InlineError';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { describeWait } from '../wording/describeWait';
 import { ExplainedControl } from './ExplainedControl';
 import { MinutesStepper } from './MinutesStepper';
-
-const DEFAULT_WAIT_MINUTES = 5;
+import { getInitialWaitMinutes, getWaitChanges } from './waitChanges';
 
 // Each value is the field of the rule that holds the minutes.
 const WAIT_OPTIONS = [
-    { value: null, label: 'No wait', explanation: 'Runs the moment it is true.' },
-    { value: 'delayMin', label: 'Delay', explanation: 'Waits, then runs only if it is still true.' },
-    {
-        value: 'hysteresisMin',
-        label: 'Hysteresis',
-        explanation: 'Must stay true the whole time. A break restarts the count.',
-    },
+    { value: null, label: 'No wait' },
+    { value: 'delayMin', label: 'Delay' },
+    { value: 'hysteresisMin', label: 'Hysteresis' },
 ];
+
+/** Hysteresis is not offered where it would be invalid: with a button, or with a schedule alone. */
+function listWaitOptions({ conditions, schedule, hysteresisMin }) {
+    const isMomentary = conditions.some(isButtonCondition) || (schedule !== null && conditions.length === 0);
+    return isMomentary && hysteresisMin === 0
+        ? WAIT_OPTIONS.filter(({ value }) => value !== 'hysteresisMin')
+        : WAIT_OPTIONS;
+}
 
 export function WaitSection({ form: { draft, updateDraft, errors } }) {
     const option = WAIT_OPTIONS.find(({ value }) => draft[value] > 0) ?? WAIT_OPTIONS[0];
-    const minutes = draft[option.value] ?? DEFAULT_WAIT_MINUTES;
-
-    function setWait(field, nextMinutes) {
-        updateDraft({ delayMin: 0, hysteresisMin: 0, ...(field && { [field]: nextMinutes }) });
-    }
+    const setWait = (field, minutes) => updateDraft(getWaitChanges(draft, field, minutes));
 
     return (
         <>
@@ -32,16 +33,16 @@ export function WaitSection({ form: { draft, updateDraft, errors } }) {
             <Card>
                 <SegmentedControl
                     label="Wait"
-                    options={WAIT_OPTIONS}
+                    options={listWaitOptions(draft)}
                     value={option.value}
-                    onChange={(field) => setWait(field, minutes)}
+                    onChange={(field) => setWait(field, draft[field] || getInitialWaitMinutes(draft, field))}
                 />
-                <ExplainedControl explanation={option.explanation}>
+                <ExplainedControl explanation={describeWait(draft)}>
                     {option.value && (
                         <MinutesStepper
                             label={option.label}
-                            minutes={minutes}
-                            onChange={(value) => setWait(option.value, value)}
+                            minutes={draft[option.value]}
+                            onChange={(minutes) => setWait(option.value, minutes)}
                         />
                     )}
                 </ExplainedControl>

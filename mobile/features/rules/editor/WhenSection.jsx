@@ -9,28 +9,35 @@ import { describeCondition, describeCurrentReading } from '../wording/describeCo
 import { ConditionControl } from './ConditionControl';
 import { createCondition, listConditionReferences } from './conditionDefaults';
 import { ScheduleRow } from './ScheduleRow';
+import { getConditionChanges } from './waitChanges';
 
 const JOIN_OPTIONS = [
     { value: 'all', label: 'All are true' },
     { value: 'any', label: 'Any is true' },
 ];
 
-const CONDITION_ITEM_TYPE = {
-    addLabel: 'Add condition',
-    addHint: 'Motion, a door, a temperature',
-    pickerTitle: 'What should it watch?',
-    attributeLabel: 'What to watch',
-    maxCount: MAX_CONDITION_COUNT,
-    listReferences: listConditionReferences,
-    createItem: createCondition,
-    describeItem(condition, { resource, temperatureUnit }) {
-        const home = { getResource: () => resource, temperatureUnit };
-        return joinDetails(describeCondition(condition, 0, home), describeCurrentReading(condition, home));
-    },
-    isReplacedBy: (first, second) =>
-        hasSameTarget(first, second) && first.op === second.op && first.value === second.value,
-    Control: ConditionControl,
-};
+/** Describes conditions to `DeviceItemSection`. */
+function createConditionItemType(hysteresisMin) {
+    return {
+        addLabel: 'Add condition',
+        addHint: 'Motion, a door, a temperature',
+        pickerTitle: 'What should it watch?',
+        attributeLabel: 'What to watch',
+        maxCount: MAX_CONDITION_COUNT,
+        listReferences: listConditionReferences,
+        createItem: createCondition,
+        describeItem(condition, { resource, temperatureUnit }) {
+            const home = { getResource: () => resource, temperatureUnit };
+            return joinDetails(
+                describeCondition(condition, hysteresisMin, home),
+                describeCurrentReading(condition, home),
+            );
+        },
+        isReplacedBy: (first, second) =>
+            hasSameTarget(first, second) && first.op === second.op && first.value === second.value,
+        Control: ConditionControl,
+    };
+}
 
 export function WhenSection({ form: { draft, updateDraft, errors }, home }) {
     const { conditions, conditionJoin, schedule } = draft;
@@ -47,12 +54,12 @@ export function WhenSection({ form: { draft, updateDraft, errors }, home }) {
         <>
             <DeviceItemSection
                 title="When"
-                itemType={CONDITION_ITEM_TYPE}
+                itemType={createConditionItemType(draft.hysteresisMin)}
                 items={conditions}
                 hubId={home.resourceHubIds[0]}
                 header={joinControl}
                 errorMessage={(errors.conditions ?? errors.schedule)?.message}
-                onChange={(items) => updateDraft({ conditions: items })}
+                onChange={(items) => updateDraft(getConditionChanges(draft, items))}
             >
                 <ScheduleRow schedule={schedule} home={home} onChange={(value) => updateDraft({ schedule: value })} />
             </DeviceItemSection>

@@ -24,7 +24,7 @@ const REASON_TEXTS = {
 const getName = ({ resourceId }, home) => getResourceName(home.getResource(resourceId));
 
 /** Names the condition that kept a rule from running. */
-function describeObstacle(conditions, home) {
+function describeUnmetCondition(conditions, home) {
     const findCondition = (result) =>
         conditions.find((condition) => condition.result === result && condition.capability !== 'button');
     const [falseCondition, unknownCondition] = ['false', 'unknown'].map(findCondition);
@@ -84,6 +84,6 @@ export function describeLogEntry(entry, home) {
     const detail =
         entry.type === 'durationReset'
             ? describeReset(entry, home)
-            : (REASON_TEXTS[entry.reason] ?? describeObstacle(entry.conditions, home));
+            : (REASON_TEXTS[entry.reason] ?? describeUnmetCondition(entry.conditions, home));
     return { kind: entry.type, title: TITLES[entry.type], detail };
 }

@@ -45,6 +45,9 @@ function describeTriggering(rule, otherRules) {
 
 /** Returns `[{ title, message?, needsConfirmation }]`: what to know before `rule` replaces `savedRule`. */
 export function describeWarnings(rule, { savedRule, otherRules }, home) {
+    if (!rule.enabled) {
+        return [];
+    }
     return [
         isTriggeredOnSave(rule, savedRule, home) && describeImmediateRun(rule),
         ...findScheduleConflicts(rule, otherRules, home.nowMs, home).map((conflict) =>

@@ -20,7 +20,7 @@ export function DeviceItemSection({ title, itemType, items, onChange, hubId, err
     const outputIds = useThermostatOutputIds();
     const pickerSheet = useSheet();
     const itemSheet = useSheet();
-    const { index: editedIndex, item: editedItem } = itemSheet.value ?? {};
+    const { index: editedIndex, item: editedItem, isDirty } = itemSheet.value ?? {};
     const siteName = hubs.length > 1 && hubs.find(({ id }) => id === hubId)?.siteName;
 
     function isSelectable(resource) {
@@ -84,7 +84,8 @@ export function DeviceItemSection({ title, itemType, items, onChange, hubId, err
                     {...itemSheet.sheetProps}
                     itemType={itemType}
                     item={editedItem}
-                    onChange={(item) => itemSheet.open({ index: editedIndex, item })}
+                    isDirty={isDirty}
+                    onChange={(item) => itemSheet.open({ index: editedIndex, item, isDirty: true })}
                     onDone={saveItem}
                     onRemove={editedIndex === undefined ? undefined : () => removeItem(editedIndex)}
                 />
