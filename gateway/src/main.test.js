@@ -3,21 +3,24 @@ import { readFile, stat, writeFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { formatCode } from '@ingle/domain/codes';
 import getPort from 'get-port';
+import which from 'which';
 import { spawnGateway } from '../../dev/gateway/spawnGateway.js';
 import { getDatabasePath, getIdentityPath } from './storage/dataDirectory.js';
 import { readIdentity } from './storage/identityFile.js';
 import { createSqliteStore } from './storage/sqliteStore.js';
-import { createTemporaryDirectory, runGatewayCommand } from './testing/commandLine.js';
+import { SOURCE_LAUNCH_COMMAND, createTemporaryDirectory, runGatewayCommand } from './testing/commandLine.js';
 
 const SQLITE_PAGE_BYTES = 4096;
 
+const lacksPrlimit = !(await which('prlimit', { nothrow: true }));
 const runningGateway = await spawnGateway();
 after(runningGateway.dispose);
 
 /** Every data directory in this file is unpaired, so the gateway never contacts Firebase. */
-function runStartCommand(dataDirectory, port = runningGateway.port) {
+function runStartCommand(dataDirectory, port = runningGateway.port, launchCommand) {
     const firebaseSettings = { FIREBASE_PROJECT_ID: 'demo-ingle', FIREBASE_API_KEY: 'demo-api-key' };
-    return runGatewayCommand([], { ...firebaseSettings, INGLE_DATA_DIRECTORY: dataDirectory, INGLE_PORT: port });
+    const environment = { ...firebaseSettings, INGLE_DATA_DIRECTORY: dataDirectory, INGLE_PORT: port };
+    return runGatewayCommand([], environment, launchCommand);
 }
 
 function assertFailure({ exitCode, stderr }, expectedPattern) {
@@ -89,6 +92,17 @@ for (const [part, startOffset] of [
         assert.deepEqual(await readFile(databasePath), corruptBytes);
     });
 }
+
+test('reports a disk that is full at the start', { skip: lacksPrlimit }, async (t) => {
+    const gateway = await spawnGateway();
+    t.after(gateway.dispose);
+    await gateway.stop();
+    const launchCommand = [await which('prlimit'), '--fsize=0', ...SOURCE_LAUNCH_COMMAND];
+
+    const result = await runStartCommand(gateway.dataDirectory, gateway.port, launchCommand);
+
+    assertFailure(result, /^Cannot open .*hub\.sqlite.* free space/);
+});
 
 test('reports a corrupt identity file and keeps it', async (t) => {
     const dataDirectory = await createTemporaryDirectory(t);

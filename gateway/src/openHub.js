@@ -21,6 +21,10 @@ export function openHub(dataDirectory, hubOptions) {
             const remedy = 'Move the data directory away, then restore a backup or pair again.';
             throw new IngleError('DATABASE_CORRUPT', `${databasePath} is corrupt and was left unchanged. ${remedy}`);
         }
+        if (/^SQLITE_(FULL|IOERR)/.test(error.code)) {
+            const remedy = 'Check that its disk works and has free space.';
+            throw new IngleError('STORAGE_FAILED', `Cannot open ${databasePath}: ${error.message}. ${remedy}`);
+        }
         throw error;
     }
 }

@@ -1,4 +1,5 @@
 import { generateCode } from '@ingle/domain/codes';
+import { SECOND_MS } from '@ingle/domain/durations';
 import EventEmitter from 'eventemitter3';
 import { createAlerts } from './alerts/alerts.js';
 import { createAlertsFeature } from './alerts/alertsFeature.js';
@@ -8,7 +9,7 @@ import { createHubClock } from './clock/hubClock.js';
 import { createCommands } from './devices/commands.js';
 import { createDevices } from './devices/devices.js';
 import { createDevicesFeature } from './devices/devicesFeature.js';
-import { createPendingCommands } from './devices/pendingCommands.js';
+import { COMMAND_TIMEOUT_MS, createPendingCommands } from './devices/pendingCommands.js';
 import { createRegistry } from './devices/registry.js';
 import { createHistory } from './history/history.js';
 import { createHistoryFeature } from './history/historyFeature.js';
@@ -22,6 +23,7 @@ import { createStatusFeature } from './statusFeature.js';
 import { createStorage } from './storage/storage.js';
 
 const ID_LENGTH = 16;
+const STOP_TIMEOUT_MS = COMMAND_TIMEOUT_MS + SECOND_MS;
 
 const CORE_FEATURES = [
     createStatusFeature,
@@ -66,8 +68,8 @@ function createContext({ hubId, kind, clock, timeZone, store, getRandomBytes, lo
 
 /**
  * Builds a hub. Each of `features` is a function `(context) => ({ requestHandlers, collections, drivers, start, stop })`,
- * with every part optional. Features start in the order given and stop in reverse, so list drivers first:
- * they can then carry the commands that the other features send while starting and stopping.
+ * with every part optional. Features start in the order given, so list those with drivers first. They also stop last,
+ * and so can carry the commands that the other features send while starting and stopping.
  */
 export function createHub({ features: featureFactories, ...options }) {
     const context = createContext(options);
@@ -79,14 +81,18 @@ export function createHub({ features: featureFactories, ...options }) {
     }
 
     /** A feature that fails to start or stop does not keep the others from doing so. */
-    async function runLifecycleStep(orderedFeatures, stepName) {
-        for (const feature of orderedFeatures) {
-            try {
-                await feature[stepName]?.();
-            } catch (error) {
-                context.logger.error({ err: error }, `Feature failed in ${stepName}()`);
-            }
+    async function runLifecycleStep(feature, stepName) {
+        try {
+            await feature[stepName]?.();
+        } catch (error) {
+            context.logger.error({ err: error }, `Feature failed in ${stepName}()`);
         }
+    }
+
+    /** Stops them concurrently, so that a feature that hangs cannot keep a thermostat from turning its heater off. */
+    async function stopFeatures(stoppingFeatures) {
+        const completion = Promise.all(stoppingFeatures.map((feature) => runLifecycleStep(feature, 'stop')));
+        await Promise.race([completion, new Promise((resolve) => context.clock.startTimer(STOP_TIMEOUT_MS, resolve))]);
     }
 
     return {
@@ -101,12 +107,15 @@ export function createHub({ features: featureFactories, ...options }) {
 
         async start() {
             context.clock.start();
-            await runLifecycleStep(features, 'start');
+            for (const feature of features) {
+                await runLifecycleStep(feature, 'start');
+            }
         },
 
         async stop() {
             context.sessions.endAllSessions('HUB_STOPPED');
-            await runLifecycleStep([...features].reverse(), 'stop');
+            await stopFeatures(features.filter((feature) => !feature.drivers));
+            await stopFeatures(features.filter((feature) => feature.drivers));
             context.pendingCommands.settleAllCommands({ status: 'unconfirmed', errorCode: 'HUB_STOPPED' });
             context.clock.stop();
             context.storage.commit();
