@@ -1,7 +1,7 @@
 import { useSheetAction } from '../hooks/useSheetAction';
+import { BaseSheet } from './BaseSheet';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
-import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 export function ConfirmSheet({
@@ -32,10 +32,10 @@ export function ConfirmSheet({
     );
 
     return (
-        <Sheet isOpen={isOpen} onClose={closeSheet} title={title} footer={footer}>
+        <BaseSheet isOpen={isOpen} onClose={closeSheet} title={title} footer={footer}>
             {Boolean(message) && <Text>{message}</Text>}
             {children}
             <InlineError message={errorMessage} />
-        </Sheet>
+        </BaseSheet>
     );
 }

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { nameSchema } from '@ingle/domain/fields';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useSheetAction } from '../hooks/useSheetAction';
+import { useSubmitForm } from '../hooks/useSubmitForm';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Sheet } from './Sheet';
@@ -19,13 +18,15 @@ function NameForm({
     onClose,
     renderDetails,
 }) {
-    const { control, handleSubmit } = useForm({
-        resolver: zodResolver(z.object({ name: schema })),
+    const { control, submitForm, isSubmitting, submitError } = useSubmitForm({
+        schema: z.object({ name: schema }),
         defaultValues: { name: initialName },
+        async onSubmit({ name }) {
+            await onSubmit(name);
+            onClose();
+        },
     });
     const typedName = useWatch({ control, name: 'name' });
-    const { run, isRunning, errorMessage } = useSheetAction(onSubmit, onClose);
-    const submitForm = handleSubmit(({ name }) => run(name));
 
     return (
         <>
@@ -36,19 +37,19 @@ function NameForm({
                 placeholder={placeholder}
                 autoFocus={autoFocus}
                 enterKeyHint="done"
-                onSubmitEditing={isRunning ? undefined : submitForm}
+                onSubmitEditing={submitForm}
             />
             {renderDetails?.(typedName)}
-            <InlineError message={errorMessage} />
-            <Button label={submitLabel} isLoading={isRunning} onPress={submitForm} />
+            <InlineError message={submitError?.message} />
+            <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
         </>
     );
 }
 
 /** Asks for one name. `renderDetails(typedName)` returns what goes between the field and the button. */
-export function RenameSheet({ isOpen, onClose, title, subtitle, ...formProps }) {
+export function RenameSheet({ isOpen, onClose, isDirty, title, subtitle, ...formProps }) {
     return (
-        <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle}>
+        <Sheet isOpen={isOpen} onClose={onClose} isDirty={isDirty} title={title} subtitle={subtitle}>
             <NameForm onClose={onClose} {...formProps} />
         </Sheet>
     );

@@ -50,12 +50,23 @@ function Footer({ animatedFooterPosition }) {
 }
 
 /** The visible part of a `Sheet`. It opens when mounted, and closes when `isOpen` becomes false. */
-export function SheetPanel({ isOpen, dismissalCount, onDismiss, label, header, footer, listProps, children }) {
+export function SheetPanel({
+    isOpen,
+    isCovered,
+    dismissalCount,
+    onDismiss,
+    label,
+    header,
+    footer,
+    listProps,
+    children,
+}) {
     const sheetRef = useRef(null);
     const insets = useScreenInsets();
     const { width, height } = useWindowDimensions();
     const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
     const [hasOpened, setHasOpened] = useState(false);
+    const isActive = isOpen && !isCovered;
     const bottomSpacer = <View style={{ height: footer ? footerHeight : insets.bottom }} />;
     const context = { hasOpened, footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
 
@@ -80,8 +91,8 @@ export function SheetPanel({ isOpen, dismissalCount, onDismiss, label, header, f
             <View
                 role="dialog"
                 aria-label={label}
-                aria-modal={isOpen}
-                aria-hidden={!isOpen}
+                aria-modal={isActive}
+                aria-hidden={!isActive}
                 onAccessibilityEscape={onDismiss}
                 style={[styles.overlay, !isOpen && styles.closing]}
             >

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../utils/errorMessages';
 import { playHaptic } from '../utils/haptics';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
 /**
  * A form whose `onSubmit(values)` can fail. An error whose code is in `fieldNamesByErrorCode` is shown at that field;
@@ -9,8 +10,11 @@ import { playHaptic } from '../utils/haptics';
  */
 export function useSubmitForm({ schema, defaultValues, fieldNamesByErrorCode = {}, onSubmit }) {
     const form = useForm({ resolver: zodResolver(schema), defaultValues });
-    const { errors, isSubmitting } = form.formState;
+    const { errors, isDirty, isSubmitting } = form.formState;
     const rootError = errors.root?.submit;
+
+    // `onSubmit` may navigate, which must not ask about the values that it has just saved.
+    useUnsavedChanges(isDirty && !isSubmitting);
 
     async function submitValues(values) {
         try {

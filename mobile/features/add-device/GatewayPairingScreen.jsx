@@ -5,16 +5,13 @@ import { Router, Smartphone } from '../../components/icons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
-import { PageHeader } from '../../components/PageHeader';
 import { RenameSheet } from '../../components/RenameSheet';
-import { Screen } from '../../components/Screen';
+import { StepScreen } from '../../components/StepScreen';
 import { colors } from '../../constants/theme';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useHubs } from '../../hooks/useHubs';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
 import { isConnected } from '../../services/links/linkStatus';
-import { goBack } from '../../utils/navigation';
 import { PlanLimitNotice } from '../plans/PlanLimitNotice';
 import { usePlanUsage } from '../plans/usePlanUsage';
 import { DiscoveryList } from './DiscoveryList';
@@ -108,17 +105,13 @@ function CodeStep({ candidate, onPaired }) {
 export function GatewayPairingScreen() {
     const [{ stepNumber, candidate, hubId }, setProgress] = useState({ stepNumber: 1 });
     const returnToFirstStep = () => setProgress({ stepNumber: 1 });
-    useAndroidBack(stepNumber === 2, returnToFirstStep);
 
-    const header = (
-        <PageHeader
+    return (
+        <StepScreen
             title="Add a gateway"
             subtitle={`Step ${stepNumber} of 3`}
-            onBack={stepNumber === 2 ? returnToFirstStep : goBack}
-        />
-    );
-    return (
-        <Screen header={header}>
+            onPreviousStep={stepNumber === 2 ? returnToFirstStep : undefined}
+        >
             {stepNumber === 1 && (
                 <FindStep onSelect={(selection) => setProgress({ stepNumber: 2, candidate: selection })} />
             )}
@@ -126,6 +119,6 @@ export function GatewayPairingScreen() {
                 <CodeStep candidate={candidate} onPaired={(id) => setProgress({ stepNumber: 3, hubId: id })} />
             )}
             {stepNumber === 3 && <GatewaySetupProgress hubId={hubId} />}
-        </Screen>
+        </StepScreen>
     );
 }

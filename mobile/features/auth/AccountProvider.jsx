@@ -1,10 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { SheetProvider } from '../../components/SheetProvider';
 import { AccountContext } from '../../hooks/useAccount';
 import { useServices } from '../../services/ServicesContext';
 
-/** Renders `children`, and their sheets, only while an account is open, so that none of them sees a sign-out. */
+/** Renders `children` only while an account is open, so that none of them sees a sign-out. */
 export function AccountProvider({ children }) {
     const account = useStore(useServices().sessionManager.store, (state) => state.account);
     if (!account) {
@@ -12,9 +11,7 @@ export function AccountProvider({ children }) {
     }
     return (
         <AccountContext key={account.userId} value={account}>
-            <QueryClientProvider client={account.queryClient}>
-                <SheetProvider>{children}</SheetProvider>
-            </QueryClientProvider>
+            <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
         </AccountContext>
     );
 }

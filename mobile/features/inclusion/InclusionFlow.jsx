@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { goBack } from '../../utils/navigation';
 import { openAddedDeviceZone } from '../add-device/addedDevice';
 import { SitePicker } from '../add-device/SitePicker';
 import { InclusionFrame } from './InclusionFrame';
@@ -65,7 +63,6 @@ export function InclusionFlow({ radio, target }) {
     const isForm = stepName === 'pin' || stepName === 'setup';
     const hasPreviousStep = Boolean(selectedNode || (search.endsAtMs && !isForm));
     const showPreviousStep = () => (selectedNode ? selectNode(null) : search.clear());
-    useAndroidBack(hasPreviousStep, showPreviousStep);
 
     const listOtherNewNodes = ({ address }) => search.newNodes.filter((node) => node.address !== address);
 
@@ -90,7 +87,7 @@ export function InclusionFlow({ radio, target }) {
             kind={kind}
             hubId={hubId}
             stepNumber={STEP_NUMBERS[stepName]}
-            onBack={hasPreviousStep ? showPreviousStep : goBack}
+            onPreviousStep={hasPreviousStep ? showPreviousStep : undefined}
             footer={
                 !isForm && <SearchButton stepName={stepName} search={search} disabledReason={target.disabledReason} />
             }

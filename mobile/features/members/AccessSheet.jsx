@@ -1,6 +1,5 @@
 import { grantSchema } from '@ingle/domain/documents';
 import { Button } from '../../components/Button';
-import { DiscardSheet } from '../../components/DiscardSheet';
 import { Eye } from '../../components/icons';
 import { InlineError } from '../../components/InlineError';
 import { ListGroup } from '../../components/ListGroup';
@@ -11,7 +10,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNetwork } from '../../hooks/useNetwork';
-import { useSheet } from '../../hooks/useSheet';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { AccessTimesEditor } from './AccessTimesEditor';
 import { summarizeGrant } from './describeGrant';
@@ -29,19 +27,10 @@ const MODE_OPTIONS = [
  * Edits the grant of a member or an invite. The draft lives as long as this component, so give it a new `key` for
  * each edit. `onSave` closes the sheet. `children` go above the editor, and `secondaryAction` below the save button.
  */
-export function AccessSheet({
-    isOpen,
-    onClose,
-    savedGrant,
-    saveLabel,
-    onSave,
-    secondaryAction,
-    children,
-    ...headerProps
-}) {
+export function AccessSheet({ isDirty, savedGrant, saveLabel, onSave, secondaryAction, children, ...sheetProps }) {
     const { canEdit, editDisabledReason } = useNetwork();
     const home = useGrantContext();
-    const { grant, initialGrant, isDirty, setGrant, setAccessMode } = useGrantDraft(savedGrant);
+    const { grant, initialGrant, isDirty: isGrantDirty, setGrant, setAccessMode } = useGrantDraft(savedGrant);
     const { listProps, isSearchable, setSearchText } = useAccessList({
         grant,
         initialGrant,
@@ -50,7 +39,6 @@ export function AccessSheet({
         onChange: setGrant,
     });
     const { run: saveGrant, isRunning, error } = useAsyncAction(() => onSave(grant));
-    const discardSheet = useSheet();
 
     function changeAccessMode(accessMode) {
         setSearchText('');
@@ -60,11 +48,6 @@ export function AccessSheet({
     function changeCanControl(canControl) {
         setSearchText('');
         setGrant({ ...grant, canControl });
-    }
-
-    function confirmDiscard() {
-        setSearchText('');
-        discardSheet.open();
     }
 
     const footer = (
@@ -84,46 +67,35 @@ export function AccessSheet({
     );
 
     return (
-        <>
-            <Sheet
-                isOpen={isOpen && !discardSheet.isOpen}
-                onClose={isDirty ? confirmDiscard : onClose}
-                footer={footer}
-                listProps={listProps}
-                {...headerProps}
-            >
-                {children}
-                <SegmentedControl
-                    label="What to share"
-                    options={MODE_OPTIONS}
-                    value={grant.accessMode}
-                    onChange={changeAccessMode}
-                    isDisabled={!canEdit}
-                />
-                <AccessTimesEditor grant={grant} home={home} isDisabled={!canEdit} onChange={setGrant} />
-                {grant.accessMode === 'all' && (
-                    <ListGroup role="radiogroup" aria-label="Access to everything">
-                        <RadioRow
-                            title="View everything"
-                            subtitle="Every device, new ones too, with its history, scenes and rules"
-                            isSelected={!grant.canControl}
-                            isDisabled={!canEdit}
-                            onPress={() => changeCanControl(false)}
-                        />
-                        <RadioRow
-                            title="Control everything"
-                            subtitle="You can keep single devices view-only"
-                            isSelected={grant.canControl}
-                            isDisabled={!canEdit}
-                            onPress={() => changeCanControl(true)}
-                        />
-                    </ListGroup>
-                )}
-                {isSearchable && (
-                    <SearchField key={grant.accessMode} label="Search devices" onChangeText={setSearchText} />
-                )}
-            </Sheet>
-            <DiscardSheet guard={{ sheetProps: discardSheet.sheetProps, discardChanges: onClose }} />
-        </>
+        <Sheet isDirty={isDirty || isGrantDirty} footer={footer} listProps={listProps} {...sheetProps}>
+            {children}
+            <SegmentedControl
+                label="What to share"
+                options={MODE_OPTIONS}
+                value={grant.accessMode}
+                onChange={changeAccessMode}
+                isDisabled={!canEdit}
+            />
+            <AccessTimesEditor grant={grant} home={home} isDisabled={!canEdit} onChange={setGrant} />
+            {grant.accessMode === 'all' && (
+                <ListGroup role="radiogroup" aria-label="Access to everything">
+                    <RadioRow
+                        title="View everything"
+                        subtitle="Every device, new ones too, with its history, scenes and rules"
+                        isSelected={!grant.canControl}
+                        isDisabled={!canEdit}
+                        onPress={() => changeCanControl(false)}
+                    />
+                    <RadioRow
+                        title="Control everything"
+                        subtitle="You can keep single devices view-only"
+                        isSelected={grant.canControl}
+                        isDisabled={!canEdit}
+                        onPress={() => changeCanControl(true)}
+                    />
+                </ListGroup>
+            )}
+            {isSearchable && <SearchField key={grant.accessMode} label="Search devices" onChangeText={setSearchText} />}
+        </Sheet>
     );
 }

@@ -31,7 +31,7 @@ export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
     const [invite, setInvite] = useState(savedInvite);
     const changeSheet = useSheet();
     const revokeSheet = useSheet();
-    const { control, getValues } = useForm({ defaultValues: { label: savedInvite?.label ?? '' } });
+    const { control, formState, getValues, reset } = useForm({ defaultValues: { label: savedInvite?.label ?? '' } });
     useInviteEnd(invite?.code, onClose);
 
     async function saveInvite(grant) {
@@ -41,6 +41,11 @@ export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
             : await callFunction('createInvite', details);
         setInvite({ ...invite, ...result, ...grant, label: details.label });
         changeSheet.close();
+    }
+
+    function openChangeSheet() {
+        reset({ label: invite.label ?? '' });
+        changeSheet.open();
     }
 
     async function revokeInvite() {
@@ -54,6 +59,7 @@ export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
                 key={changeSheet.openCount}
                 isOpen={invite ? changeSheet.isOpen : isOpen}
                 onClose={invite ? changeSheet.close : onClose}
+                isDirty={formState.isDirty}
                 title={invite ? 'Change invite' : 'New invite'}
                 subtitle="They see only what you choose here"
                 leading={<IconCircle icon={UserPlus} />}
@@ -75,7 +81,7 @@ export function InviteSheets({ isOpen, onClose, invite: savedInvite }) {
                     isOpen={isOpen && !changeSheet.isOpen && !revokeSheet.isOpen}
                     onClose={onClose}
                     invite={invite}
-                    onChangeAccess={changeSheet.open}
+                    onChangeAccess={openChangeSheet}
                     onRevoke={revokeSheet.open}
                 />
             )}

@@ -1,4 +1,5 @@
 import { DarkTheme, ThemeProvider } from 'expo-router';
+import { SheetProvider } from '../../components/SheetProvider';
 import { colors } from '../../constants/theme';
 import { AlertNotifier } from '../alerts/AlertNotifier';
 import { AccountProvider } from '../auth/AccountProvider';
@@ -9,7 +10,8 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 
 /** Every route needs an account unless it is listed as public. */
 function renderScreenLayout({ route, children }) {
-    return PUBLIC_ROUTE_NAMES.includes(route.name) ? children : <AccountProvider>{children}</AccountProvider>;
+    const screen = <SheetProvider>{children}</SheetProvider>;
+    return PUBLIC_ROUTE_NAMES.includes(route.name) ? screen : <AccountProvider>{screen}</AccountProvider>;
 }
 
 export function RootNavigator({ account }) {

@@ -20,6 +20,7 @@ export function ZoneFormSheet({ isOpen, onClose, zone }) {
         <RenameSheet
             isOpen={isOpen}
             onClose={closeSheet}
+            isDirty={icon !== zone?.icon}
             title={zone ? 'Edit zone' : 'New zone'}
             label="Zone name"
             placeholder="Living room"

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressAndroidBack } from '../testing/androidBack';
+import { renderScreen } from '../testing/renderScreen';
+import { createTestHome, runInAct } from '../testing/testHome';
+import { RenameSheet } from './RenameSheet';
+
+const pressButton = (name) => runInAct(() => fireEvent.press(screen.getByRole('button', { name })));
+
+async function renderSheet() {
+    const onClose = jest.fn();
+    await renderScreen(
+        await createTestHome(),
+        <RenameSheet isOpen title="Rename" initialName="Lamp" onClose={onClose} />,
+    );
+    return onClose;
+}
+
+async function dismissEditedSheet() {
+    const onClose = await renderSheet();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Desk lamp');
+    await pressAndroidBack();
+    return onClose;
+}
+
+test('Android back closes an unedited sheet without a question', async () => {
+    const onClose = await renderSheet();
+
+    await pressAndroidBack();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('an edited sheet keeps its text after "Keep editing"', async () => {
+    const onClose = await dismissEditedSheet();
+
+    await pressButton('Keep editing');
+
+    expect(onClose).not.toHaveBeenCalled();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desk lamp');
+});
+
+test('an edited sheet closes after "Discard"', async () => {
+    const onClose = await dismissEditedSheet();
+
+    await pressButton('Discard');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+});
