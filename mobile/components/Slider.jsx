@@ -90,7 +90,7 @@ export function Slider({
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={label}
                 aria-disabled={Boolean(isDisabled)}
                 aria-valuemin={Math.floor(min)}

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { renderApp } from '../../testing/renderApp';
 import { createTestHome, runInAct } from '../../testing/testHome';
 import { createTestPhone, TEST_LOGIN } from '../../testing/testPhone';
@@ -32,7 +31,7 @@ test('acceptance 2: a simulated dimmer appears in Unassigned with a level contro
 
     expect(await screen.findByRole('heading', { name: 'Unassigned' })).toBeOnTheScreen();
     await pressButton(/^Dimmer/);
-    expect(await screen.findByRole('slider', { name: 'Brightness' })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { name: 'Brightness' })).toBeOnTheScreen();
 });
 
 test('acceptance 3: setting the level to 40% shows 40% on the tile', async () => {
@@ -42,7 +41,7 @@ test('acceptance 3: setting the level to 40% shows 40% on the tile', async () =>
     await renderApp(home, home.getPath('zones/unassigned'));
     await pressButton(/^Dimmer/);
 
-    const slider = await screen.findByRole('slider', { name: 'Brightness' });
+    const slider = await screen.findByRole('adjustable', { name: 'Brightness' });
     await runInAct(() => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } }));
     await pressButton('Back');
 
@@ -76,14 +75,17 @@ test('a time zone typed as a city reaches the hub', async () => {
     expect(home.getSession().items.getItem('hubStatus', home.hubId).timeZone).toBe('America/New_York');
 });
 
-test('a link to another network opens that network', async () => {
+test('a notification of another network opens that network, and Back leads to its home', async () => {
     const home = await createTestHome();
     const cabinId = await runInAct(() => home.getAccount().createNetwork('Cabin'));
     await renderApp(home, home.getPath('settings'));
 
-    await runInAct(() => router.push(`/networks/${cabinId}/settings`));
+    await home.services.push.send(home.userId, 'Title', 'Body', { path: `/networks/${cabinId}/settings` });
+    await runInAct(() => home.services.push.openMessage(0));
 
     expect(await screen.findByRole('button', { name: /^Name/ })).toHaveTextContent(/Cabin/);
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Cabin, networks and settings' })).toBeOnTheScreen();
 });
 
 test('a renamed network shows its new name', async () => {

@@ -16,6 +16,7 @@ const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colo
 export function NetworkTabs() {
     return (
         <Tabs
+            initialRouteName="index"
             backBehavior="history"
             screenOptions={SCREEN_OPTIONS}
             tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
