@@ -3,7 +3,7 @@ import { colors, getContentColor, opacities, radii, sizes, spacing } from '../co
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-function Segment({ option, isSelected, isCompact, isDisabled, onPress }) {
+function Segment({ option, isSelected, isCompact, isInline, isDisabled, onPress }) {
     const { label, icon: Icon, color = colors.accentFill } = option;
     const contentColor = isSelected ? getContentColor(color) : colors.secondaryText;
 
@@ -15,7 +15,7 @@ function Segment({ option, isSelected, isCompact, isDisabled, onPress }) {
             haptic="selection"
             isDisabled={isDisabled}
             onPress={onPress}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isInline && styles.stretched]}
         >
             <View style={[styles.segment, isSelected && { backgroundColor: color }]}>
                 {Icon && <Icon size={sizes.smallIcon} color={contentColor} />}
@@ -34,7 +34,8 @@ function Segment({ option, isSelected, isCompact, isDisabled, onPress }) {
     );
 }
 
-export function SegmentedControl({ label, options, value, onChange, isCompact, isDisabled, style }) {
+/** Pass `isInline` in a row: unlike a browser, Yoga gives the whole row to a view whose children grow. */
+export function SegmentedControl({ label, options, value, onChange, isCompact, isInline, isDisabled, style }) {
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, isDisabled && styles.disabled, style]}>
             {options.map((option) => (
@@ -43,6 +44,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact, i
                     option={option}
                     isSelected={option.value === value}
                     isCompact={isCompact}
+                    isInline={isInline}
                     isDisabled={isDisabled}
                     onPress={() => option.value !== value && onChange(option.value)}
                 />
@@ -58,7 +60,8 @@ const styles = StyleSheet.create({
         borderRadius: radii.round,
         backgroundColor: colors.controlBackground,
     },
-    touchTarget: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.tiny },
+    touchTarget: { flexShrink: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.tiny },
+    stretched: { flexGrow: 1 },
     segment: {
         minHeight: 38,
         flexDirection: 'row',

@@ -20,6 +20,7 @@ export function AccessLevelRow({ levels, level, onChange, isDisabled, ...rowProp
             value={level}
             onChange={onChange}
             isCompact
+            isInline
             isDisabled={isDisabled}
         />
     );

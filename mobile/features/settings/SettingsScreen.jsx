@@ -51,6 +51,7 @@ export function SettingsScreen() {
                     trailing={
                         <SegmentedControl
                             label="Temperature unit"
+                            isInline
                             options={UNIT_OPTIONS}
                             value={temperatureUnit}
                             onChange={(unit) => changePreferences({ temperatureUnit: unit })}

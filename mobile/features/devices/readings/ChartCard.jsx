@@ -64,6 +64,6 @@ export function ChartCard({ hubId, label, value, period, onPeriodChange, query, 
 const styles = StyleSheet.create({
     // The control keeps its width beside the value, and fills the row when it wraps below it.
     value: { flexGrow: 100 },
-    period: { flexGrow: 1, minWidth: 180 },
+    period: { flexGrow: 1, flexBasis: 180 },
     message: { minHeight: CHART_HEIGHT, justifyContent: 'center' },
 });
