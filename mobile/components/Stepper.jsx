@@ -1,5 +1,5 @@
 import { clampNumber, roundToStep } from '@ingle/domain/numbers';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import { playHaptic } from '../utils/haptics';
 import { IconButton } from './IconButton';
@@ -19,8 +19,10 @@ export function Stepper({
     style,
 }) {
     function changeValue(delta) {
+        const nextValue = clampNumber(roundToStep(value + delta, step), min, max);
         playHaptic('selection');
-        onChange(clampNumber(roundToStep(value + delta, step), min, max));
+        AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+        onChange(nextValue);
     }
 
     return (
@@ -32,7 +34,7 @@ export function Stepper({
                 repeatsWhenHeld
                 onPress={() => changeValue(-step)}
             />
-            <Text variant="value" aria-live="polite" isCentered style={styles.value}>
+            <Text variant="value" isCentered style={styles.value}>
                 {formatValue(value)}
             </Text>
             <IconButton

@@ -18,6 +18,7 @@ export function SlideToConfirm({ label, actionLabel, isBusy, isDisabled, onConfi
     const offset = useSharedValue(0);
     const maxOffset = Math.max(width - THUMB_SIZE - 2 * TRACK_INSET, THUMB_SIZE);
     const isEnabled = !isDisabled && !isBusy;
+    const activateControl = () => isEnabled && onConfirm();
 
     const pan = Gesture.Pan()
         .enabled(isEnabled)
@@ -40,7 +41,9 @@ export function SlideToConfirm({ label, actionLabel, isBusy, isDisabled, onConfi
             aria-disabled={!isEnabled}
             aria-busy={isBusy}
             accessibilityActions={[{ name: 'activate', label: actionLabel }]}
-            onAccessibilityAction={() => isEnabled && onConfirm()}
+            onAccessibilityAction={activateControl}
+            // A double tap in VoiceOver does not send the 'activate' action.
+            onAccessibilityTap={activateControl}
             onLayout={handleLayout}
             style={[styles.track, isDisabled && styles.disabled]}
         >
