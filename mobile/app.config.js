@@ -41,7 +41,8 @@ module.exports = {
         'expo-router',
         'expo-background-task',
         'expo-font',
-        'expo-localization',
+        // The app is in English, and mirroring it for a right-to-left system language would reverse every slider.
+        ['expo-localization', { supportsRTL: false }],
         'expo-secure-store',
         // The local link is a plain WebSocket that carries Noise-encrypted frames.
         ['expo-build-properties', { android: { usesCleartextTraffic: true } }],

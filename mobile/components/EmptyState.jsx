@@ -19,7 +19,7 @@ export function EmptyState({
 }) {
     return (
         <Column style={[styles.state, style]}>
-            <HeroIcon icon={icon} gradient={gradient} isInactive={isInactive} />
+            {icon && <HeroIcon icon={icon} gradient={gradient} isInactive={isInactive} />}
             <Column gap={spacing.small} style={styles.texts}>
                 <Text role="heading" aria-level={2} variant="title" isCentered>
                     {title}

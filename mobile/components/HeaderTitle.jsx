@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
 import { PressableScale } from './PressableScale';
+import { SlantedView } from './SlantedView';
 import { Text } from './Text';
 
 /** A screen's heading. With `onPress` it is a button, followed by `icon`. */
 export function HeaderTitle({ title, variant, icon: Icon, label, onPress }) {
     const isDisplay = variant === 'display';
-    const heading = (
+    const text = (
         <Text
             role="heading"
             variant={variant}
@@ -17,6 +18,8 @@ export function HeaderTitle({ title, variant, icon: Icon, label, onPress }) {
             {title}
         </Text>
     );
+
+    const heading = isDisplay ? <SlantedView>{text}</SlantedView> : text;
 
     if (!onPress) {
         return heading;

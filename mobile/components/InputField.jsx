@@ -72,7 +72,9 @@ export function InputField({
                     aria-label={label}
                     aria-invalid={Boolean(errorMessage)}
                     placeholderTextColor={colors.mutedText}
-                    selectionColor={colors.accentText}
+                    // Android draws the selection opaque, behind white text.
+                    selectionColor={colors.accentFill}
+                    cursorColor={colors.accentText}
                     keyboardAppearance="dark"
                     maxFontSizeMultiplier={2}
                     secureTextEntry={isPassword && !isRevealed}

@@ -14,6 +14,7 @@ export function Text({ variant = 'body', color, weight, isCentered, style, ...te
                 color && { color },
                 weight && { fontFamily: fontFamilies[weight] },
                 isCentered && styles.centered,
+                textProps.adjustsFontSizeToFit && styles.fitted,
                 style,
             ]}
             {...textProps}
@@ -24,4 +25,6 @@ export function Text({ variant = 'body', color, weight, isCentered, style, ...te
 const styles = StyleSheet.create({
     text: { flexShrink: 1 },
     centered: { textAlign: 'center' },
+    // A fixed line height does not shrink with the font, so iOS may find no size that fits and use its minimum.
+    fitted: { lineHeight: undefined },
 });

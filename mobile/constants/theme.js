@@ -109,7 +109,7 @@ const TABULAR_NUMERALS = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
     displayLarge: createTextStyle(60, 70, 'bold', { ...TABULAR_NUMERALS, letterSpacing: -2.5 }),
-    display: createTextStyle(34, 42, 'extraBold', { letterSpacing: -1.4, transform: [{ skewX: '-8deg' }] }),
+    display: createTextStyle(34, 42, 'extraBold', { letterSpacing: -1.4 }),
     valueLarge: createTextStyle(34, 42, 'bold', { ...TABULAR_NUMERALS, letterSpacing: -1 }),
     headline: createTextStyle(26, 33, 'bold', { letterSpacing: -0.5 }),
     title: createTextStyle(20, 26, 'bold', { letterSpacing: -0.3 }),

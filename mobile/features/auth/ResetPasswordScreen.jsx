@@ -8,6 +8,7 @@ import { KeyRound, MailCheck } from '../../components/icons';
 import { InlineError } from '../../components/InlineError';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useServices } from '../../services/ServicesContext';
 import { EmailField } from './EmailField';
@@ -17,6 +18,7 @@ const resetSchema = z.object({ email: emailSchema });
 export function ResetPasswordScreen() {
     const { cloud } = useServices();
     const { email: initialEmail = '' } = useLocalSearchParams();
+    const isKeyboardVisible = useIsKeyboardVisible();
     const [recipientEmail, setRecipientEmail] = useState(null);
 
     async function sendResetLink({ email }) {
@@ -51,7 +53,7 @@ export function ResetPasswordScreen() {
                 </EmptyState>
             ) : (
                 <EmptyState
-                    icon={KeyRound}
+                    icon={!isKeyboardVisible && KeyRound}
                     title="Forgot your password?"
                     message="We’ll e-mail you a link to choose a new one."
                 >

@@ -13,12 +13,12 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { colors } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { CodeScanner } from './CodeScanner';
 import { extractInviteCode } from './inviteLinks';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const codeTextSchema = z.string().transform(extractInviteCode).pipe(inviteCodeSchema);
 const formSchema = z.object({ code: codeTextSchema });

@@ -41,6 +41,7 @@ function PasswordForm({ confirmLabel, isDestructive, asksForNewPassword, onConfi
                 isPassword
                 autoComplete="current-password"
                 enterKeyHint={asksForNewPassword ? 'next' : 'done'}
+                submitBehavior={asksForNewPassword ? 'submit' : 'blurAndSubmit'}
                 onSubmitEditing={asksForNewPassword ? () => setFocus('newPassword') : undefined}
             />
             {asksForNewPassword && (
