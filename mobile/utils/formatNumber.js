@@ -1,18 +1,10 @@
 import { convertFromCelsius } from '@ingle/domain/temperature';
-import { getLocales } from 'expo-localization';
-
-// Constructing an Intl formatter is slow on Hermes.
-const numberFormats = new Map();
+import { getFormatter } from './getFormatter';
 
 export function formatNumber(value, maximumFractionDigits = 0, minimumFractionDigits = 0) {
-    const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
-    if (!numberFormats.has(key)) {
-        const [{ languageTag }] = getLocales();
-        numberFormats.set(key, new Intl.NumberFormat(languageTag, { minimumFractionDigits, maximumFractionDigits }));
-    }
     // Intl prints "-0" for a small negative value.
     const isZero = Number(value.toFixed(maximumFractionDigits)) === 0;
-    return numberFormats.get(key).format(isZero ? 0 : value);
+    return getFormatter('NumberFormat', { minimumFractionDigits, maximumFractionDigits }).format(isZero ? 0 : value);
 }
 
 export function formatPercent(percent) {

@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
 import { formatTimeOfDay, getLocalTime } from '@ingle/domain/localTime';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { formatCount, formatList } from './formatText';
+import { getFormatter } from './getFormatter';
 
 // Every `timeZone` parameter defaults to the phone's.
 
@@ -11,7 +12,7 @@ const WEEKDAY_SET_NAMES = { '0123456': 'every day', 12345: 'weekdays', '06': 'we
 const ADJACENT_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 export function getPhoneTimeZone() {
-    return getCalendars()[0].timeZone;
+    return getCalendars()[0].timeZone ?? 'UTC';
 }
 
 function getWallClock(timeMs, timeZone) {
@@ -24,8 +25,9 @@ function getDayOffset(timeMs, nowMs, timeZone) {
 }
 
 function formatCalendarDate(localDate, options) {
-    const [{ languageTag }] = getLocales();
-    return new Date(localDate).toLocaleDateString(languageTag, { ...options, timeZone: 'UTC' }).replace(',', '');
+    return getFormatter('DateTimeFormat', { ...options, timeZone: 'UTC' })
+        .format(new Date(localDate))
+        .replace(',', '');
 }
 
 /** Formats an `HH:mm` time for the phone's 12-hour or 24-hour clock. */

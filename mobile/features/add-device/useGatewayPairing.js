@@ -4,8 +4,8 @@ import { pairWithCode } from '@ingle/protocol/pairing/pairingClient';
 import { openWebSocketTransport } from '@ingle/protocol/transports/webSocketTransport';
 import { z } from 'zod';
 import { useNetworkSession } from '../../hooks/useNetworkSession';
-import { getPhoneTimeZone } from '../../services/phoneTimeZone';
 import { useServices } from '../../services/ServicesContext';
+import { getPhoneTimeZone } from '../../utils/formatTime';
 
 const gatewayIdentitySchema = z.object({ hubId: idSchema, publicKey: publicKeySchema, secretHash: z.hash('sha256') });
 

@@ -1,7 +1,7 @@
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubSelector } from '../../hooks/useHubSelector';
 import { useNow } from '../../hooks/useNow';
-import { getPhoneTimeZone } from '../../services/phoneTimeZone';
+import { getPhoneTimeZone } from '../../utils/formatTime';
 
 function selectResourceNames(resources) {
     return resources.map(({ id, name, zoneId }) => ({ id, name, zoneId }));

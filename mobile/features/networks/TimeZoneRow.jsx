@@ -8,8 +8,7 @@ import { useHubRequest } from '../../hooks/useHubRequest';
 import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
-import { getPhoneTimeZone } from '../../services/phoneTimeZone';
-import { formatTime, formatTimeZone } from '../../utils/formatTime';
+import { formatTime, formatTimeZone, getPhoneTimeZone } from '../../utils/formatTime';
 import { parseTimeZone } from './parseTimeZone';
 
 const timeZoneInputSchema = z

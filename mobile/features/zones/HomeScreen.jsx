@@ -29,7 +29,7 @@ function ZonesHome() {
                 <ScenePills />
                 {(hasResources || isOwner) && <ZoneSection />}
             </SnapshotGate>
-            {isOwner && <PlanUsageBar limitName="devices" />}
+            {isOwner && <PlanUsageBar />}
         </Screen>
     );
 }

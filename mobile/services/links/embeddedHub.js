@@ -2,7 +2,7 @@ import { createSystemClock } from '@ingle/hub/clock/systemClock';
 import { createHub } from '@ingle/hub/createHub';
 import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
 import { createMemoryStore } from '@ingle/hub/storage/memoryStore';
-import { getPhoneTimeZone } from '../phoneTimeZone';
+import { getPhoneTimeZone } from '../../utils/formatTime';
 import { deleteByPrefix, readText, writeText } from '../storage/chunkedStorage';
 import { getEmbeddedHubKeyPrefix } from '../storage/phoneIdentity';
 import { createEmbeddedKitFeature } from './embeddedKit';

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
 import { createStore } from 'zustand';
+import { getPhoneTimeZone } from '../../utils/formatTime';
 import { eraseEmbeddedHub } from '../links/embeddedHub';
-import { getPhoneTimeZone } from '../phoneTimeZone';
 import { createReferenceCounter, createRetryingTask, waitForState } from '../scheduling';
 import { COLLECTION_NAMES, SUMMARY_COLLECTION_NAMES } from './documentSources';
 import { filterResource } from './filterResource';

@@ -41,11 +41,10 @@ export function SensorCard({ resource, measurement: { capability, label, text } 
     const convertValue = (value) => (capability === 'temperature' ? convertFromCelsius(value, temperatureUnit) : value);
     const readings = query.data?.points ?? [];
     const isSmoothed = period === 'day' && capability !== 'meter';
-    const points =
-        (isSmoothed ? averageHalfHours(readings) : readings).map(({ at, value }) => ({
-            timeMs: at,
-            value: convertValue(value),
-        })) ?? [];
+    const points = (isSmoothed ? averageHalfHours(readings) : readings).map(({ at, value }) => ({
+        timeMs: at,
+        value: convertValue(value),
+    }));
 
     const chart = points.length > 0 && (
         <LineChart

@@ -1,5 +1,0 @@
-import { getCalendars } from 'expo-localization';
-
-export function getPhoneTimeZone() {
-    return getCalendars()[0].timeZone ?? 'UTC';
-}
