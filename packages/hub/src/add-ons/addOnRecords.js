@@ -4,12 +4,17 @@ import isEqual from 'fast-deep-equal';
 const RECORD_COLLECTION = 'addOnRecords';
 // An embedded hub serializes its whole store at each commit.
 const MAX_DELIVERY_COUNTS = { gateway: 50, embedded: 3 };
+const UNCONFIRMED = 'ADD_ON_DELIVERY_UNCONFIRMED';
+const EMPTY_LOG = { deliveries: [], pendingDelivery: null };
 const NO_RUN = { result: null, resultAt: null, errorCode: null, attemptedAt: null, failureCount: 0 };
 
 // The store reads whole collections, so each payload has one of its own.
 const getPayloadCollection = (deliveryId) => `addOnPayloads.${deliveryId}`;
 
-/** What the hub keeps for each installation: the last run, its result, and the log of deliveries, newest first. */
+/**
+ * What the hub keeps for each installation: the last run, its result, and the log of deliveries, newest first.
+ * `pendingDelivery` is stored before a call to the cloud, so that neither a lost response nor a crash hides it.
+ */
 export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, createId }) {
     const records = new Map(storage.listDocuments(RECORD_COLLECTION).map((record) => [record.id, record]));
     // The app merges the items of all hubs by id.
@@ -21,12 +26,57 @@ export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, c
         sessions.markChanged(RECORD_COLLECTION, getItemId(record.id));
     }
 
-    function deletePayloads(deliveries) {
-        deliveries.forEach(({ id }) => storage.deleteDocument(getPayloadCollection(id), id));
+    /** Stores `payload` and returns its log entry. */
+    function createDelivery(payload, errorCode) {
+        const id = createId();
+        storage.putDocument(getPayloadCollection(id), { id, payload });
+        return {
+            id,
+            at: clock.getWallTimeMs(),
+            scopes: payload.scopes,
+            resourceCount: payload.resources.length,
+            omittedResourceCount: payload.omittedResourceCount,
+            byteCount: JSON.stringify(payload).length,
+            attemptCount: 1,
+            errorCode,
+        };
     }
 
-    function deleteRecord({ id, deliveries }) {
-        deletePayloads(deliveries);
+    function deletePayloads(deliveries) {
+        deliveries.filter(Boolean).forEach(({ id }) => storage.deleteDocument(getPayloadCollection(id), id));
+    }
+
+    /** Consecutive unconfirmed attempts share one entry, so that the retries of an outage do not fill the log. */
+    function appendDelivery(record, delivery) {
+        const deliveries = [delivery, ...record.deliveries];
+        const isRetry = [delivery, deliveries[1]].every(
+            (entry) => entry?.errorCode === UNCONFIRMED && isEqual(entry.scopes, delivery.scopes),
+        );
+        if (isRetry) {
+            deliveries[0] = { ...delivery, attemptCount: deliveries[1].attemptCount + 1 };
+            deletePayloads(deliveries.splice(1, 1));
+        }
+        deletePayloads(deliveries.splice(MAX_DELIVERY_COUNTS[hubKind]));
+        saveRecord({ ...record, deliveries });
+    }
+
+    /** With `isUnconfirmed`, the pending delivery enters the log. Otherwise it is discarded. */
+    function endPendingDelivery(addOnId, { isUnconfirmed }) {
+        const pendingDelivery = records.get(addOnId)?.pendingDelivery;
+        if (!pendingDelivery) {
+            return;
+        }
+        const record = { ...records.get(addOnId), pendingDelivery: null };
+        if (isUnconfirmed) {
+            appendDelivery(record, pendingDelivery);
+        } else {
+            deletePayloads([pendingDelivery]);
+            saveRecord(record);
+        }
+    }
+
+    function deleteRecord({ id, deliveries, pendingDelivery }) {
+        deletePayloads([pendingDelivery, ...deliveries]);
         records.delete(id);
         storage.deleteDocument(RECORD_COLLECTION, id);
         sessions.markChanged(RECORD_COLLECTION, getItemId(id));
@@ -45,29 +95,21 @@ export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, c
             const record = records.get(addOnId);
             if (installation && !isEqual(record?.grantedScopes, installation.grantedScopes)) {
                 const { id, installationId, grantedScopes } = installation;
-                saveRecord({ id, installationId, grantedScopes, deliveries: record?.deliveries ?? [], ...NO_RUN });
+                saveRecord({ ...EMPTY_LOG, ...record, id, installationId, grantedScopes, ...NO_RUN });
             }
         },
+
+        beginPendingDelivery(addOnId, payload) {
+            saveRecord({ ...records.get(addOnId), pendingDelivery: createDelivery(payload, UNCONFIRMED) });
+        },
+        endPendingDelivery,
 
         /** Does nothing if `installation` has been uninstalled meanwhile. */
         logDelivery(installation, { payload, errorCode = null }) {
             const record = records.get(installation.id);
-            if (record?.installationId !== installation.installationId) {
-                return;
+            if (record?.installationId === installation.installationId) {
+                appendDelivery(record, createDelivery(payload, errorCode));
             }
-            const delivery = {
-                id: createId(),
-                at: clock.getWallTimeMs(),
-                scopes: payload.scopes,
-                resourceCount: payload.resources.length,
-                omittedResourceCount: payload.omittedResourceCount,
-                byteCount: JSON.stringify(payload).length,
-                errorCode,
-            };
-            const deliveries = [delivery, ...record.deliveries];
-            deletePayloads(deliveries.splice(MAX_DELIVERY_COUNTS[hubKind]));
-            storage.putDocument(getPayloadCollection(delivery.id), { id: delivery.id, payload });
-            saveRecord({ ...record, deliveries });
         },
 
         getPayload(deliveryId) {

@@ -1,14 +1,12 @@
 import { actionSchema } from '@ingle/domain/actions';
 import { historyRequestSchema } from '@ingle/domain/add-ons/documents';
-import { createIdKey } from '@ingle/domain/add-ons/idMapping';
-import { createPayload } from '@ingle/domain/add-ons/payload';
 import { scopesSchema } from '@ingle/domain/add-ons/scopes';
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { idSchema } from '@ingle/domain/fields';
 import { z } from 'zod';
 import { createAddOnRecords } from './addOnRecords.js';
 import { createCloudRuns } from './cloudRuns.js';
-import { collectHomeData } from './homeData.js';
+import { collectHomeData, createPreviewPayload } from './homeData.js';
 import { executeAddOnCommand, getInstallation, watchInstallations } from './installations.js';
 
 // An overdue run waits until the devices and the cloud have reconnected.
@@ -24,10 +22,8 @@ export function createAddOnsFeature(context) {
         cloudRuns.scheduleRun(addOnId, minDelayMs);
     }
 
-    /** Nothing leaves the home, and the aliases are those of no installation. */
     async function previewPayload(request) {
-        const grant = { grantedScopes: request.grantedScopes, idKey: createIdKey(context.getRandomBytes) };
-        return createPayload(await collectHomeData(context, request), grant);
+        return createPreviewPayload(context, await collectHomeData(context, request), request.grantedScopes);
     }
 
     watchInstallations(context, applyInstallation);
@@ -61,6 +57,7 @@ export function createAddOnsFeature(context) {
         start() {
             const installedIds = context.replica.listDocuments('installations').map(({ id }) => id);
             for (const addOnId of new Set([...installedIds, ...records.listAddOnIds()])) {
+                records.endPendingDelivery(addOnId, { isUnconfirmed: true });
                 applyInstallation(addOnId, STARTUP_DELAY_MS);
             }
         },

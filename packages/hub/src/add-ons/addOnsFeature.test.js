@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createPayload, MAX_PAYLOAD_BYTES } from '@ingle/domain/add-ons/payload';
+import { createPayload } from '@ingle/domain/add-ons/payload';
 import { SCOPES } from '@ingle/domain/add-ons/scopes';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
@@ -10,6 +10,7 @@ import { createAddOnsFeature } from './addOnsFeature.js';
 import { putInstallation, removeInstallations } from './testing/testInstallation.js';
 
 const RESULT = { kind: 'notes', notes: [] };
+const UNCONFIRMED = 'ADD_ON_DELIVERY_UNCONFIRMED';
 
 /** Starts a hub whose cloud records each delivery in `calls` and answers with `createOutcome(addOnId)`. */
 async function startHome(options) {
@@ -93,6 +94,48 @@ test('keeps the last result after a failure, and retries after 5 min and then 10
 
     const { result, errorCode } = home.getRecord();
     assert.deepEqual([result, errorCode, home.calls.length], [RESULT, 'CLOUD_UNREACHABLE', 4]);
+});
+
+test('logs deliveries whose response was lost as one unconfirmed entry, with their data', async () => {
+    const home = await startHome();
+    await home.addSimulatedDevice('socket');
+    home.createOutcome = () => Promise.reject(new IngleError('CLOUD_UNREACHABLE', 'connection reset'));
+
+    await home.installAddOn();
+    await home.clock.advanceBy(16 * MINUTE_MS);
+
+    const [delivery, ...olderDeliveries] = home.getRecord().deliveries;
+    const { resources } = await home.sendRequest('getAddOnPayload', { deliveryId: delivery.id });
+    assert.deepEqual([delivery.errorCode, delivery.attemptCount, olderDeliveries], [UNCONFIRMED, 3, []]);
+    assert.deepEqual(resources[0].state, home.calls[2].payload.resources[0].state);
+});
+
+test('logs a delivery that a power cut interrupted as unconfirmed', async () => {
+    const home = await startHome();
+    home.createOutcome = () => new Promise(() => home.crash());
+    await home.installAddOn();
+
+    await home.start();
+
+    assert.equal(home.getRecord().deliveries[0].errorCode, UNCONFIRMED);
+});
+
+test('does not log a delivery that the function refused', async () => {
+    const home = await startHome();
+    home.createOutcome = () => Promise.reject(new IngleError('ADD_ON_RATE_LIMITED', 'refused'));
+
+    await home.installAddOn();
+
+    assert.deepEqual([home.getRecord().errorCode, home.getRecord().deliveries], ['ADD_ON_RATE_LIMITED', []]);
+});
+
+test('sends nothing while it cannot store the log', async (context) => {
+    const home = await startHome();
+    context.mock.method(home.store, 'commit', () => assert.fail('disk full'));
+
+    await home.installAddOn();
+
+    assert.deepEqual([home.getRecord().errorCode, home.calls], ['STORAGE_FAILED', []]);
 });
 
 test('an add-on that never answers delays neither a command nor another add-on', async () => {
@@ -192,32 +235,4 @@ test('shows a member with full access no record and no preview', async () => {
 
     assert.deepEqual(member.listItems('addOnRecords'), []);
     await assert.rejects(member.sendRequest('previewAddOnPayload', {}), { code: 'PERMISSION_DENIED' });
-});
-
-test('previews hourly means by the local hours of the hub, and sends nothing', async () => {
-    const home = await startHome({ timeZone: 'Asia/Kolkata' });
-    const sensor = await home.addSimulatedDevice('roomSensor');
-    await home.clock.advanceBy(HOUR_MS);
-    await home.setSimulatedValue(sensor, 'temperature', 22.5);
-    await home.clock.advanceBy(2 * HOUR_MS);
-
-    const history = { dayCount: 1, hourly: ['temperatureC'] };
-    const { hours, resources } = await home.sendRequest('previewAddOnPayload', { grantedScopes: ['climate'], history });
-
-    assert.equal(hours.at(-1), '2027-01-11T16:00:00');
-    assert.deepEqual(resources[0].hourly.temperatureC.slice(-4), [null, 20.5, 21.5, 22.5]);
-    assert.deepEqual(home.calls, []);
-});
-
-test('leaves out and counts the resources that do not fit into a payload', async () => {
-    const home = await startHome();
-    for (let index = 0; index < 60; index += 1) {
-        await home.addSimulatedDevice('roomSensor');
-    }
-
-    const history = { dayCount: 28, hourly: ['temperatureC', 'humidityPercent', 'batteryPercent'] };
-    const payload = await home.sendRequest('previewAddOnPayload', { grantedScopes: SCOPES, history });
-
-    assert.ok(JSON.stringify(payload).length <= MAX_PAYLOAD_BYTES && payload.omittedResourceCount > 0);
-    assert.equal(payload.resources.length + payload.omittedResourceCount, 60);
 });

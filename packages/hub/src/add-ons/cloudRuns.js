@@ -2,7 +2,7 @@ import { listDataScopes } from '@ingle/domain/add-ons/scopes';
 import { HOUR_MS, MINUTE_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import isEqual from 'fast-deep-equal';
-import { collectHomeData } from './homeData.js';
+import { collectHomeData, createPreviewPayload } from './homeData.js';
 import { executeAddOnCommand, getInstallation } from './installations.js';
 
 const FIRST_RETRY_DELAY_MS = 5 * MINUTE_MS;
@@ -19,20 +19,42 @@ function getRunIntervalMs({ intervalHours }, { failureCount }) {
 
 /** Runs the cloud add-ons: each on its own timer, and at most once at a time. */
 export function createCloudRuns(context, records) {
-    const { clock, cloud, logger } = context;
+    const { clock, cloud, storage, logger } = context;
     const activeRuns = new Map();
     const timerCancellers = new Map();
     let isStopped = false;
 
     const isCurrent = (installation) => !isStopped && isEqual(getInstallation(context, installation.id), installation);
 
+    function getFailureOutcome(error) {
+        if (error instanceof IngleError) {
+            return { errorCode: error.code };
+        }
+        logger.error({ err: error }, 'Add-on run failed');
+        return { errorCode: 'INTERNAL_ERROR' };
+    }
+
+    /** Only the function knows the installation's aliases, so the pending delivery holds others. */
+    async function callDeliveryFunction({ id: addOnId, grantedScopes }, homeData) {
+        records.beginPendingDelivery(addOnId, createPreviewPayload(context, homeData, grantedScopes));
+        if (!storage.commit()) {
+            throw new IngleError('STORAGE_FAILED', `The delivery to addOnId=${addOnId} could not be logged`);
+        }
+        await storage.waitUntilDurable();
+        return cloud.callFunction('deliverAddOnPayload', { addOnId, homeData });
+    }
+
     async function deliverHomeData(installation) {
         const homeData = await collectHomeData(context, installation);
         if (!isCurrent(installation)) {
             return { errorCode: 'ADD_ON_GRANT_CHANGED' };
         }
-        const outcome = await cloud.callFunction('deliverAddOnPayload', { addOnId: installation.id, homeData });
-        if (!isStopped) {
+        const outcome = await callDeliveryFunction(installation, homeData).catch(getFailureOutcome);
+        if (isStopped) {
+            return outcome;
+        }
+        records.endPendingDelivery(installation.id, { isUnconfirmed: outcome.errorCode === 'CLOUD_UNREACHABLE' });
+        if (outcome.payload) {
             records.logDelivery(installation, outcome);
         }
         return outcome;
@@ -40,13 +62,7 @@ export function createCloudRuns(context, records) {
 
     async function performRun(installation) {
         const addOnId = installation.id;
-        const { result, commands, errorCode } = await deliverHomeData(installation).catch((error) => {
-            if (error instanceof IngleError) {
-                return { errorCode: error.code };
-            }
-            logger.error({ err: error, addOnId }, 'Add-on run failed');
-            return { errorCode: 'INTERNAL_ERROR' };
-        });
+        const { result, commands, errorCode } = await deliverHomeData(installation).catch(getFailureOutcome);
         if (!isCurrent(installation)) {
             return;
         }

@@ -1,6 +1,9 @@
-import { filterHomeData, MAX_PAYLOAD_BYTES } from '@ingle/domain/add-ons/payload';
+import { HOURLY_SERIES } from '@ingle/domain/add-ons/hourlySeries';
+import { createIdKey } from '@ingle/domain/add-ons/idMapping';
+import { createPayload, filterHomeData, MAX_PAYLOAD_BYTES } from '@ingle/domain/add-ons/payload';
 import { isResourceGranted } from '@ingle/domain/add-ons/scopes';
 import { DAY_MS, HOUR_MS } from '@ingle/domain/durations';
+import { hasCapability } from '@ingle/domain/resources';
 import { formatLocalDateTime, getHourlySeries, listChanges } from './resourceHistory.js';
 
 // Room for what `createPayload` adds: its own fields, and aliases that are longer than the ids.
@@ -16,9 +19,18 @@ export function listGrantedResources({ registry }, scopes) {
     return registry.listResources().filter((resource) => isResourceGranted(resource, scopes));
 }
 
+/** Orders `resources` by the first of `seriesNames` that each has. Those with none come last. */
+function sortBySeries(resources, seriesNames) {
+    function getRank(resource) {
+        const index = seriesNames.findIndex((name) => hasCapability(resource, HOURLY_SERIES[name].capability));
+        return index === -1 ? seriesNames.length : index;
+    }
+    return resources.sort((first, second) => getRank(first) - getRank(second));
+}
+
 /**
  * Returns the state and the requested `history` within `grantedScopes`, allowlisted but under real ids.
- * A resource that would take the payload past its size limit is left out and counted.
+ * A resource that would take the payload past its size limit is left out and counted; earlier series come first.
  */
 export async function collectHomeData(context, { grantedScopes: scopes, history: request }) {
     const nowMs = context.clock.getWallTimeMs();
@@ -38,7 +50,7 @@ export async function collectHomeData(context, { grantedScopes: scopes, history:
 
     const homeData = { hours, resources: [], omittedResourceCount: 0 };
     let remainingBytes = MAX_PAYLOAD_BYTES - ENVELOPE_BYTES - JSON.stringify(hours).length;
-    for (const resource of listGrantedResources(context, scopes)) {
+    for (const resource of sortBySeries(listGrantedResources(context, scopes), request.hourly)) {
         await yieldToEventLoop(context);
         const resources = readResource(resource);
         const byteCount = JSON.stringify(resources).length + ALIAS_BYTES_PER_RESOURCE;
@@ -50,4 +62,9 @@ export async function collectHomeData(context, { grantedScopes: scopes, history:
         }
     }
     return homeData;
+}
+
+/** Returns the payload of `homeData` under aliases that belong to no installation. */
+export function createPreviewPayload({ getRandomBytes }, homeData, grantedScopes) {
+    return createPayload(homeData, { grantedScopes, idKey: createIdKey(getRandomBytes) });
 }
