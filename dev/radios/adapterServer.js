@@ -18,6 +18,7 @@ export async function startAdapterServer(handleSocket) {
     return {
         url: `tcp://${LOOPBACK_HOST}:${port}`,
         writeBytes: (bytes) => currentSocket?.writable && currentSocket.write(bytes),
+        isConnected: () => currentSocket?.destroyed === false,
         plugIn: () => listenOnPort(port),
         unplug() {
             currentSocket?.destroy();

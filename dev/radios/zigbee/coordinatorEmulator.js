@@ -130,6 +130,7 @@ export async function startCoordinatorEmulator({ joinBatchSize = Infinity } = {}
     const server = await startAdapterServer((socket) => socket.on('data', createFrameParser(handleFrame)));
     return {
         url: server.url,
+        isConnected: server.isConnected,
         plugIn: server.plugIn,
         unplug: server.unplug,
         stop: server.unplug,

@@ -43,7 +43,9 @@ async function startController(controller) {
     try {
         await controller.start();
     } catch (error) {
-        // `controller.stop()` leaves the port open after a failed start, and its lock would fail every retry.
+        // The port is still open, and its lock would fail every retry. No public call closes it: `controller.stop()`
+        // skips an adapter that has not started, and the package exports no adapter class. `adapter` is private in
+        // the typings, so the version is pinned and a test covers this line.
         await controller.adapter?.stop();
         throw new IngleError('RADIO_UNAVAILABLE', redactKeys(error.message));
     }

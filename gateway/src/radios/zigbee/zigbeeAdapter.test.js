@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { rename } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { SECOND_MS } from '@ingle/domain/durations';
@@ -56,6 +56,19 @@ test('never forms a second network, even after a start with its keys missing', a
     await hub.retryUntilReady();
 
     assert.equal(simulator.formedNetworkKeys.length, 1);
+});
+
+test('closes the port after a start that fails, so that a retry can open it', async () => {
+    const backupPath = path.join(hub.dataDirectory, 'zigbee', 'coordinator.json');
+    await hub.stop();
+    await writeFile(backupPath, 'corrupt');
+
+    await hub.start();
+    await hub.waitForRadioStatus('unavailable');
+
+    await waitUntil(() => !simulator.isConnected());
+    await rm(backupPath);
+    await hub.retryUntilReady();
 });
 
 test('reads a thermostat and writes its mode, setpoint and fan mode', async () => {
