@@ -10,6 +10,14 @@ const SAVE_DELAY_MS = 5 * SECOND_MS;
 // The app can check these against a grant itself. Only the hub knows what to hide in the others.
 const FILTERABLE_COLLECTIONS = ['resources', 'hubStatus'];
 
+/** A hub's `wallTimeMs` is current only on arrival, so its difference from the phone's clock is stored with it. */
+function addClockOffset(change) {
+    const { collection, item } = change;
+    return collection === 'hubStatus' && item
+        ? { ...change, item: { ...item, clockOffsetMs: item.wallTimeMs - Date.now() } }
+        : change;
+}
+
 /** Mirrors one hub into its network's stores: first from the cache, then from its link, and back into the cache. */
 export async function loadHubMirror(context, hub) {
     const { networkStore, items, queryClient, onKeyRefused } = context;
@@ -45,7 +53,8 @@ export async function loadHubMirror(context, hub) {
         }
     }
 
-    function handleSync({ snapshotPage, changes }) {
+    function handleSync({ snapshotPage, changes: receivedChanges }) {
+        const changes = receivedChanges.map(addClockOffset);
         if (!snapshotPage) {
             lastSeenAt = Date.now();
             items.applyChanges(hub.id, changes);
