@@ -1,6 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@ingle/domain/durations';
 
-const STEP_CHECK_INTERVAL_MS = 15 * SECOND_MS;
 const MIN_STEP_MS = 2 * SECOND_MS;
 
 /**
@@ -14,17 +13,21 @@ export function createHubClock({ clock, events, logger }) {
     let wallOffsetMs = getWallOffsetMs();
     let isStopped = false;
 
+    function runCallback(callback) {
+        try {
+            callback();
+        } catch (error) {
+            logger.error({ err: error }, 'Timer callback failed');
+        }
+    }
+
     function startTimer(delayMs, callback) {
         if (isStopped) {
             return () => {};
         }
         const cancelTimer = clock.startTimer(delayMs, () => {
             cancelFunctions.delete(cancelTimer);
-            try {
-                callback();
-            } catch (error) {
-                logger.error({ err: error }, 'Timer callback failed');
-            }
+            runCallback(callback);
         });
         cancelFunctions.add(cancelTimer);
         return () => {
@@ -72,18 +75,16 @@ export function createHubClock({ clock, events, logger }) {
         return true;
     }
 
-    function watchClockSteps() {
-        startTimer(STEP_CHECK_INTERVAL_MS, watchClockSteps);
-        detectClockStep();
-    }
-
     return {
         getWallTimeMs: clock.getWallTimeMs,
         getMonotonicMs: clock.getMonotonicMs,
         startTimer,
         startWallTimer,
         detectClockStep,
-        start: watchClockSteps,
+        start() {
+            cancelFunctions.add(clock.watchWallTime(() => runCallback(detectClockStep)));
+            detectClockStep();
+        },
         stop() {
             isStopped = true;
             cancelFunctions.forEach((cancelTimer) => cancelTimer());

@@ -2,6 +2,7 @@
 export function createVirtualClock(startMs) {
     // Sorted latest first, so that the next timer is the last element.
     const timers = [];
+    const stepListeners = new Set();
     let monotonicMs = 0;
     let wallOffsetMs = startMs;
 
@@ -35,6 +36,11 @@ export function createVirtualClock(startMs) {
         startTimer,
         runNextTimer,
 
+        watchWallTime(listener) {
+            stepListeners.add(listener);
+            return () => stepListeners.delete(listener);
+        },
+
         /** Moves to `wallTimeMs` and runs, in order, every timer that is due by then. */
         runTimersUntil(wallTimeMs) {
             while (runNextTimer(wallTimeMs)) {
@@ -50,6 +56,7 @@ export function createVirtualClock(startMs) {
         /** Changes wall time only, as a time synchronization does. */
         stepWallTime(stepMs) {
             wallOffsetMs += stepMs;
+            startTimer(0, () => stepListeners.forEach((listener) => listener()));
         },
     };
 }
