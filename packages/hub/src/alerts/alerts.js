@@ -19,6 +19,17 @@ export function createAlerts({ storage, sessions, clock, createId }) {
         sessions.markChanged('alerts', alertId);
     }
 
+    /** An active alert is not raised again, so it goes only after every other one, and an active alarm goes last. */
+    function deleteLeastImportantAlert() {
+        const activeIds = new Set([...activeAlertsByKey.values()].map(({ alertId }) => alertId));
+        const olderAlerts = [...alertsById.values()].slice(0, -1);
+        const { id } =
+            olderAlerts.find((alert) => !activeIds.has(alert.id)) ??
+            olderAlerts.find((alert) => alert.type !== 'alarm') ??
+            olderAlerts[0];
+        deleteAlert(id);
+    }
+
     /** `type` is one of ALERT_TYPES, `reason` a code within it, and `details` what the app needs to word it. */
     function raiseAlert({ type, reason, resourceId = null, details = {}, key }) {
         if (activeAlertsByKey.has(key)) {
@@ -34,7 +45,7 @@ export function createAlerts({ storage, sessions, clock, createId }) {
             storage.putDocument('activeAlerts', activeAlertsByKey.get(key));
         }
         if (alertsById.size > MAX_ALERT_COUNT) {
-            deleteAlert(alertsById.keys().next().value);
+            deleteLeastImportantAlert();
         }
     }
 

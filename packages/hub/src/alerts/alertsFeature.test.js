@@ -52,3 +52,19 @@ test('the owner is told once about a new phone', async () => {
         ['Phone of guest'],
     );
 });
+
+for (const [kind, getKey] of [
+    ['one-time', () => undefined],
+    ['active', (index) => `key${index}`],
+]) {
+    test(`keeps an active alarm among the 100 alerts after 100 later ${kind} ones`, async () => {
+        const { alerts } = (await startTestHub()).context;
+        alerts.raiseAlert({ type: 'alarm', reason: 'smoke', key: 'smoke' });
+
+        for (let index = 0; index < 100; index += 1) {
+            alerts.raiseAlert({ type: 'rule', reason: 'invalid', key: getKey(index) });
+        }
+
+        assert.deepEqual([alerts.listAlerts().length, alerts.listAlerts()[0].reason], [100, 'smoke']);
+    });
+}

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, SECOND_MS } from '@ingle/domain/durations';
+import { MAX_MESSAGE_BYTES } from '@ingle/protocol/limits';
 import { connectTestClient } from '../testing/testClient.js';
 import { TEST_START_MS } from '../testing/testClock.js';
 import { getTestPublicKey, startTestHub } from '../testing/testHub.js';
@@ -31,6 +32,16 @@ test('admits a member from the stored replica after a restart', async () => {
     await testHub.restart();
 
     assert.equal(testHub.hub.isKeyAdmitted(MEMBER_PHONE.publicKey), true);
+});
+
+test('keeps each page of a snapshot of large items within the message limit', async () => {
+    const ids = Array.from({ length: 20 }, (_, index) => `item${index}`);
+    const largeItems = { listIds: () => ids, getItem: (id) => ({ id, text: '€'.repeat(75_000) }) };
+
+    const { owner } = await startTestHub({ features: [() => ({ collections: { largeItems } })] });
+
+    assert.equal(owner.listItems('largeItems').length, ids.length);
+    assert.ok(owner.events.every((event) => Buffer.byteLength(JSON.stringify(event)) < MAX_MESSAGE_BYTES));
 });
 
 test('never sends a member the id of a resource outside the grant', async () => {

@@ -1,4 +1,21 @@
-const PAGE_ITEM_COUNT = 50;
+import { MAX_FRAME_BYTES } from '@ingle/protocol/limits';
+
+const MAX_PAGE_ITEM_COUNT = 50;
+
+/** Returns `changes` in pages. A page also ends once its JSON fills a frame, far below the limit of a message. */
+function splitIntoPages(changes) {
+    const pages = [];
+    let pageJsonLength = Infinity;
+    for (const change of changes) {
+        if (pageJsonLength >= MAX_FRAME_BYTES || pages.at(-1).length === MAX_PAGE_ITEM_COUNT) {
+            pages.push([]);
+            pageJsonLength = 0;
+        }
+        pages.at(-1).push(change);
+        pageJsonLength += JSON.stringify(change).length;
+    }
+    return pages;
+}
 
 /** Sends one session the collections as its viewer may see them: a paged snapshot, then changes. */
 export function createSubscription({ collections, clock, getViewer, sendEvent, minIntervalMs }) {
@@ -22,16 +39,11 @@ export function createSubscription({ collections, clock, getViewer, sendEvent, m
     }
 
     function sendPages(changes, isSnapshot) {
-        for (let startIndex = 0; startIndex < changes.length; startIndex += PAGE_ITEM_COUNT) {
-            const endIndex = startIndex + PAGE_ITEM_COUNT;
-            const snapshotPage = { isFirst: startIndex === 0, isLast: endIndex >= changes.length };
-            sendEvent({
-                type: 'sync',
-                ...(isSnapshot && { snapshotPage }),
-                changes: changes.slice(startIndex, endIndex),
-            });
+        splitIntoPages(changes).forEach((page, index, pages) => {
+            const snapshotPage = { isFirst: index === 0, isLast: index === pages.length - 1 };
+            sendEvent({ type: 'sync', ...(isSnapshot && { snapshotPage }), changes: page });
             lastSentMs = clock.getMonotonicMs();
-        }
+        });
     }
 
     function flushChanges() {
