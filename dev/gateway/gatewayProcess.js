@@ -1,13 +1,14 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import path from 'node:path';
 import { waitUntil } from './waitUntil.js';
 
-const ENTRY_POINT_URL = new URL('./main.js', import.meta.url);
+export const DEV_ENTRY_POINT_PATH = path.join(import.meta.dirname, 'main.js');
 
 /** Starts one process of the dev entry point with `options`, and resolves when it listens. */
-export async function startGatewayProcess(options, onOutput) {
-    const child = fork(ENTRY_POINT_URL, [JSON.stringify(options)], { execArgv: ['--expose-gc'], silent: true });
+export async function startGatewayProcess({ entryPointPath = DEV_ENTRY_POINT_PATH, ...options }, onOutput) {
+    const child = fork(entryPointPath, [JSON.stringify(options)], { execArgv: ['--expose-gc'], silent: true });
     const replyHandlers = new Map();
     let status;
     let errorOutput = '';

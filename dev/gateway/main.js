@@ -1,9 +1,11 @@
 // The dev entry point of a gateway process. spawnGateway.js starts it, passes its options as JSON and controls it over IPC.
+import 'zod/compile';
 import { createMdnsAdvertiser } from '@ingle/device-kit/host/mdnsAdvertiser';
 import { exitWithError } from '@ingle/device-kit/host/runProcess';
 import { createGatewayFeatures } from '@ingle/gateway/features';
 import { createLogger } from '@ingle/gateway/logger';
 import { runGateway } from '@ingle/gateway/runGateway';
+import { createVoiceBridgeStandInFeature } from '../add-ons/voiceBridgeStandIn.js';
 import { LOOPBACK_HOST } from '../ports.js';
 import { createAdjustableClock, createClockConfirmationFeature } from './adjustableClock.js';
 import { createFaultyDriverFeature } from './faultyDriver.js';
@@ -16,6 +18,7 @@ const {
     startTimeMs,
     advertisesOnLan,
     hasFaultyDriver,
+    hasVoiceBridgeStandIn,
     logLevel,
     environment = {},
 } = JSON.parse(process.argv[2]);
@@ -61,6 +64,7 @@ await runGateway({
         ...(clock ? [createClockConfirmationFeature] : []),
         ...(hasFaultyDriver ? [createFaultyDriverFeature] : []),
         ...createGatewayFeatures({ environment, dataDirectory, host }),
+        ...(hasVoiceBridgeStandIn ? [createVoiceBridgeStandInFeature] : []),
     ],
     advertiser: advertisesOnLan ? createMdnsAdvertiser({ host, logger }) : null,
     connectFirebase: connectToEmulators,

@@ -9,6 +9,7 @@ import { startGatewayProcess } from './gatewayProcess.js';
  * By default it has a temporary data directory, a free loopback port, which it keeps across restarts, and no mDNS.
  * With `startTimeMs`, its hub's clock starts there and can be advanced, which runs timers, or stepped, which does not.
  * `environment` holds the settings of its features, such as INGLE_ZIGBEE_PORT. `hasFaultyDriver` adds faultyDriver.js.
+ * `entryPointPath` selects a bundle of main.js in place of its source.
  */
 export async function spawnGateway({ dataDirectory, host = LOOPBACK_HOST, port = 0, startTimeMs, ...options } = {}) {
     const temporaryDirectory = dataDirectory ? null : await mkdtemp(path.join(tmpdir(), 'ingle-gateway-'));

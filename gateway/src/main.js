@@ -1,3 +1,5 @@
+// It speeds up only the schemas that are created after it.
+import 'zod/compile';
 import path from 'node:path';
 import { exitWithError } from '@ingle/device-kit/host/runProcess';
 import { IngleError } from '@ingle/domain/errors';

@@ -1,0 +1,4 @@
+import path from 'node:path';
+import { bundleGateway } from './bundleGateway.js';
+
+await bundleGateway(path.join(import.meta.dirname, '../dist'));
