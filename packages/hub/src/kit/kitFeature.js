@@ -8,7 +8,6 @@ import { createDeviceLink } from './deviceLink.js';
 import { getDescribedFields } from './deviceSession.js';
 
 const KIND = 'native';
-const LINKS_STARTED_PER_TURN = 8;
 
 const addressSchema = z.object({ host: z.union([z.ipv4(), z.ipv6(), z.hostname()]), port: z.int().min(1).max(65535) });
 const pairingSchema = z.object({ address: addressSchema, pairingCode: pairingCodeSchema });
@@ -49,11 +48,13 @@ export function createKitFeature(context, { openTransport, keyExchange, discover
     }
 
     /** Started all at once, no link would work until the handshakes of all the others had been computed. */
-    function startLinksInTurns(deviceIds) {
-        // Not awaited: a device can be switched off.
-        deviceIds.slice(0, LINKS_STARTED_PER_TURN).filter(registry.getDevice).forEach(startLink);
-        if (deviceIds.length > LINKS_STARTED_PER_TURN) {
-            clock.startTimer(0, () => startLinksInTurns(deviceIds.slice(LINKS_STARTED_PER_TURN)));
+    function startLinksInTurns([deviceId, ...remainingIds]) {
+        if (registry.getDevice(deviceId)) {
+            // Not awaited: a device can be switched off.
+            startLink(deviceId);
+        }
+        if (remainingIds.length > 0) {
+            clock.startTimer(0, () => startLinksInTurns(remainingIds));
         }
     }
 
