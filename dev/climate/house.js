@@ -49,6 +49,10 @@ export function getScheduledSetpointC({ setpointProfile }, elapsedSeconds) {
     return DAILY_PROGRAM.findLast(({ minuteOfDay }) => minuteOfDay <= currentMinute)?.setpointC ?? SETBACK_SETPOINT_C;
 }
 
+export function readReferenceHouse(name) {
+    return readHouse(join(REFERENCE_DIRECTORY, `${name}.json`));
+}
+
 export async function readReferenceHouses() {
     const fileNames = await readdir(REFERENCE_DIRECTORY);
     return Promise.all(fileNames.sort().map((fileName) => readHouse(join(REFERENCE_DIRECTORY, fileName))));

@@ -2,11 +2,9 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { execaNode } from 'execa';
-import { getEnergyAllowancePercent, readHouse, REFERENCE_DIRECTORY } from './house.js';
+import { getEnergyAllowancePercent, readReferenceHouse, REFERENCE_DIRECTORY } from './house.js';
 import { simulateGenericThermostat } from './peers.js';
 import { runHouse } from './runHouse.js';
-
-const readNamedHouse = (name) => readHouse(join(REFERENCE_DIRECTORY, `${name}.json`));
 
 function runSimulator(...paths) {
     return execaNode(join(import.meta.dirname, 'simulate.js'), paths, {
@@ -27,7 +25,7 @@ for (const [name, ...checkValues] of [
     ['underfloor-program', '1.177', '164.7'],
 ]) {
     test(`the baseline gives the check values of ${name}`, async () => {
-        const { rmsErrorC, energyKwh } = await simulateGenericThermostat(await readNamedHouse(name));
+        const { rmsErrorC, energyKwh } = await simulateGenericThermostat(await readReferenceHouse(name));
 
         assert.deepEqual([rmsErrorC.toFixed(3), energyKwh.toFixed(1)], checkValues);
     });
@@ -44,7 +42,7 @@ test("prints one line per file, whose switch events give at most a third of the 
         names,
     );
     for (const { name, switchEvents } of results) {
-        const house = await readNamedHouse(name);
+        const house = await readReferenceHouse(name);
         const [replay, baseline] = [
             await replaySwitchEvents(house, switchEvents),
             await simulateGenericThermostat(house),

@@ -35,7 +35,7 @@ export function resetTimings(memory) {
         learning: { ...learning, recovery: null },
         alerts: { ...alerts, progress: null },
         regulation: controller
-            ? { ...regulation, lastRise: null, controller: { ...controller, updatedAt: null } }
+            ? { ...regulation, lastRise: null, controller: { ...controller, smoothedC: null, updatedAt: null } }
             : regulation,
     };
 }

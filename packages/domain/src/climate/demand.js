@@ -27,14 +27,14 @@ function getFallbackDuty({ settings, readings, memory }) {
 
 function getRoomDuty({ settings, state, room, isFrostActive }, controller) {
     const { tuning } = EQUIPMENT[settings.equipmentType];
-    const errorC = state.heatSetpointC - room.temperatureC;
+    const { temperatureC } = room;
     if (isFrostActive) {
         return 1;
     }
     if (!tuning) {
-        return Number(isOutsideDeadband(errorC, controller.duty === 1));
+        return Number(isOutsideDeadband(state.heatSetpointC - temperatureC, controller.duty === 1));
     }
-    return errorC < -MAX_OVERSHOOT_C ? 0 : getDuty(controller, tuning, errorC);
+    return getDuty(controller, tuning, { setpointC: state.heatSetpointC, temperatureC });
 }
 
 /** A new setpoint starts or ends the current pulse, so that the user sees the heater respond. */
@@ -85,13 +85,16 @@ export function decideDemand(input) {
 
     const isEmergency = state.mode === 'emergencyHeat';
     const heater = readings.outputs[isEmergency ? 'auxiliaryHeater' : 'heater'];
-    const controller = restartCycle(advanceController(memory.controller, tuning, heater?.isOn ?? false, nowMs), input);
+    const measurement = { isOn: heater?.isOn ?? false, temperatureC: room.temperatureC, nowMs };
+    const controller = restartCycle(advanceController(memory.controller, tuning, measurement), input);
     const canHeat = isHeatingMode(state.mode) && !isCooling && fault !== 'overheated';
     const callingIds = demandSources.filter(({ needsHeat }) => needsHeat).map(({ id }) => id);
     const getRegulatedDuty = () => (type === 'boiler' ? Number(callingIds.length > 0) : getRoomDuty(input, controller));
     const modulation = modulateDuty(controller, canHeat ? (fallbackDuty ?? getRegulatedDuty()) : 0, limits, nowMs);
 
-    const isHeating = modulation.isDemanded;
+    // This stops the heater but leaves the duty, because a duty of 0 would empty the integral and cause an undershoot.
+    const isOvershooting = room.hasSensors && room.temperatureC > state.heatSetpointC + MAX_OVERSHOOT_C;
+    const isHeating = modulation.isDemanded && !isOvershooting;
     const lastRise = trackRise(memory.lastRise, heater, room.temperatureC, nowMs);
     const demands = {
         heater: isHeating && !isEmergency,
@@ -101,6 +104,7 @@ export function decideDemand(input) {
     const heatSetpointC = canHeat ? state.heatSetpointC : null;
     return {
         demands,
+        isRegulating: modulation.controller.duty > 0 && !isOvershooting,
         fault,
         callingIds,
         memory: { demands, controller: modulation.controller, fallbackDuty, lastRise, heatSetpointC },

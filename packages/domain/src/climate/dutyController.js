@@ -6,36 +6,70 @@ import { START_WINDOW_MS } from './equipment.js';
 //   duty          the fraction of time that the heater should be on
 //   emitterLevel  the duty behind the emitter's lag: the heat that the radiator or floor gives off now
 //   integral      the emitter level behind the integral time: the duty that would hold the present temperature
+//   smoothedC     the room temperature behind a short lag; its distance from the reading is the room's trend
+//   swingC        the mean size of that trend over hours: large where the heater is strong for the room
 //   balanceMs     on time that the duty has called for and the heater has not yet delivered
-// Because the integral follows the duty that was applied, it cannot wind up while the duty is at 0 or 1.
+// Because the integral follows the clamped duty, it cannot wind up beyond 0 or 1.
 
 const UPDATE_INTERVAL_MS = 2 * MINUTE_MS;
+const TREND_LAG_MINUTES = 12;
+const SWING_LAG_MINUTES = 6 * 60;
 const MIN_DUTY = 0.02;
+// Asking for each start slightly early lets the start limit pace the cycles, which makes them short and even.
+const CYCLE_FRACTION = 0.96;
 
-export const INITIAL_CONTROLLER = { duty: 0, emitterLevel: 0, integral: 0, balanceMs: 0, isOn: false, updatedAt: null };
+export const INITIAL_CONTROLLER = {
+    duty: 0,
+    emitterLevel: 0,
+    integral: 0,
+    smoothedC: null,
+    swingC: 0,
+    balanceMs: 0,
+    isOn: false,
+    updatedAt: null,
+};
 
 function applyLag(level, input, elapsedMs, lagMinutes) {
     return input + (level - input) * Math.exp(-elapsedMs / (lagMinutes * MINUTE_MS));
 }
 
+/** Only cycling counts toward the swing, so that a recovery or an open window does not. */
+function trackTemperature({ duty, smoothedC: previousC, swingC }, temperatureC, elapsedMs) {
+    if (temperatureC === null || previousC === null) {
+        return { smoothedC: temperatureC, swingC };
+    }
+    const smoothedC = applyLag(previousC, temperatureC, elapsedMs, TREND_LAG_MINUTES);
+    const cyclingMs = duty > 0 && duty < 1 ? elapsedMs : 0;
+    return { smoothedC, swingC: applyLag(swingC, Math.abs(temperatureC - smoothedC), cyclingMs, SWING_LAG_MINUTES) };
+}
+
 /** Accounts for the time since the last update. `isOn` is the heater's state from now on. */
-export function advanceController(controller, tuning, isOn, nowMs) {
+export function advanceController(controller, tuning, { isOn, temperatureC, nowMs }) {
     const elapsedMs = Math.max(nowMs - (controller.updatedAt ?? nowMs), 0);
-    // A duty above 0 is updated regularly, so after a long gap the hub was down and the heater off.
-    const duty = elapsedMs > 2 * UPDATE_INTERVAL_MS ? 0 : controller.duty;
+    const { duty } = controller;
     const balanceMs = controller.balanceMs + (duty - Number(controller.isOn)) * elapsedMs;
+    const { smoothedC, swingC } = trackTemperature(controller, temperatureC, elapsedMs);
     if (!tuning) {
-        return { ...controller, balanceMs, isOn, updatedAt: nowMs };
+        return { ...controller, smoothedC, balanceMs, isOn, updatedAt: nowMs };
     }
     const emitterLevel = applyLag(controller.emitterLevel, duty, elapsedMs, tuning.emitterLagMinutes);
     const meanEmitterLevel = (controller.emitterLevel + emitterLevel) / 2;
     const integral = applyLag(controller.integral, meanEmitterLevel, elapsedMs, tuning.integralMinutes);
-    return { duty, emitterLevel, integral, balanceMs, isOn, updatedAt: nowMs };
+    return { duty, emitterLevel, integral, smoothedC, swingC, balanceMs, isOn, updatedAt: nowMs };
 }
 
-/** Heat that the emitter has stored but not yet given to the room is subtracted, which prevents overshoot. */
-export function getDuty({ emitterLevel, integral }, { dutyPerC, emitterGain }, errorC) {
-    return clampNumber(integral + dutyPerC * errorC - emitterGain * (emitterLevel - integral), 0, 1);
+/**
+ * The error is taken from where the room is heading, and heat that the emitter has stored is subtracted; both prevent
+ * overshoot. The proportional band widens with the room's swing, so that an oversized heater does not oscillate.
+ */
+export function getDuty({ emitterLevel, integral, smoothedC, swingC }, tuning, { setpointC, temperatureC }) {
+    const predictedC = temperatureC + tuning.trendGain * (temperatureC - smoothedC);
+    const bandC = tuning.minBandC + tuning.swingGain * swingC;
+    return clampNumber(
+        integral + (setpointC - predictedC) / bandC - tuning.emitterGain * (emitterLevel - integral),
+        0,
+        1,
+    );
 }
 
 /**
@@ -53,7 +87,7 @@ export function modulateDuty(controller, duty, limits, nowMs) {
         };
     }
     const cycleMs = Math.max(
-        START_WINDOW_MS / limits.maxStartsPerHour,
+        (CYCLE_FRACTION * START_WINDOW_MS) / limits.maxStartsPerHour,
         limits.minOnMs / duty,
         limits.minOffMs / (1 - duty),
     );

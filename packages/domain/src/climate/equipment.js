@@ -19,23 +19,51 @@ const createHeaterLimits = (maxStartsPerHour) => ({
 export const EQUIPMENT = {
     radiator: {
         limits: createHeaterLimits(4),
-        tuning: { dutyPerC: 0.65, emitterGain: 2, emitterLagMinutes: 30, integralMinutes: 17 },
+        tuning: {
+            minBandC: 1.1,
+            swingGain: 7,
+            trendGain: 0.9,
+            emitterGain: 2,
+            emitterLagMinutes: 12,
+            integralMinutes: 12,
+        },
         preheat: { delayMs: 45 * MINUTE_MS, initialCPerHour: 2.5, maxLeadMs: 3 * HOUR_MS },
     },
     forcedAir: {
         limits: createHeaterLimits(5),
-        tuning: { dutyPerC: 0.25, emitterGain: 1, emitterLagMinutes: 15, integralMinutes: 12 },
-        preheat: { delayMs: 25 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
+        tuning: {
+            minBandC: 7,
+            swingGain: 9,
+            trendGain: 0.65,
+            emitterGain: 0.35,
+            emitterLagMinutes: 5.5,
+            integralMinutes: 3,
+        },
+        preheat: { delayMs: 50 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
     },
     electric: {
         limits: createHeaterLimits(6),
-        tuning: { dutyPerC: 0.25, emitterGain: 1, emitterLagMinutes: 12, integralMinutes: 14 },
-        preheat: { delayMs: 25 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
+        tuning: {
+            minBandC: 4.5,
+            swingGain: 8,
+            trendGain: 0.7,
+            emitterGain: 1.5,
+            emitterLagMinutes: 6,
+            integralMinutes: 5,
+        },
+        preheat: { delayMs: 40 * MINUTE_MS, initialCPerHour: 4, maxLeadMs: 3 * HOUR_MS },
     },
     underfloor: {
         limits: createHeaterLimits(3),
-        tuning: { dutyPerC: 3, emitterGain: 3.2, emitterLagMinutes: 35, integralMinutes: 30 },
-        preheat: { delayMs: 135 * MINUTE_MS, initialCPerHour: 1, maxLeadMs: 6 * HOUR_MS },
+        tuning: {
+            minBandC: 0.25,
+            swingGain: 1,
+            trendGain: 1.3,
+            emitterGain: 2,
+            emitterLagMinutes: 18,
+            integralMinutes: 29,
+        },
+        preheat: { delayMs: 75 * MINUTE_MS, initialCPerHour: 1, maxLeadMs: 6 * HOUR_MS },
     },
     heatPump: {
         limits: COMPRESSOR_LIMITS,

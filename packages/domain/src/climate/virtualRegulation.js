@@ -15,8 +15,8 @@ export const INITIAL_VIRTUAL_MEMORY = {
 };
 
 /** Only mode off, which includes a window pause, and faults cut the minimum on time short. */
-function listStoppedRoles(state, { fault, memory }) {
-    if (state.mode === 'off' || (fault === 'sensorLost' && memory.controller.duty === 0)) {
+function listStoppedRoles(state, { fault, isRegulating }) {
+    if (state.mode === 'off' || (fault === 'sensorLost' && !isRegulating)) {
         return ROLES;
     }
     if (fault === 'sensorLost') {
@@ -37,7 +37,7 @@ function getOperatingState(outputs) {
 
 /** Returns a reason that overrides the usual one, or null. */
 function getReason({ type, settings, state, room, readings: { outputs }, nowMs }, demand, { desired, deferredUntil }) {
-    const { demands, fault, callingIds, memory } = demand;
+    const { demands, fault, callingIds, isRegulating } = demand;
     const faultyOutput = Object.values(outputs).find(({ isFaulty }) => isFaulty);
     if (faultyOutput) {
         return { code: 'outputNotResponding', resourceIds: [faultyOutput.id] };
@@ -46,7 +46,7 @@ function getReason({ type, settings, state, room, readings: { outputs }, nowMs }
         return { code: 'outputMissing' };
     }
     if (fault === 'sensorLost') {
-        return { code: memory.controller.duty > 0 ? 'sensorLostHeating' : 'sensorLost' };
+        return { code: isRegulating ? 'sensorLostHeating' : 'sensorLost' };
     }
     if (state.mode === 'off') {
         return null;
@@ -54,8 +54,8 @@ function getReason({ type, settings, state, room, readings: { outputs }, nowMs }
     if (fault === 'overheated' && !demands.cooler) {
         return { code: fault };
     }
-    const isRegulating = type === 'room' && memory.controller.duty > 0;
-    const isNearSetpoint = isRegulating && state.heatSetpointC - room.temperatureC <= NEAR_SETPOINT_C;
+    const isNearSetpoint =
+        type === 'room' && isRegulating && state.heatSetpointC - room.temperatureC <= NEAR_SETPOINT_C;
     const deferredRole = ['heater', 'cooler'].find((role) => deferredUntil[role] > nowMs);
     if (deferredRole && !isNearSetpoint) {
         const isCompressor = deferredRole === 'cooler' || settings.equipmentType === 'heatPump';
@@ -72,11 +72,11 @@ function getReason({ type, settings, state, room, readings: { outputs }, nowMs }
 }
 
 /** Between the pulses of a cycle the heater is off, but the thermostat is still working toward its setpoint. */
-function getActivity({ state, room, readings }, { memory }, operatingState) {
+function getActivity({ state, room, readings }, { isRegulating }, operatingState) {
     if (readings.outputs.auxiliaryHeater?.isRunning) {
         return 'auxiliaryHeating';
     }
-    if (memory.controller.duty === 0) {
+    if (!isRegulating) {
         return operatingState;
     }
     return state.heatSetpointC - room.temperatureC > NEAR_SETPOINT_C ? 'heating' : 'maintaining';

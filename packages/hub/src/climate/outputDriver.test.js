@@ -37,6 +37,16 @@ describe('control', () => {
         ]);
     });
 
+    test('a furnace stays off and shows as idle once the setpoint is 1 °C below the room', async () => {
+        const { home, heater, thermostat } = await startVirtualThermostat({ equipmentType: 'forcedAir', roomC: 20 });
+        await home.runFor(2 * HOUR_MS);
+
+        await thermostat.sendCommand('heatSetpointC', 19);
+        await home.runFor(10 * MINUTE_MS);
+
+        assert.deepEqual([heater.getValue(), thermostat.getStatus().reason.code], [false, 'idle']);
+    });
+
     test('a deferred start says when, and happens without a report', async () => {
         const { home, heater, thermostat } = await startVirtualThermostat({ equipmentType: 'heatPump' });
         await thermostat.startCommand('mode', 'off');
