@@ -20,17 +20,19 @@ const REPORT_INTERVAL_MS = 5;
 
 // A change or a scheduled run commits the readings with it, so each kind of round leaves out what would hide its loss.
 // `occurrenceAfterKillMs` is the time from the kill to the occurrence of the daily rule.
+// With `endsWithChange`, the kill follows an acknowledgement at once, when a late commit is most likely to be lost.
 const ROUND_KINDS = [
-    { hasChanges: false, loadMs: { min: 2100, max: 3100 }, occurrenceAfterKillMs: { min: 30_000, max: 30_000 } },
+    { loadMs: { min: 2100, max: 3100 }, occurrenceAfterKillMs: { min: 30_000, max: 30_000 } },
     { hasChanges: true, loadMs: { min: 100, max: 1100 }, occurrenceAfterKillMs: { min: -100, max: 0 } },
-    { hasChanges: false, loadMs: { min: 100, max: 300 }, occurrenceAfterKillMs: { min: -25, max: 0 } },
+    { loadMs: { min: 100, max: 300 }, occurrenceAfterKillMs: { min: -25, max: 0 } },
+    { endsWithChange: true, loadMs: { min: 100, max: 300 }, occurrenceAfterKillMs: { min: 0, max: 25 } },
 ];
 
 function planRound(roundIndex) {
-    const { hasChanges, loadMs, occurrenceAfterKillMs } = ROUND_KINDS[roundIndex % ROUND_KINDS.length];
+    const { loadMs, occurrenceAfterKillMs, ...flags } = ROUND_KINDS[roundIndex % ROUND_KINDS.length];
     const timing = fc.record({ loadMs: fc.integer(loadMs), occurrenceAfterKillMs: fc.integer(occurrenceAfterKillMs) });
     const [sample] = fc.sample(fc.noBias(timing), { seed: SEED + roundIndex, numRuns: 1 });
-    return { ...sample, hasChanges, occurrenceMs: FIRST_OCCURRENCE_MS + roundIndex * DAY_MS };
+    return { ...sample, ...flags, occurrenceMs: FIRST_OCCURRENCE_MS + roundIndex * DAY_MS };
 }
 
 async function startScenario(cleanupStack) {
@@ -51,12 +53,17 @@ async function startScenario(cleanupStack) {
     return { home, relay, sensor, counters };
 }
 
-async function sendChangesUntilDisconnected({ home, sensor, counters }) {
+async function sendChange({ home, sensor, counters }) {
+    counters.sentChangeCount += 1;
+    const changeNumber = counters.sentChangeCount;
+    await home.sendRequest('updateDevice', { deviceId: sensor.deviceId, name: `${changeNumber}` });
+    counters.acknowledgedChangeCount = changeNumber;
+}
+
+async function sendChangesUntilDisconnected(scenario) {
     try {
         for (;;) {
-            counters.sentChangeCount += 1;
-            await home.sendRequest('updateDevice', { deviceId: sensor.deviceId, name: `${counters.sentChangeCount}` });
-            counters.acknowledgedChangeCount = counters.sentChangeCount;
+            await sendChange(scenario);
         }
     } catch (error) {
         if (!['CONNECTION_LOST', 'HUB_UNREACHABLE'].includes(error.code)) {
@@ -65,14 +72,16 @@ async function sendChangesUntilDisconnected({ home, sensor, counters }) {
     }
 }
 
-async function killUnderLoad(scenario, { hasChanges, loadMs }) {
+async function killUnderLoad(scenario, { hasChanges, endsWithChange, loadMs }) {
     const { home, sensor, counters } = scenario;
     const reportTimer = setInterval(() => {
         counters.reportCount += 1;
         sensor.reportValues('main', { 'temperature.celsius': counters.reportCount % 100 });
     }, REPORT_INTERVAL_MS);
     const changes = hasChanges && sendChangesUntilDisconnected(scenario);
-    const kill = waitForTimeout(loadMs).then(home.gateway.kill);
+    const kill = waitForTimeout(loadMs)
+        .then(() => endsWithChange && sendChange(scenario))
+        .then(home.gateway.kill);
     await Promise.all([changes, kill, home.client.closed]).finally(() => clearInterval(reportTimer));
 }
 
@@ -98,6 +107,16 @@ async function inspectDatabase(dataDirectory, { resourceId }) {
     }
 }
 
+/** Returns the span, on the hub's clock, of the readings that the phone received and the database does not hold. */
+function measureLostReadingsMs({ home, sensor }, lastStoredReadingMs) {
+    const lostTimesMs = home.client.events
+        .flatMap(({ changes }) => changes)
+        .filter(({ collection, id }) => collection === 'resources' && id === sensor.resourceId)
+        .map(({ item }) => item.updatedAt)
+        .filter((timeMs) => timeMs > lastStoredReadingMs);
+    return lostTimesMs.length > 0 ? lostTimesMs.at(-1) - lostTimesMs[0] : 0;
+}
+
 /** A gateway with no real-time clock starts with an earlier time, and so passes the occurrence a second time. */
 async function restartBeforeOccurrence({ home, relay, sensor }, occurrenceMs) {
     home.gateway.setStartTime(occurrenceMs - 5 * MINUTE_MS);
@@ -117,8 +136,7 @@ async function runRound(scenario, round) {
 
     const { isIntact, lastStoredReadingMs } = await inspectDatabase(home.gateway.dataDirectory, sensor);
     const hasRunBeforeKill = counters.runCount > 0;
-    // Both times are on the hub's clock, so the speed of the machine does not enter the result.
-    const lostReadingsMs = home.getResource(sensor.resourceId).updatedAt - Math.max(lastStoredReadingMs, loadStartMs);
+    const lostReadingsMs = measureLostReadingsMs(scenario, lastStoredReadingMs);
 
     await restartBeforeOccurrence(scenario, round.occurrenceMs);
     const hasLostChange = Number(home.getResource(sensor.resourceId).name) < counters.acknowledgedChangeCount;
@@ -140,6 +158,6 @@ export async function runCrashScenario(cleanupStack, killCount) {
         corruptDatabaseCount: countRounds((result) => !result.isIntact),
         lostChangeCount: countRounds((result) => result.hasLostChange),
         repeatedRunCount: countRounds((result) => result.hasRepeatedRun),
-        maxLostReadingsMs: Math.max(0, ...results.map((result) => result.lostReadingsMs)),
+        maxLostReadingsMs: Math.max(...results.map((result) => result.lostReadingsMs)),
     };
 }
