@@ -32,20 +32,33 @@ service cloud.firestore {
             return isMember(networkId) && getMembership(networkId, request.auth.uid).role == 'owner';
         }
 
+        function isUnexpired(membership) {
+            return membership.accessExpiresAt == null || request.time < membership.accessExpiresAt;
+        }
+
         function hasAccessMode(networkId, accessMode) {
-            return isMember(networkId) && getMembership(networkId, request.auth.uid).accessMode == accessMode;
+            return isMember(networkId)
+                && getMembership(networkId, request.auth.uid).accessMode == accessMode
+                && isUnexpired(getMembership(networkId, request.auth.uid));
         }
 
         function hasHubToken(networkId) {
             return request.auth != null && request.auth.token.get('networkId', null) == networkId;
         }
 
-        function isHubActive(networkId, hubId) {
-            return get(/databases/$(database)/documents/networks/$(networkId)/hubs/$(hubId)).data.status == 'active';
+        function getHub(networkId, hubId) {
+            return get(/databases/$(database)/documents/networks/$(networkId)/hubs/$(hubId)).data;
         }
 
+        function isHubActive(networkId, hubId) {
+            return getHub(networkId, hubId).status == 'active';
+        }
+
+        // A reset gateway keeps its hubId, so only the key tells its tokens from those of its earlier registration.
         function isHub(networkId) {
-            return hasHubToken(networkId) && isHubActive(networkId, request.auth.token.hubId);
+            return hasHubToken(networkId)
+                && isHubActive(networkId, request.auth.token.hubId)
+                && getHub(networkId, request.auth.token.hubId).publicKey == request.auth.token.publicKey;
         }
 
         // Shapes. Rules cannot iterate over a list, so the app and the hub validate conditions and actions.

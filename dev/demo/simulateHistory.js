@@ -8,48 +8,17 @@ import { STRICT_LOGGER } from '@ingle/hub/testing/testHub';
 import { callFunction } from '@ingle/protocol/cloud/callFunction';
 import { signInWithCustomToken } from 'firebase/auth';
 import { createEmulatorClient, getEmulatorAdmin } from '../emulators/emulatorClients.js';
-import { createSimulatorControls } from '../startHome.js';
 import { createBatchingStore } from './batchingStore.js';
+import { createDemoContext } from './demoContext.js';
 import { createTimeline } from './timeline.js';
 
 const HISTORY_DURATION_MS = 2 * WEEK_MS;
 
-async function signInAsHub({ networkId, hubId }) {
+async function signInAsHub({ networkId, hubId, gateway: { publicKey } }) {
     const { auth, functions, close } = createEmulatorClient();
-    await signInWithCustomToken(auth, await getEmulatorAdmin().auth.createCustomToken(hubId, { networkId, hubId }));
+    const token = await getEmulatorAdmin().auth.createCustomToken(hubId, { networkId, hubId, publicKey });
+    await signInWithCustomToken(auth, token);
     return { callFunction: (name, data) => callFunction(functions, name, { networkId, hubId, ...data }), close };
-}
-
-function addReplicaDocument({ replica }, collectionName, document) {
-    replica.replaceCollection(collectionName, [...replica.listDocuments(collectionName), document]);
-}
-
-function openControls(hub, publicKey) {
-    const session = hub.openSession({ publicKey, isRemote: false, sendEvent() {}, close() {} });
-    return createSimulatorControls((method, params = {}) => session.handleRequest(method, params));
-}
-
-/** Returns the argument of each demo module's `setUp`. Its requests are the owner's; `member` has the member's. */
-function createDemoContext({ home, hub, timeline, memberClientKey }) {
-    const ownerControls = openControls(hub, home.client.keyPair.publicKey);
-    addReplicaDocument(hub, 'clientKeys', memberClientKey);
-    return {
-        ...timeline,
-        ...ownerControls,
-        networkId: home.networkId,
-        hubId: home.hubId,
-        member: openControls(hub, memberClientKey.id),
-
-        /** Adds a simulated device. `id` becomes the id of both the device and its resource. */
-        addDevice: ({ id, ...fields }) =>
-            ownerControls.sendRequest('importSimulatedDevice', { ...fields, deviceId: id, resourceId: id }),
-
-        /** Writes a scene or rule to Firestore and to the hub's replica. */
-        async writeDocument(collectionName, document) {
-            await home.writeDocument(collectionName, document);
-            addReplicaDocument(hub, collectionName, document);
-        },
-    };
 }
 
 /** Runs the real hub on the database of `home`'s stopped gateway, on a virtual clock, for two weeks up to now. */
@@ -73,7 +42,13 @@ export async function simulateHistory({ home, memberClientKey, timeZone, modules
     try {
         await hub.start();
         hub.confirmClock(timeline.startMs);
-        const demo = createDemoContext({ home, hub, timeline, memberClientKey });
+        const demo = createDemoContext({
+            hub,
+            timeline,
+            ownerPublicKey: home.client.keyPair.publicKey,
+            memberClientKey,
+            writeCloudDocument: home.writeDocument,
+        });
         for (const module of modules) {
             await module.setUp?.(demo);
         }

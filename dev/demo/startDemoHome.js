@@ -2,20 +2,16 @@ import { createAccount } from '../emulators/accounts.js';
 import { registerPhone } from '../emulators/networks.js';
 import { waitUntil } from '../gateway/waitUntil.js';
 import { startHome } from '../startHome.js';
+import { importDemoModules } from './demoContext.js';
 import { DEMO_ZONES } from './layout.js';
 import { simulateHistory } from './simulateHistory.js';
 
-/**
- * Each module may export `setUp(demo)`, which adds devices and schedules activity at the start of the simulated
- * history, and `finishSetUp(home)`, which runs afterwards against the live gateway. Both run in this order.
- */
-const MODULE_NAMES = ['layout', 'environment', 'household', 'incidents', 'climate', 'rules', 'addOns'];
 const MEMBER_PHONE_NAME = 'Pixel 9';
 const MEMBER_GRANT = { accessMode: 'resources', resourceIds: ['frontDoor'], canControl: true };
 
 /** Returns what `startHome` does, furnished and with two weeks of history, and its `member` account. */
 export async function startDemoHome({ memberLogin, ...options }) {
-    const modules = await Promise.all(MODULE_NAMES.map((name) => import(`./${name}.js`)));
+    const modules = await importDemoModules();
     const home = await startHome({ planTier: 'plus', ...options });
     await Promise.all(DEMO_ZONES.map(({ name, ...fields }) => home.addZone(name, fields)));
 

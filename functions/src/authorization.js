@@ -66,15 +66,19 @@ export async function requireOwner(context) {
     return caller;
 }
 
-/** Admits the gateway `hubId` itself, or the owner, whose phone calls on behalf of an embedded hub. */
+/**
+ * Admits the gateway `hubId` itself, or the owner, whose phone calls on behalf of an embedded hub.
+ * A reset gateway keeps its hubId, so only `publicKey` tells its tokens from those of its earlier registration.
+ */
 export async function requireHub(context, { hubId }) {
     const { networkReference, token } = context;
-    if (token?.hubId === hubId && token.networkId === networkReference.id) {
-        return;
+    const isHubToken = token?.hubId === hubId && token.networkId === networkReference.id;
+    if (!isHubToken) {
+        await requireOwner(context);
     }
-    await requireOwner(context);
     const hub = await networkReference.collection('hubs').doc(hubId).get();
-    if (hub.get('kind') !== 'embedded') {
-        throw new IngleError('PERMISSION_DENIED', `hubId=${hubId} is not an embedded hub`);
+    const isAdmitted = isHubToken ? hub.get('publicKey') === token.publicKey : hub.get('kind') === 'embedded';
+    if (!isAdmitted) {
+        throw new IngleError('PERMISSION_DENIED', `The caller does not run hubId=${hubId}`);
     }
 }

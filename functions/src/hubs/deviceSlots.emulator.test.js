@@ -79,3 +79,12 @@ test('a removed gateway cannot reserve a slot with its old token', async () => {
 
     await assertErrorCode(hub.callFunction('reserveDeviceSlot', { slotId: 'slot2' }), 'HUB_REMOVED');
 });
+
+test('a token from before a reset stays refused after the gateway is registered again', async () => {
+    const home = await createOwnedNetwork();
+    const earlierGateway = await addHub(home);
+
+    await addHub(home, { hubId: earlierGateway.hubId });
+
+    await assertErrorCode(earlierGateway.callFunction('reserveDeviceSlot', { slotId: 'slot1' }), 'PERMISSION_DENIED');
+});

@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore';
 import { createRulesFixture } from '../testing/rulesFixture.js';
 
-const MEMBERS = ['owner', 'fullMember', 'zoneMember', 'resourceMember'];
+const MEMBERS = ['owner', 'fullMember', 'zoneMember', 'resourceMember', 'expiredMember'];
 const FULL_READERS = ['owner', 'fullMember', 'hub'];
 const OWNER_AND_HUB = ['owner', 'hub'];
 const CATALOGUE_READERS = [...MEMBERS, 'revokedMember', 'stranger', 'removedPhone', 'hub', 'otherNetworkHub'];

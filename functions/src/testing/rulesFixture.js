@@ -13,12 +13,14 @@ const SIGNED_IN_CALLERS = {
     fullMember: ['fullMember', USER_CLAIMS],
     zoneMember: ['zoneMember', USER_CLAIMS],
     resourceMember: ['resourceMember', USER_CLAIMS],
+    expiredMember: ['expiredMember', USER_CLAIMS],
     revokedMember: ['revokedMember', USER_CLAIMS],
     stranger: ['stranger', USER_CLAIMS],
     removedPhone: ['owner', { auth_time: MIN_AUTH_TIME_SECONDS - 1 }],
-    hub: ['hub:1', { networkId: 'home', hubId: 'hub' }],
-    removedHub: ['hub:2', { networkId: 'home', hubId: 'removedHub' }],
-    otherNetworkHub: ['hub:3', { networkId: 'shop', hubId: 'hub' }],
+    hub: ['hub:1', { networkId: 'home', hubId: 'hub', publicKey: 'key' }],
+    hubBeforeReset: ['hub:1', { networkId: 'home', hubId: 'hub', publicKey: 'earlierKey' }],
+    removedHub: ['hub:2', { networkId: 'home', hubId: 'removedHub', publicKey: 'key' }],
+    otherNetworkHub: ['hub:3', { networkId: 'shop', hubId: 'hub', publicKey: 'key' }],
 };
 
 function createMemberDocuments(networkId, userId, membership) {
@@ -35,6 +37,7 @@ function createMemberDocuments(networkId, userId, membership) {
             status: 'active',
             accessMode: 'all',
             zoneIds: ['hallway'],
+            accessExpiresAt: null,
             ...membership,
         },
     };
@@ -42,13 +45,14 @@ function createMemberDocuments(networkId, userId, membership) {
 
 const BASE_DOCUMENTS = {
     'networks/home': { name: 'Home', ownerId: 'owner', planTier: 'free' },
-    'networks/home/hubs/hub': { status: 'active' },
-    'networks/home/hubs/removedHub': { status: 'removed' },
-    'networks/shop/hubs/hub': { status: 'active' },
+    'networks/home/hubs/hub': { status: 'active', publicKey: 'key' },
+    'networks/home/hubs/removedHub': { status: 'removed', publicKey: 'key' },
+    'networks/shop/hubs/hub': { status: 'active', publicKey: 'key' },
     ...createMemberDocuments('home', 'owner', { role: 'owner' }),
-    ...createMemberDocuments('home', 'fullMember'),
+    ...createMemberDocuments('home', 'fullMember', { accessExpiresAt: new Date('2199-01-01') }),
     ...createMemberDocuments('home', 'zoneMember', { accessMode: 'zones' }),
     ...createMemberDocuments('home', 'resourceMember', { accessMode: 'resources' }),
+    ...createMemberDocuments('home', 'expiredMember', { accessExpiresAt: new Date('2020-01-01') }),
     ...createMemberDocuments('home', 'revokedMember', { status: 'revoked' }),
     ...createMemberDocuments('shop', 'stranger', { role: 'owner' }),
 };

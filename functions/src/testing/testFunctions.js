@@ -10,9 +10,20 @@ import { hashText } from '../hashText.js';
 export const { auth, firestore } = getEmulatorAdmin();
 export const functions = createFunctions({ auth, firestore, verifyReceipt: verifyDevReceipt });
 
+/** The emulator ends a transaction that loses a conflict with an error text that the Admin SDK does not retry. */
+function isClosedTransactionError(error) {
+    return error.message.includes('Transaction is invalid or closed');
+}
+
 /** Returns `{ callFunction(name, data) }` for the caller whose `request.auth` is `requestAuth`. */
 export function createCaller(requestAuth, callables = functions) {
-    return { requestAuth, callFunction: (name, data) => callables[name].run({ auth: requestAuth, data }) };
+    function callFunction(name, data) {
+        return callables[name]
+            .run({ auth: requestAuth, data })
+            .catch((error) => (isClosedTransactionError(error) ? callFunction(name, data) : Promise.reject(error)));
+    }
+
+    return { requestAuth, callFunction };
 }
 
 export function signIn(userId, { ageSeconds = 0 } = {}) {
@@ -67,15 +78,9 @@ export async function addHub(
     const secret = randomUUID();
     const isGateway = kind === 'gateway';
     const secretHash = isGateway ? hashText(secret) : undefined;
-    await owner.callFunction('registerHub', {
-        networkId,
-        hubId,
-        kind,
-        siteName,
-        secretHash,
-        publicKey: createPublicKey(),
-    });
-    const caller = isGateway ? createCaller({ uid: `hub:${hubId}`, token: { networkId, hubId } }) : owner;
+    const publicKey = createPublicKey();
+    await owner.callFunction('registerHub', { networkId, hubId, kind, siteName, secretHash, publicKey });
+    const caller = isGateway ? createCaller({ uid: `hub:${hubId}`, token: { networkId, hubId, publicKey } }) : owner;
     return { hubId, secret, callFunction: (name, data) => caller.callFunction(name, { networkId, hubId, ...data }) };
 }
 
