@@ -5,6 +5,7 @@ import {
     addPhone,
     assertErrorCode,
     createOwnedNetwork,
+    firestore,
     listDocumentIds,
     readDocument,
 } from '../testing/testFunctions.js';
@@ -50,6 +51,17 @@ test("removeMember revokes the membership and deletes only that member's keys", 
 
     assert.equal((await readDocument(membershipPath)).status, 'revoked');
     assert.deepEqual(await listDocumentIds(`${networkPath}/clientKeys`), [ownerKey]);
+});
+
+test('removeMember revokes the membership and deletes the keys in one commit', async () => {
+    const { owner, member, networkId, networkPath, userId, membershipPath } = await createSharedNetwork();
+    await addPhone(member, networkId);
+
+    await owner.callFunction('removeMember', { networkId, userId });
+
+    const { updateTime: readTime } = await firestore.doc(membershipPath).get();
+    const readKeys = (transaction) => transaction.get(firestore.collection(`${networkPath}/clientKeys`));
+    assert.equal((await firestore.runTransaction(readKeys, { readOnly: true, readTime })).size, 0);
 });
 
 test("leaveNetwork revokes the caller's membership", async () => {

@@ -1,6 +1,6 @@
 import { IngleError } from '@ingle/domain/errors';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import { deleteMatchingDocuments, requireDocument } from '../documents.js';
+import { requireDocument } from '../documents.js';
 
 /** Returns the Firestore fields of a grant parsed by `grantSchema`. */
 export function serializeGrant(grant) {
@@ -28,22 +28,28 @@ export function activateMembership(transaction, networkReference, { userId, prof
 }
 
 /** Applies `changes` to an active membership other than the owner's. */
-export function updateMembership(networkReference, userId, changes) {
+export async function updateMembership(transaction, networkReference, userId, changes) {
     const reference = networkReference.collection('memberships').doc(userId);
-    return reference.firestore.runTransaction(async (transaction) => {
-        const { role, status } = await requireDocument(transaction, reference);
-        if (role === 'owner') {
-            throw new IngleError('OWNER_MEMBERSHIP_FIXED', `userId=${userId} owns ${networkReference.path}`);
-        }
-        if (status !== 'active') {
-            throw new IngleError('NOT_FOUND', `${reference.path} has status=${status}`);
-        }
-        transaction.update(reference, { ...changes, accessVersion: FieldValue.increment(1) });
-    });
+    const { role, status } = await requireDocument(transaction, reference);
+    if (role === 'owner') {
+        throw new IngleError('OWNER_MEMBERSHIP_FIXED', `userId=${userId} owns ${networkReference.path}`);
+    }
+    if (status !== 'active') {
+        throw new IngleError('NOT_FOUND', `${reference.path} has status=${status}`);
+    }
+    transaction.update(reference, { ...changes, accessVersion: FieldValue.increment(1) });
 }
 
-/** The membership stays as a tombstone, from which the member's phone learns to erase its cache. */
-export async function revokeMembership(networkReference, userId) {
-    await updateMembership(networkReference, userId, { status: 'revoked' });
-    await deleteMatchingDocuments(networkReference.collection('clientKeys').where('userId', '==', userId));
+/**
+ * The membership stays as a tombstone, from which the member's phone learns to erase its cache.
+ * The keys go in the same transaction, because a second call is refused and could not delete them.
+ */
+export function revokeMembership(networkReference, userId) {
+    return networkReference.firestore.runTransaction(async (transaction) => {
+        const clientKeys = await transaction.get(
+            networkReference.collection('clientKeys').where('userId', '==', userId),
+        );
+        await updateMembership(transaction, networkReference, userId, { status: 'revoked' });
+        clientKeys.forEach((clientKey) => transaction.delete(clientKey.ref));
+    });
 }

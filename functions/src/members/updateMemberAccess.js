@@ -7,7 +7,9 @@ import { serializeGrant, updateMembership } from './memberships.js';
 export const updateMemberAccess = {
     schema: z.object({ networkId: idSchema, userId: idSchema, grant: grantSchema }),
     authorize: requireOwner,
-    async handleRequest({ userId, grant }, { networkReference }) {
-        await updateMembership(networkReference, userId, serializeGrant(grant));
+    async handleRequest({ userId, grant }, { firestore, networkReference }) {
+        await firestore.runTransaction((transaction) =>
+            updateMembership(transaction, networkReference, userId, serializeGrant(grant)),
+        );
     },
 };
