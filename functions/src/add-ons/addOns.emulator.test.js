@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import { SCOPES } from '@ingle/domain/add-ons/scopes';
 import { installAddOn, loadDevCatalogue } from '../../../dev/add-ons/devCatalogue.js';
 import { startTestAddOn } from '../../../dev/add-ons/testAddOn.js';
@@ -13,6 +14,7 @@ import {
     listDocumentIds,
     readDocument,
 } from '../testing/testFunctions.js';
+import { DELIVERY_RATE_LIMIT } from './deliverAddOnPayload.js';
 
 const identity = { name: 'Alex', zoneId: 'hallway', online: true };
 const socket = {
@@ -34,7 +36,7 @@ async function startAddOn(context) {
 
 /** Returns a new network with a gateway, in which `addOn` is installed. */
 async function createHome({ id: addOnId }, grantedScopes = ['energy']) {
-    const network = await createOwnedNetwork();
+    const network = await createOwnedNetwork({ siteLimit: 2 });
     const hub = await addHub(network);
     await installAddOn(network, addOnId, grantedScopes);
     return {
@@ -47,10 +49,10 @@ async function createHome({ id: addOnId }, grantedScopes = ['energy']) {
     };
 }
 
-async function readNetworkAsJson({ networkPath }) {
+async function readNetworkDocuments({ networkPath }) {
     const collections = await firestore.doc(networkPath).listCollections();
     const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-    return JSON.stringify(snapshots.flatMap(({ docs }) => docs.map((document) => document.data())));
+    return snapshots.flatMap(({ docs }) => docs.map((document) => document.data()));
 }
 
 const findAlias = ({ resources }, category) => resources.find((resource) => resource.category === category).id;
@@ -103,6 +105,30 @@ test('stops sending a withdrawn scope at once, although the hub still offers it'
     );
 });
 
+test('stops sending a granted scope that the catalogue no longer requests', async (context) => {
+    const addOn = await startAddOn(context);
+    const home = await createHome(addOn, ['energy', 'security']);
+
+    await firestore.doc(`addOns/${addOn.id}`).update({ scopes: ['energy'] });
+    await home.deliverPayload();
+
+    assert.doesNotMatch(addOn.requests[0].body, /security|lock/);
+});
+
+test("refuses a gateway's 13th delivery in an hour, and still delivers for another site", async (context) => {
+    const addOn = await startAddOn(context);
+    const home = await createHome(addOn);
+    const otherHub = await addHub(home, { siteName: 'Shop' });
+    for (let index = 0; index < DELIVERY_RATE_LIMIT.maxAttemptCount; index += 1) {
+        await home.deliverPayload();
+    }
+
+    await assertErrorCode(home.deliverPayload(), 'ADD_ON_RATE_LIMITED');
+    await otherHub.callFunction('deliverAddOnPayload', { addOnId: addOn.id, homeData: { resources: [socket] } });
+
+    assert.equal(addOn.requests.length, DELIVERY_RATE_LIMIT.maxAttemptCount + 1);
+});
+
 test('maps the ids in a reply back, and drops its unlock command', async (context) => {
     const addOn = await startAddOn(context);
     addOn.createReply = (payload) => ({
@@ -144,13 +170,14 @@ test('refuses an oversized payload before sending it', async (context) => {
     assert.deepEqual(addOn.requests, []);
 });
 
-test('a delivery writes nothing to Firestore', async (context) => {
+test('a delivery writes nothing but its time to Firestore', async (context) => {
     const home = await createHome(await startAddOn(context));
-    const expectedJson = await readNetworkAsJson(home);
+    const previousDocuments = await readNetworkDocuments(home);
 
     await home.deliverPayload();
 
-    assert.equal(await readNetworkAsJson(home), expectedJson);
+    const isNew = (document) => !previousDocuments.some((previous) => isDeepStrictEqual(previous, document));
+    assert.deepEqual((await readNetworkDocuments(home)).filter(isNew).map(Object.keys), [['attemptTimes']]);
 });
 
 test('two add-ons in one network, and a reinstallation, share no id', async (context) => {
@@ -177,13 +204,18 @@ test('uninstalling stops delivery and erases the id mapping', async (context) =>
 
     await assertErrorCode(home.deliverPayload(), 'ADD_ON_NOT_INSTALLED');
     assert.deepEqual(addOn.requests, []);
-    assert.ok(!(await readNetworkAsJson(home)).includes(idKey));
+    assert.ok(!JSON.stringify(await readNetworkDocuments(home)).includes(idKey));
 });
 
-test('a built-in endpoint refuses an unsigned request', async () => {
-    const { url } = await readDocument('addOnEndpoints/energy-report');
+for (const addOnId of ['energy-report', 'anomaly-watch', 'routine-finder']) {
+    // The unsigned request has no timeout, and so also waits for the emulator to start the function.
+    test(`the endpoint of ${addOnId} answers only a signed request`, async () => {
+        const home = await createHome({ id: addOnId }, ['climate']);
+        const { url } = await readDocument(`addOnEndpoints/${addOnId}`);
 
-    const response = await fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: '{}' });
+        const unsignedResponse = await fetch(url, { method: 'POST', body: '{}' });
+        const { result } = await home.deliverPayload();
 
-    assert.equal(response.status, 401);
-});
+        assert.deepEqual([unsignedResponse.status, result], [401, { kind: 'noDevices' }]);
+    });
+}

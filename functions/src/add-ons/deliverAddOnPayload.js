@@ -2,19 +2,24 @@ import { indexByAlias } from '@ingle/domain/add-ons/idMapping';
 import { createPayload, homeDataSchema, MAX_PAYLOAD_BYTES } from '@ingle/domain/add-ons/payload';
 import { parseReply } from '@ingle/domain/add-ons/reply';
 import { isCommandGranted, listDataScopes } from '@ingle/domain/add-ons/scopes';
+import { HOUR_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { z } from 'zod';
 import { requireHub } from '../authorization.js';
 import { assertHubActive } from '../hubs/hubs.js';
+import { recordAttempt } from '../rateLimit.js';
 import { assertInstalled, assertListed } from './installations.js';
 import { postPayload } from './postPayload.js';
 import {
     getAddOnReference,
+    getDeliveryRateLimitReference,
     getEndpointReference,
     getIdMappingReference,
     getInstallationReference,
 } from './references.js';
+
+export const DELIVERY_RATE_LIMIT = { maxAttemptCount: 12, windowMs: HOUR_MS, errorCode: 'ADD_ON_RATE_LIMITED' };
 
 /** Reads the grant on every call, because the hub's replica may not have received a withdrawal yet. */
 async function readGrant({ hubId, addOnId }, { firestore, networkReference }) {
@@ -28,11 +33,13 @@ async function readGrant({ hubId, addOnId }, { firestore, networkReference }) {
     assertHubActive(hub);
     assertInstalled(installation);
     assertListed(addOn);
-    const { runtime, grantedScopes } = installation.data();
+    const runtime = installation.get('runtime');
     if (runtime !== 'cloud') {
         throw new IngleError('INVALID_REQUEST', `addOnId=${addOnId} has runtime=${runtime}, expected cloud`);
     }
     assertListed(endpoint);
+    // The app lists only the scopes that the catalogue requests now, so the owner could not withdraw any other.
+    const grantedScopes = installation.get('grantedScopes').filter((scope) => addOn.get('scopes').includes(scope));
     if (listDataScopes(grantedScopes).length === 0) {
         throw new IngleError('ADD_ON_SCOPE_DENIED', `addOnId=${addOnId} has no data scope`);
     }
@@ -57,8 +64,8 @@ function resolveReply(reply, payload, homeData, { idKey, grantedScopes }) {
 }
 
 /**
- * Sends a hub's data to a cloud add-on, and stores none of it. It throws only before anything is sent. Afterwards it
- * returns `payload`, for the hub's log, with either `{ result, commands }` or the add-on's `errorCode`.
+ * Sends a hub's data to a cloud add-on, and stores none of it. An IngleError means that nothing was sent.
+ * It returns `payload`, for the hub's log, with either `{ result, commands }` or the add-on's `errorCode`.
  */
 export const deliverAddOnPayload = {
     schema: z.object({ networkId: idSchema, hubId: idSchema, addOnId: idSchema, homeData: homeDataSchema }),
@@ -70,6 +77,7 @@ export const deliverAddOnPayload = {
         if (body.length > MAX_PAYLOAD_BYTES) {
             throw new IngleError('MESSAGE_TOO_LARGE', `byteCount=${body.length} exceeds ${MAX_PAYLOAD_BYTES}`);
         }
+        await recordAttempt(getDeliveryRateLimitReference(context.networkReference, params), DELIVERY_RATE_LIMIT);
         try {
             const reply = await postPayload(grant.endpoint, body);
             await assertGrantUnchanged(grant.installation);

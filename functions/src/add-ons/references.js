@@ -15,3 +15,8 @@ export function getInstallationReference(networkReference, addOnId) {
 export function getIdMappingReference(networkReference, addOnId) {
     return networkReference.collection('addOnIdMappings').doc(addOnId);
 }
+
+/** Server-only: the times of one hub's recent deliveries. It outlasts the installation, so reinstalling resets nothing. */
+export function getDeliveryRateLimitReference(networkReference, { hubId, addOnId }) {
+    return networkReference.collection('rateLimits').doc(`${hubId}.${addOnId}`);
+}

@@ -4,7 +4,7 @@ import { formatCode } from '@ingle/domain/codes';
 import { DAY_MS } from '@ingle/domain/durations';
 import { Timestamp } from 'firebase-admin/firestore';
 import { assertErrorCode, createOwnedNetwork, createUser, firestore, readDocument } from '../testing/testFunctions.js';
-import { ATTEMPT_WINDOW_MS, MAX_ATTEMPTS_PER_WINDOW } from './recordRedemptionAttempt.js';
+import { REDEMPTION_RATE_LIMIT } from './redeemInvite.js';
 
 const UNKNOWN_CODE = '000000000000';
 
@@ -150,7 +150,7 @@ test('an invite stays open when its own owner tries to redeem it', async () => {
 
 test('redeemInvite rejects even a valid code after 10 attempts in 15 minutes', async () => {
     const { code, guest } = await createInvitedGuest();
-    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPTS_PER_WINDOW; attemptIndex += 1) {
+    for (let attemptIndex = 0; attemptIndex < REDEMPTION_RATE_LIMIT.maxAttemptCount; attemptIndex += 1) {
         await assertErrorCode(guest.callFunction('redeemInvite', { code: UNKNOWN_CODE }), 'INVITE_UNKNOWN');
     }
 
@@ -159,7 +159,8 @@ test('redeemInvite rejects even a valid code after 10 attempts in 15 minutes', a
 
 test('the rate limit ignores attempts older than 15 minutes', async () => {
     const { code, guest } = await createInvitedGuest();
-    const attemptTimes = Array(MAX_ATTEMPTS_PER_WINDOW).fill(Timestamp.fromMillis(Date.now() - ATTEMPT_WINDOW_MS));
+    const { maxAttemptCount, windowMs } = REDEMPTION_RATE_LIMIT;
+    const attemptTimes = Array(maxAttemptCount).fill(Timestamp.fromMillis(Date.now() - windowMs));
     await firestore.doc(`users/${guest.userId}/rateLimits/redeemInvite`).set({ attemptTimes });
 
     await assert.doesNotReject(guest.callFunction('redeemInvite', { code }));

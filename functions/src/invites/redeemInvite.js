@@ -1,19 +1,27 @@
 import { inviteCodeSchema } from '@ingle/domain/codes';
 import { grantSchema } from '@ingle/domain/documents';
+import { MINUTE_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { z } from 'zod';
 import { requireProfile } from '../authorization.js';
-import { getInviteReference, getNetworkReference, requireDocument } from '../documents.js';
+import { getInviteReference, getNetworkReference, getUserReference, requireDocument } from '../documents.js';
 import { activateMembership } from '../members/memberships.js';
+import { recordAttempt } from '../rateLimit.js';
 import { assertInviteOpen, requireInvite } from './invites.js';
-import { recordRedemptionAttempt } from './recordRedemptionAttempt.js';
+
+export const REDEMPTION_RATE_LIMIT = {
+    maxAttemptCount: 10,
+    windowMs: 15 * MINUTE_MS,
+    errorCode: 'INVITE_RATE_LIMITED',
+};
 
 /** An open invite already counts against `memberLimit`, so redeeming it needs no limit check. */
 export const redeemInvite = {
     schema: z.object({ code: inviteCodeSchema }),
     authorize: requireProfile,
     async handleRequest({ code }, { firestore, userId, profile }) {
-        await recordRedemptionAttempt(firestore, userId);
+        const rateLimits = getUserReference(firestore, userId).collection('rateLimits');
+        await recordAttempt(rateLimits.doc('redeemInvite'), REDEMPTION_RATE_LIMIT);
         const inviteReference = getInviteReference(firestore, code);
         return firestore.runTransaction(async (transaction) => {
             const invite = await requireInvite(transaction, inviteReference);
