@@ -52,6 +52,17 @@ test('the editor accepts a decimal comma, and asks before saving a rule that run
     expect(isHeaterOn()).toBe(true);
 });
 
+test('dismissing an edited condition asks first', async () => {
+    const { home } = await createHomeWithRule();
+    await renderApp(home, home.getPath('rule/rule1/edit'));
+    await pressElement('button', /Below 18°/);
+    await pressElement('radio', 'Above');
+
+    await runInAct(() => fireEvent(screen.getByRole('button', { name: 'Done' }), 'accessibilityEscape'), 500);
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a rule that is switched off in the editor is saved without running', async () => {
     const { home, sensor, getStoredRule, isHeaterOn } = await createHomeWithRule();
     await renderApp(home, home.getPath('rule/rule1/edit'));

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
-
-const compareNames = (first, second) => first.name.localeCompare(second.name);
+import { compareNames } from '../../utils/compareNames';
 
 /**
  * Parses the scenes or rules in Firestore, whose security rules cannot check inside a list.
@@ -13,7 +12,7 @@ export function useValidDocuments(collection, schema) {
     return useMemo(() => {
         const results = storedDocuments
             .map((document) => ({ id: document.id, name: document.name, data: schema.safeParse(document).data }))
-            .sort(compareNames);
+            .sort((first, second) => compareNames(first.name, second.name));
         return {
             documents: results.filter(({ data }) => data).map(({ id, data }) => ({ ...data, id })),
             invalidDocuments: results.filter(({ data }) => !data).map(({ id, name }) => ({ id, name })),

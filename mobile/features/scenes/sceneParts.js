@@ -1,4 +1,5 @@
 import { convertErrorToCommandResult } from '@ingle/protocol/commandResults';
+import { compareNames } from '../../utils/compareNames';
 
 /** Joins the parts that hubs list for a partial grant, and keeps the scenes of which the member has every part. */
 export function mergeSceneParts(parts) {
@@ -8,7 +9,7 @@ export function mergeSceneParts(parts) {
     }
     return [...scenesById.values()]
         .filter(({ actions, actionCount }) => actions.length === actionCount)
-        .sort((first, second) => first.name.localeCompare(second.name));
+        .sort((first, second) => compareNames(first.name, second.name));
 }
 
 /** Sends each site its part of a scene, in parallel. Resolves to every action with its result, and never rejects. */

@@ -1,5 +1,6 @@
 import { clampNumber, roundToStep } from '@ingle/domain/numbers';
 import { useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Minus, Plus } from '../../../components/icons';
 import { InputField } from '../../../components/InputField';
@@ -7,6 +8,9 @@ import { Row } from '../../../components/Row';
 import { spacing } from '../../../constants/theme';
 import { formatNumber } from '../../../utils/formatNumber';
 import { parseNumber } from '../../../utils/parseNumber';
+
+// The decimal pad has no minus sign.
+const SIGNED_KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
 /** A number to type or step, in the unit of `scale`. `onChange` receives NaN while the text is not a number in range. */
 export function NumberField({ label, value, scale, onChange }) {
@@ -21,7 +25,9 @@ export function NumberField({ label, value, scale, onChange }) {
     }
 
     function addStep(delta) {
-        changeText(String(clampNumber(roundToStep((parseNumber(text) || 0) + delta, step), min, max)));
+        const number = clampNumber(roundToStep((parseNumber(text) || 0) + delta, step), min, max);
+        AccessibilityInfo.announceForAccessibility(`${number} ${unit}`);
+        changeText(String(number));
     }
 
     return (
@@ -29,8 +35,7 @@ export function NumberField({ label, value, scale, onChange }) {
             label={`${label} in ${unit}`}
             value={text}
             onChangeText={changeText}
-            // The decimal pad of iOS has no minus sign.
-            keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+            keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
             maxLength={12}
             selectTextOnFocus
             errorMessage={
