@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ruleSchema } from './ruleSchema.js';
+import { EVERY_DAY } from './schedule.js';
 import {
     createRule,
     createSchedule,
     createSwitchAction,
-    EVERY_DAY,
     HAS_MOTION,
     IS_COLD,
     IS_PRESSED,

@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import {
-    createSchedule,
-    EVERY_DAY,
-    HAS_MOTION,
-    IS_COLD,
-    IS_EMPTY_FOR_10_MIN,
-} from '@ingle/domain/rules/testing/ruleBuilders';
+import { EVERY_DAY } from '@ingle/domain/rules/schedule';
+import { createSchedule, HAS_MOTION, IS_COLD, IS_EMPTY_FOR_10_MIN } from '@ingle/domain/rules/testing/ruleBuilders';
 import { parseTestTime, startRulesHome } from './testing/rulesHome.js';
 
 describe('comparisons', () => {

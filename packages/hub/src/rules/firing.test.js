@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import {
-    EVERY_DAY,
-    HAS_MOTION,
-    IS_COLD,
-    IS_EMPTY_FOR_10_MIN,
-    IS_PRESSED,
-} from '@ingle/domain/rules/testing/ruleBuilders';
+import { EVERY_DAY } from '@ingle/domain/rules/schedule';
+import { HAS_MOTION, IS_COLD, IS_EMPTY_FOR_10_MIN, IS_PRESSED } from '@ingle/domain/rules/testing/ruleBuilders';
 import { startRulesHome } from './testing/rulesHome.js';
 
 describe('arming', () => {

@@ -2,13 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { getRuleFingerprint } from '@ingle/domain/rules/ruleIdentity';
 import { ruleSchema } from '@ingle/domain/rules/ruleSchema';
-import {
-    createRule,
-    createSchedule,
-    createSwitchAction,
-    EVERY_DAY,
-    HAS_MOTION,
-} from '@ingle/domain/rules/testing/ruleBuilders';
+import { EVERY_DAY } from '@ingle/domain/rules/schedule';
+import { createRule, createSchedule, createSwitchAction, HAS_MOTION } from '@ingle/domain/rules/testing/ruleBuilders';
 import { startRulesHome } from './testing/rulesHome.js';
 
 describe('activation', () => {

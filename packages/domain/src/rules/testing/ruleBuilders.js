@@ -1,7 +1,5 @@
 import { EVERY_DAY } from '../schedule.js';
 
-export { EVERY_DAY };
-
 export const IS_COLD = { resourceId: 'room', capability: 'temperature', op: 'lt', value: 18 };
 export const HAS_MOTION = { resourceId: 'motion', capability: 'occupancy', op: 'eq', value: true };
 export const IS_EMPTY_FOR_10_MIN = { resourceId: 'motion', capability: 'occupancy', op: 'absentFor', value: 10 };
