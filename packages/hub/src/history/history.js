@@ -18,9 +18,11 @@ export function listSeries(resource) {
     );
 }
 
-function listNumericSeries(resource) {
+/** Returns the numeric series of a resource that can have a reading since `fromMs`. */
+function listNumericSeries(resource, fromMs) {
     const series = listSeries(resource).filter(
-        ({ capability, attribute }) => getAttributeDefinition(capability, attribute).type === 'number',
+        ({ capability, attribute }) =>
+            resource.changedAt[capability] >= fromMs && getAttributeDefinition(capability, attribute).type === 'number',
     );
     return hasCapability(resource, 'meter') ? [...series, { resourceId: resource.id, ...CONSUMPTION_SERIES }] : series;
 }
@@ -87,7 +89,7 @@ export function createHistory({ storage, registry, settings, clock }) {
         if (fromMs < toMs) {
             const aggregates = registry
                 .listResources()
-                .flatMap(listNumericSeries)
+                .flatMap((resource) => listNumericSeries(resource, fromMs))
                 .flatMap((series) =>
                     summarizeSeries(series, { fromMs, toMs, bucketMs: HOUR_MS }).map((hour) => ({
                         ...series,
