@@ -32,10 +32,10 @@ function listRows({ resources }) {
     );
 }
 
-/** Creates `directory` if needed, and returns `[{ date, byteCount }]` for its files, newest first. */
+/** Returns `[{ date, byteCount }]`, newest first. `directory` need not exist. */
 export async function listArchiveFiles(directory) {
-    await mkdir(directory, { recursive: true });
-    const fileNames = (await readdir(directory)).filter((fileName) => FILE_NAME_PATTERN.test(fileName));
+    const entryNames = existsSync(directory) ? await readdir(directory) : [];
+    const fileNames = entryNames.filter((fileName) => FILE_NAME_PATTERN.test(fileName));
     const dates = fileNames.map((fileName) => path.basename(fileName, '.csv')).sort();
     return Promise.all(
         dates.reverse().map(async (date) => ({ date, byteCount: (await stat(getFilePath(directory, date))).size })),
@@ -56,6 +56,7 @@ export async function writeArchiveFile(directory, date, payloads) {
         }
     }
 
+    await mkdir(directory, { recursive: true });
     await writeFile(temporaryPath, generateText(), { mode: PRIVATE_FILE_MODE, flush: true });
     await (rowCount > 0 ? rename(temporaryPath, getFilePath(directory, date)) : rm(temporaryPath));
 }

@@ -26,6 +26,8 @@ export function createHistoryArchiveFeature(context, rootDirectory) {
     let cancelTimer;
     let isStopped = false;
     let errorCode = null;
+    // A day without changes has no file, so only this keeps it from being read again on every request.
+    let completedPass = null;
 
     const getCurrentInstallation = () => (isStopped ? undefined : getInstallation(context, HISTORY_ARCHIVE_ID));
     const getDirectory = ({ installationId }) => path.join(rootDirectory, installationId);
@@ -60,6 +62,9 @@ export function createHistoryArchiveFeature(context, rootDirectory) {
         }
         const today = getLocalTime(clock.getWallTimeMs(), settings.getTimeZone()).localDate;
         cancelTimer = clock.startWallTimer(getDayStartMs(addLocalDays(today, 1)), queueArchiving);
+        if (isDeepStrictEqual(completedPass, { installation, today })) {
+            return;
+        }
         const { listArchiveFiles, writeArchiveFile } = await importArchiveFiles();
         const files = await listArchiveFiles(getDirectory(installation));
         for (let dayOffset = -COMPLETE_DAY_COUNT; dayOffset < 0; dayOffset += 1) {
@@ -68,6 +73,7 @@ export function createHistoryArchiveFeature(context, rootDirectory) {
                 await writeArchiveFile(getDirectory(installation), date, generatePayloads(installation, date));
             }
         }
+        completedPass = { installation, today };
         errorCode = null;
     }
 
@@ -79,7 +85,7 @@ export function createHistoryArchiveFeature(context, rootDirectory) {
         return installation;
     }
 
-    /** Archives first, which also retries a failed write. */
+    /** Waits for the days that are being written, and retries a failed write. */
     async function listFiles() {
         await queueArchiving();
         const directory = getDirectory(requireInstallation());

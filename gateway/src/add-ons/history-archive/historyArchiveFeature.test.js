@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { getAlias } from '@ingle/domain/add-ons/idMapping';
@@ -106,4 +106,23 @@ test('reports a failed write, and writes the day once it can', async (context) =
 
     const { files, errorCode } = await home.listFiles();
     assert.deepEqual([files.length, errorCode], [1, null]);
+});
+
+test('reports a directory that it cannot create as a failed write', async (context) => {
+    const home = await startHome(context);
+    await rm(home.getAddOnPath('history-archive'), { recursive: true });
+    await writeFile(home.getAddOnPath('history-archive'), 'a file where the directory belongs');
+
+    await home.clock.advanceBy(2 * MINUTE_MS);
+
+    assert.deepEqual(await home.listFiles(), { files: [], errorCode: 'ARCHIVE_WRITE_FAILED' });
+});
+
+test('lists its files without reading the history again', async (context) => {
+    const home = await startHome(context);
+    const getReadings = context.mock.method(home.context.history, 'getReadings');
+
+    await home.listFiles();
+
+    assert.equal(getReadings.mock.callCount(), 0);
 });
