@@ -1,7 +1,7 @@
 import { installAddOn, loadDevCatalogue } from '../add-ons/devCatalogue.js';
 
 // Voice bridge is left to install by hand.
-const GRANTED_SCOPES_BY_ADD_ON_ID = {
+export const GRANTED_SCOPES_BY_ADD_ON_ID = {
     'energy-report': ['energy', 'climate', 'presence'],
     'anomaly-watch': ['energy', 'climate'],
     'routine-finder': ['lighting'],
