@@ -124,6 +124,15 @@ test('the editor offers no hysteresis for a schedule alone', async () => {
     expect(screen.queryByRole('radio', { name: 'Hysteresis' })).toBeNull();
 });
 
+test('saving a rule without an action says what is missing', async () => {
+    const { home, rule } = await createHomeWithRule();
+    await renderApp(home, home.getPath(getDraftSubpath({ conditions: rule.conditions })));
+
+    await pressElement('button', 'Save rule');
+
+    expect(screen.getByText('Not saved yet. Add an action, or turn on Notify me.')).toBeOnTheScreen();
+});
+
 test('a malformed draft parameter opens an empty editor', async () => {
     const { home } = await createHomeWithRule();
 

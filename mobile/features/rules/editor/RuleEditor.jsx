@@ -41,7 +41,8 @@ export function RuleEditor({ initialDraft, savedRule }) {
 
     const name = draft.name || suggestRuleName(draft, home);
     const warnings = describeWarnings(draft, { savedRule, otherRules }, home);
-    const [firstError] = Object.values(errors);
+    // The list of actions usually ends at or behind the footer, so its error is shown only there.
+    const footerError = errors.actions ?? Object.values(errors)[0];
 
     async function requestSave() {
         if (!(await form.trigger())) {
@@ -68,11 +69,11 @@ export function RuleEditor({ initialDraft, savedRule }) {
     );
     const footer = (
         <>
-            {firstError ? (
+            {footerError ? (
                 <InlineError
                     message={
                         form.submitError?.message ??
-                        `Not saved yet. ${firstError.message ?? 'Check its conditions and actions.'}`
+                        `Not saved yet. ${footerError.message ?? 'Check its conditions and actions.'}`
                     }
                 />
             ) : (
@@ -97,7 +98,6 @@ export function RuleEditor({ initialDraft, savedRule }) {
                 itemType={ACTION_ITEM_TYPE}
                 items={draft.actions}
                 hubId={home.resourceHubIds[0]}
-                errorMessage={errors.actions?.message}
                 onChange={(actions) => updateDraft({ actions })}
             />
             <MoreSection form={form} />
