@@ -9,7 +9,7 @@ import { COMFORT_SETPOINT_C, getScheduledSetpointC } from './house.js';
 const HOUR_SECONDS = 3600;
 const DURATION_SECONDS = 14 * 24 * HOUR_SECONDS;
 const MEASURED_FROM_SECONDS = DURATION_SECONDS / 2;
-const INITIAL_TEMPERATURE_C = 19;
+export const INITIAL_TEMPERATURE_C = 19;
 
 function getMaxStartsPerHour(switchEvents) {
     const startTimes = switchEvents.filter(({ on }) => on).map(({ elapsedSeconds }) => elapsedSeconds);
@@ -28,7 +28,7 @@ function getMaxStartsPerHour(switchEvents) {
  * Runs a house for 14 days and measures days 8 to 14. Before each step, `decideHeater(elapsedSeconds, readingC)`
  * returns whether the heater is on; `readingC` is undefined between the sensor's reports.
  */
-export async function runHouse(house, decideHeater) {
+export function runHouse(house, decideHeater) {
     const state = createThermalState(INITIAL_TEMPERATURE_C);
     const switchEvents = [];
     const totals = { squaredErrorSum: 0, errorCount: 0, onSeconds: 0 };
@@ -36,7 +36,7 @@ export async function runHouse(house, decideHeater) {
     for (let elapsedSeconds = 0; elapsedSeconds < DURATION_SECONDS; elapsedSeconds += STEP_SECONDS) {
         const isReportDue = elapsedSeconds >= nextReportSeconds;
         nextReportSeconds += isReportDue ? house.sensorPeriodMinutes * 60 : 0;
-        const on = await decideHeater(elapsedSeconds, isReportDue ? readSensorC(state) : undefined);
+        const on = decideHeater(elapsedSeconds, isReportDue ? readSensorC(state) : undefined);
         if (on !== (switchEvents.at(-1)?.on ?? false)) {
             switchEvents.push({ elapsedSeconds, on });
         }

@@ -25,7 +25,7 @@ for (const [name, ...checkValues] of [
     ['underfloor-program', '1.177', '164.7'],
 ]) {
     test(`the baseline gives the check values of ${name}`, async () => {
-        const { rmsErrorC, energyKwh } = await simulateGenericThermostat(await readReferenceHouse(name));
+        const { rmsErrorC, energyKwh } = simulateGenericThermostat(await readReferenceHouse(name));
 
         assert.deepEqual([rmsErrorC.toFixed(3), energyKwh.toFixed(1)], checkValues);
     });
@@ -43,10 +43,8 @@ test("prints one line per file, whose switch events give at most a third of the 
     );
     for (const { name, switchEvents } of results) {
         const house = await readReferenceHouse(name);
-        const [replay, baseline] = [
-            await replaySwitchEvents(house, switchEvents),
-            await simulateGenericThermostat(house),
-        ];
+        const replay = replaySwitchEvents(house, switchEvents);
+        const baseline = simulateGenericThermostat(house);
         assert.ok(replay.rmsErrorC <= baseline.rmsErrorC / 3);
         assert.ok(replay.energyKwh <= baseline.energyKwh * (1 + getEnergyAllowancePercent(house) / 100));
     }

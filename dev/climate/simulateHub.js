@@ -4,9 +4,8 @@ import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
 import { createMemoryStore } from '@ingle/hub/storage/memoryStore';
 import { createTestClock } from '@ingle/hub/testing/testClock';
 import { startTestHub } from '@ingle/hub/testing/testHub';
-import { createBatchingStore } from '../demo/batchingStore.js';
 import { COMFORT_SETPOINT_C, DAILY_PROGRAM } from './house.js';
-import { runHouse } from './runHouse.js';
+import { INITIAL_TEMPERATURE_C, runHouse } from './runHouse.js';
 
 const MONDAY_MS = Date.parse('2027-01-04T00:00:00Z');
 const UNUSED_COOL_SETPOINT_C = 30;
@@ -38,22 +37,24 @@ export async function simulateHub(house) {
     const testHub = await startTestHub({
         features: STANDARD_FEATURES,
         clock,
-        store: createBatchingStore(createMemoryStore()),
+        // Nothing restarts the hub or reads its history, so its writes are discarded.
+        store: { ...createMemoryStore(), commit() {} },
     });
     const { registry, sessions } = testHub.context;
     const sensor = await testHub.addSimulatedDevice('roomSensor');
     const heater = await testHub.addSimulatedDevice('switch');
+    const reportTemperature = (value) =>
+        registry.applyReports([{ resourceId: sensor.id, capability: 'temperature', value }]);
+    reportTemperature(INITIAL_TEMPERATURE_C);
+    await setUpThermostat(testHub.owner, house, sensor, heater);
+    sessions.endAllSessions();
 
-    const result = await runHouse(house, async (elapsedSeconds, readingC) => {
+    const result = runHouse(house, (elapsedSeconds, readingC) => {
         const nowMs = MONDAY_MS + elapsedSeconds * SECOND_MS;
         clock.runTimersUntil(nowMs - 1);
         clock.skipTo(nowMs);
         if (readingC !== undefined) {
-            registry.applyReports([{ resourceId: sensor.id, capability: 'temperature', value: readingC }]);
-        }
-        if (elapsedSeconds === 0) {
-            await setUpThermostat(testHub.owner, house, sensor, heater);
-            sessions.endAllSessions();
+            reportTemperature(readingC);
         }
         clock.runTimersUntil(nowMs);
         return getValue(registry.getResource(heater.id), 'onOff');

@@ -10,5 +10,5 @@ test("a radiator that is oversized for its room stays within a third of the base
 
     const { rmsErrorC } = await simulateHub(house);
 
-    assert.ok(rmsErrorC <= (await simulateGenericThermostat(house)).rmsErrorC / 3);
+    assert.ok(rmsErrorC <= simulateGenericThermostat(house).rmsErrorC / 3);
 });

@@ -15,8 +15,6 @@ const UPDATE_INTERVAL_MS = 2 * MINUTE_MS;
 const TREND_LAG_MINUTES = 12;
 const SWING_LAG_MINUTES = 6 * 60;
 const MIN_DUTY = 0.02;
-// Asking for each start slightly early lets the start limit pace the cycles, which makes them short and even.
-const CYCLE_FRACTION = 0.96;
 
 export const INITIAL_CONTROLLER = {
     duty: 0,
@@ -87,7 +85,7 @@ export function modulateDuty(controller, duty, limits, nowMs) {
         };
     }
     const cycleMs = Math.max(
-        (CYCLE_FRACTION * START_WINDOW_MS) / limits.maxStartsPerHour,
+        START_WINDOW_MS / limits.maxStartsPerHour,
         limits.minOnMs / duty,
         limits.minOffMs / (1 - duty),
     );

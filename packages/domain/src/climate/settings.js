@@ -73,7 +73,9 @@ export function listLinkedIds(settings, settingNames = Object.keys(LINK_FILTERS)
 }
 
 export function listOutputIds(settings) {
-    return listLinkedIds(settings, Object.values(OUTPUT_SETTING_NAMES));
+    return Object.values(OUTPUT_SETTING_NAMES)
+        .map((name) => settings[name])
+        .filter(Boolean);
 }
 
 /** Returns a message in the user's words for each setting that keeps a virtual thermostat from working. */
