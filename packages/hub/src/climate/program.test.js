@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@ingle/domain/durations';
 import { createRule, createSchedule } from '@ingle/domain/rules/testing/ruleBuilders';
+import { createRulesFeature } from '../rules/rulesFeature.js';
 import { getTestTime, startDeviceThermostat } from './testing/climateHome.js';
 
 const RULE_CAUSE = { type: 'rule', id: 'rule1' };
 const VACATION = { startsAt: getTestTime('12:00'), endsAt: getTestTime('12:00', 2), preset: 'away' };
 
 async function startProgrammedThermostat(programFields) {
-    const fixture = await startDeviceThermostat();
+    const fixture = await startDeviceThermostat(undefined, {}, { extraFeatures: [createRulesFeature] });
     const { home, device, thermostat } = fixture;
     await thermostat.startProgram(programFields);
     const getWrittenC = () => device.getValue('thermostat.heatSetpointC');

@@ -1,8 +1,8 @@
 import { PROGRAM_TEMPLATES } from '@ingle/domain/climate/programEditing';
 import { OUTPUT_SETTING_NAMES } from '@ingle/domain/climate/settings';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@ingle/domain/durations';
-import { STANDARD_FEATURES } from '../../standardFeatures.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@ingle/domain/durations';
 import { startTestHub } from '../../testing/testHub.js';
+import { createClimateFeature } from '../climateFeature.js';
 import { getFieldReference } from '../fields.js';
 import { createFakeDevices } from './fakeDevices.js';
 
@@ -20,6 +20,15 @@ const HOME_ALL_DAY = PROGRAM_TEMPLATES.homeAllDay;
 /** Returns the instant of `HH:mm` on the test clock's first day, or `dayOffset` days later. */
 export function getTestTime(time, dayOffset = 0) {
     return Date.parse(`2027-01-11T${time}Z`) + dayOffset * DAY_MS;
+}
+
+/** Settling promises after every timer is slow, so after the first minute they settle once per 5 min. */
+async function advanceClock(clock, endMs) {
+    await clock.advanceTo(Math.min(endMs, clock.getWallTimeMs() + MINUTE_MS));
+    while (clock.getWallTimeMs() < endMs) {
+        clock.runTimersUntil(Math.min(endMs, clock.getWallTimeMs() + 5 * MINUTE_MS));
+        await clock.advanceBy(0);
+    }
 }
 
 /** Returns the operations on one thermostat that the tests share. They act as the owner. */
@@ -60,9 +69,12 @@ function createThermostatHandle(home, id) {
 }
 
 /** Starts a test hub with the climate feature and fake devices. */
-export async function startClimateHome(hubOptions) {
+export async function startClimateHome({ extraFeatures = [], ...hubOptions } = {}) {
     const fakes = createFakeDevices();
-    const home = await startTestHub({ features: [fakes.createFeature, ...STANDARD_FEATURES], ...hubOptions });
+    const home = await startTestHub({
+        features: [fakes.createFeature, createClimateFeature, ...extraFeatures],
+        ...hubOptions,
+    });
 
     return Object.assign(home, {
         addSensor: (celsius = 20) => fakes.addDevice('Sensor', { temperature: {} }, { 'temperature.celsius': celsius }),
@@ -73,7 +85,7 @@ export async function startClimateHome(hubOptions) {
         /** Advances the clock while every device that is not silent repeats its values, as real ones do. */
         async runUntil(endMs) {
             do {
-                await home.clock.advanceTo(Math.min(endMs, home.clock.getWallTimeMs() + HOUR_MS));
+                await advanceClock(home.clock, Math.min(endMs, home.clock.getWallTimeMs() + HOUR_MS));
                 fakes.reportAllDevices();
             } while (home.clock.getWallTimeMs() < endMs);
             await home.clock.advanceBy(0);
@@ -107,8 +119,8 @@ export async function startClimateHome(hubOptions) {
     });
 }
 
-export async function startDeviceThermostat(constraints, values) {
-    const home = await startClimateHome();
+export async function startDeviceThermostat(constraints, values, hubOptions) {
+    const home = await startClimateHome(hubOptions);
     return { home, ...(await home.addDeviceThermostat(constraints, values)) };
 }
 

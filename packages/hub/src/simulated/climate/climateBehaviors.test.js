@@ -3,12 +3,13 @@ import { test } from 'node:test';
 import { HOUR_MS } from '@ingle/domain/durations';
 import { getValue } from '@ingle/domain/resources';
 import { startClimateHome } from '../../climate/testing/climateHome.js';
+import { createSimulatedFeature } from '../simulatedFeature.js';
 import { VALVE_WAKE_DELAY_MS } from './climateBehaviors.js';
 
 const getRoomC = (home, { id }) => getValue(home.owner.getItem('resources', id), 'temperature');
 
 test('a simulated thermostat warms its home to the setpoint', async () => {
-    const home = await startClimateHome();
+    const home = await startClimateHome({ extraFeatures: [createSimulatedFeature] });
     const thermostat = await home.addSimulatedDevice('thermostat');
 
     await home.runFor(4 * HOUR_MS);
@@ -17,7 +18,7 @@ test('a simulated thermostat warms its home to the setpoint', async () => {
 });
 
 test('a sleeping valve applies only the last queued setpoint when it wakes', async () => {
-    const home = await startClimateHome();
+    const home = await startClimateHome({ extraFeatures: [createSimulatedFeature] });
     const valve = home.getThermostat((await home.addSimulatedDevice('radiatorValve')).id);
 
     await valve.sendCommand('heatSetpointC', 22);
@@ -29,7 +30,7 @@ test('a sleeping valve applies only the last queued setpoint when it wakes', asy
 });
 
 test('a valve warms its room only while the boiler relay is on', async () => {
-    const home = await startClimateHome();
+    const home = await startClimateHome({ extraFeatures: [createSimulatedFeature] });
     const relay = await home.addSimulatedDevice('boilerRelay');
     const valve = await home.addSimulatedDevice('radiatorValve');
 
@@ -42,7 +43,7 @@ test('a valve warms its room only while the boiler relay is on', async () => {
 });
 
 test('a heater relay warms only the sensors in its zone', async () => {
-    const home = await startClimateHome();
+    const home = await startClimateHome({ extraFeatures: [createSimulatedFeature] });
     const relay = await home.addSimulatedDevice('heaterRelay', { zoneId: 'study' });
     const studySensor = await home.addSimulatedDevice('heatedRoomSensor', { zoneId: 'study' });
     const hallSensor = await home.addSimulatedDevice('heatedRoomSensor', { zoneId: 'hall' });
