@@ -1,10 +1,14 @@
 // The entry point of the thread that bridgeThread.js starts. Any failure ends the thread.
+import path from 'node:path';
 import { parentPort, workerData } from 'node:worker_threads';
-import { createMatterBridge } from './matterBridge.js';
+import { createPrivateDirectory } from '@ingle/device-kit/host/privateFiles';
 
 function emitEvent(eventName, value) {
     parentPort.postMessage({ eventName, value });
 }
 
+// matter.js writes its keys with default permissions. It takes seconds to load, so unusable storage fails first.
+createPrivateDirectory(path.join(workerData.directory, workerData.nodeId));
+const { createMatterBridge } = await import('./matterBridge.js');
 const bridge = await createMatterBridge({ ...workerData, emitEvent });
 parentPort.on('message', async ({ method, argument }) => emitEvent(`${method}Result`, await bridge[method](argument)));

@@ -1,18 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getResourceAttribute } from '@ingle/domain/resources';
 import { Endpoint } from '@matter/main';
-import { BridgedDeviceBasicInformationServer } from '@matter/main/behaviors/bridged-device-basic-information';
 import { hasRemoteActor } from '@matter/main/protocol';
 import { encodeState, listBindings } from './bindings.js';
 import { findDeviceType } from './deviceTypes.js';
 
+/** Merges objects of `state[cluster][attribute]`. Later ones take precedence. */
+function mergeStates(states) {
+    const mergedState = {};
+    for (const [cluster, attributes] of states.flatMap((state) => Object.entries(state ?? {}))) {
+        mergedState[cluster] = { ...mergedState[cluster], ...attributes };
+    }
+    return mergedState;
+}
+
 /** Adds a de-identified resource to `aggregator`. `onCommand(action)` receives each change that a controller makes. */
 export async function addBridgedDevice(aggregator, resource, onCommand) {
-    const { label, clusters, createType } = findDeviceType(resource);
+    const { label, clusters, type, defaults } = findDeviceType(resource);
     const bindings = listBindings(resource, clusters);
     let publishedState = encodeState(resource, bindings);
-    const type = createType().with(BridgedDeviceBasicInformationServer.set({ nodeLabel: label }));
-    const endpoint = new Endpoint(type, { id: resource.id, ...publishedState });
+    const labelState = { bridgedDeviceBasicInformation: { nodeLabel: label } };
+    const endpoint = new Endpoint(type, { id: resource.id, ...mergeStates([labelState, defaults, publishedState]) });
     try {
         await aggregator.add(endpoint);
     } catch (error) {

@@ -1,4 +1,5 @@
 import { getResourceAttribute, hasCapability } from '@ingle/domain/resources';
+import { BridgedDeviceBasicInformationServer } from '@matter/main/behaviors/bridged-device-basic-information';
 import { ThermostatServer } from '@matter/main/behaviors/thermostat';
 import { Thermostat } from '@matter/main/clusters/thermostat';
 import { DimmableLightDevice } from '@matter/main/devices/dimmable-light';
@@ -9,6 +10,8 @@ import { encodeTemperature, listThermostatFeatures } from './bindings.js';
 
 const LIGHT_CATEGORIES = ['light', 'lamp'];
 const SWITCH_CATEGORIES = ['socket', 'switch', 'heater', 'fan'];
+
+const bridgedTypesByKey = new Map();
 
 /** `direction` is 'Heat' or 'Cool', as in Matter's attribute names. */
 function getSetpointLimits(resource, attribute, direction) {
@@ -23,35 +26,45 @@ function getSetpointLimits(resource, attribute, direction) {
     );
 }
 
-function createThermostatType(resource, features) {
+function getThermostatDefaults(resource, features) {
     const { CoolingAndHeating, CoolingOnly, HeatingOnly } = Thermostat.ControlSequenceOfOperation;
     const coolingSequence = features.includes('Heating') ? CoolingAndHeating : CoolingOnly;
-    const server = ThermostatServer.with(...features).set({
+    return {
         controlSequenceOfOperation: features.includes('Cooling') ? coolingSequence : HeatingOnly,
         systemMode: features.includes('Heating') ? Thermostat.SystemMode.Heat : Thermostat.SystemMode.Cool,
         // The hub keeps the two setpoints apart.
         ...(features.includes('AutoMode') && { minSetpointDeadBand: 0 }),
         ...getSetpointLimits(resource, 'heatSetpointC', 'Heat'),
         ...getSetpointLimits(resource, 'coolSetpointC', 'Cool'),
-    });
-    return ThermostatDevice.with(server);
+    };
 }
 
-/** Returns `{ label, clusters, createType() }` for a light, switch or thermostat, and undefined for anything else. */
+/** matter.js generates classes for each distinct type, which is slow, so equal devices share one. */
+function getBridgedType(key, createType) {
+    if (!bridgedTypesByKey.has(key)) {
+        bridgedTypesByKey.set(key, createType().with(BridgedDeviceBasicInformationServer));
+    }
+    return bridgedTypesByKey.get(key);
+}
+
+/** Returns `{ label, clusters, type, defaults? }` for a light, switch or thermostat, and undefined for anything else. */
 export function findDeviceType(resource) {
     const features = listThermostatFeatures(resource);
     if (features.length > 0) {
-        const createType = () => createThermostatType(resource, features);
-        return { label: 'Thermostat', clusters: ['thermostat'], createType };
+        const type = getBridgedType(features.join(), () => ThermostatDevice.with(ThermostatServer.with(...features)));
+        const defaults = { thermostat: getThermostatDefaults(resource, features) };
+        return { label: 'Thermostat', clusters: ['thermostat'], type, defaults };
     }
     if (!hasCapability(resource, 'onOff')) {
         return undefined;
     }
     if (LIGHT_CATEGORIES.includes(resource.category)) {
-        const createType = () => (hasCapability(resource, 'level') ? DimmableLightDevice : OnOffLightDevice);
-        return { label: 'Light', clusters: ['onOff', 'levelControl'], createType };
+        const type = hasCapability(resource, 'level')
+            ? getBridgedType('dimmableLight', () => DimmableLightDevice)
+            : getBridgedType('light', () => OnOffLightDevice);
+        return { label: 'Light', clusters: ['onOff', 'levelControl'], type };
     }
     return SWITCH_CATEGORIES.includes(resource.category)
-        ? { label: 'Switch', clusters: ['onOff'], createType: () => OnOffPlugInUnitDevice }
+        ? { label: 'Switch', clusters: ['onOff'], type: getBridgedType('switch', () => OnOffPlugInUnitDevice) }
         : undefined;
 }
