@@ -2,28 +2,19 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { verifyDevReceipt } from '../../../dev/billing/devReceipts.js';
 import { getEmulatorAdmin } from '../../../dev/emulators/emulatorClients.js';
+import { retryClosedTransactions } from '../../../dev/functions/retryClosedTransactions.js';
 import { createFunctions } from '../createFunctions.js';
 import { hashText } from '../hashText.js';
 
 // The callables run in the test's process, on the Auth and Firestore emulators, so a test chooses the caller's token.
 
 export const { auth, firestore } = getEmulatorAdmin();
+retryClosedTransactions(firestore);
 export const functions = createFunctions({ auth, firestore, verifyReceipt: verifyDevReceipt });
-
-/** The emulator ends a transaction that loses a conflict with an error text that the Admin SDK does not retry. */
-function isClosedTransactionError(error) {
-    return error.message.includes('Transaction is invalid or closed');
-}
 
 /** Returns `{ callFunction(name, data) }` for the caller whose `request.auth` is `requestAuth`. */
 export function createCaller(requestAuth, callables = functions) {
-    function callFunction(name, data) {
-        return callables[name]
-            .run({ auth: requestAuth, data })
-            .catch((error) => (isClosedTransactionError(error) ? callFunction(name, data) : Promise.reject(error)));
-    }
-
-    return { requestAuth, callFunction };
+    return { requestAuth, callFunction: (name, data) => callables[name].run({ auth: requestAuth, data }) };
 }
 
 export function signIn(userId, { ageSeconds = 0 } = {}) {
