@@ -1,13 +1,20 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getAddOnRecord, installAddOn, loadDevCatalogue } from '../../dev/add-ons/devCatalogue.js';
 import { startTestAddOn } from '../../dev/add-ons/testAddOn.js';
 import { getEmulatorAdmin } from '../../dev/emulators/emulatorClients.js';
 import { waitUntil } from '../../dev/gateway/waitUntil.js';
+import { addSite } from '../steps/siteSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
 
 const ALL_SIZES = { hasAllSizes: true };
+
+/** Puts a file where a gateway add-on's directory belongs, so that the add-on cannot start. */
+async function blockAddOnDirectory({ gateway }, addOnId) {
+    await mkdir(path.join(gateway.dataDirectory, 'add-ons'), { recursive: true });
+    await writeFile(path.join(gateway.dataDirectory, 'add-ons', addOnId), '');
+}
 
 function createSteps(page) {
     const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
@@ -100,20 +107,6 @@ test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) =>
     await app.navigateTo(home.getPath('add-on/history-archive'));
     await captureWhenShown('No days saved yet', 'archive-empty');
 
-    const bridgeDirectory = path.join(home.gateway.dataDirectory, 'add-ons/voice-bridge');
-    await writeFile(bridgeDirectory, 'a file where the storage directory belongs');
-    await installAddOn(home, 'voice-bridge', ['climate']);
-    await app.navigateTo(home.getPath('add-on/voice-bridge'));
-    await captureWhenShown('The bridge couldn’t start', 'voice-bridge-failed');
-    await rm(bridgeDirectory);
-    await home.owner.callFunction('updateAddOnScopes', {
-        networkId: home.networkId,
-        addOnId: 'voice-bridge',
-        grantedScopes: ['climate', 'lighting'],
-    });
-    await waitUntil(() => home.client.getItem('voiceBridges', home.hubId)?.devices);
-    await captureWhenShown('Pair your assistant', 'voice-bridge', { ...ALL_SIZES, isFullLength: true });
-
     const addOn = await startTestAddOn(getEmulatorAdmin().firestore);
     cleanupStack.add(addOn.dispose);
     addOn.createReply = ({ resources: [{ id }] }) => ({
@@ -139,6 +132,78 @@ test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) =>
     await installAddOn(home, 'anomaly-watch', ['energy']);
     await app.navigateTo(home.getPath('add-on/anomaly-watch'));
     await captureWhenShown('Nothing to show yet', 'offline');
+});
+
+// The real bridge multicasts, so it runs only in the network namespace of its own test.
+test('Voice bridge', async ({ createHome, app, page }) => {
+    const { captureWhenShown } = createSteps(page);
+    const home = await createHome({ hasVoiceBridgeStandIn: true });
+    await blockAddOnDirectory(home, 'voice-bridge');
+    const thermostat = await home.addDevice('thermostat', { name: 'Thermostat' });
+    const lamp = await home.addDevice('dimmer', { name: 'Reading lamp beside the big red armchair' });
+    const devices = [
+        { resourceId: lamp.id, name: 'Light 1' },
+        { resourceId: thermostat.id, name: 'Thermostat 2' },
+    ];
+    await loadDevCatalogue();
+    await installAddOn(home, 'voice-bridge', ['climate', 'lighting']);
+    await app.signIn(home.owner, home.getPath('add-on/voice-bridge'));
+
+    await captureWhenShown('Starting the bridge', 'voice-bridge-starting');
+    await home.sendRequest('setVoiceBridgeStatus', { state: 'failed' });
+    await captureWhenShown('The bridge couldn’t start', 'voice-bridge-failed');
+    const pairingCodes = { qr: 'MT:Y.K90AFN00KA0648G00', manual: '34970112332' };
+    await home.sendRequest('setVoiceBridgeStatus', { state: 'running', devices, pairingCodes });
+    await captureWhenShown('Pair your assistant', 'voice-bridge', { ...ALL_SIZES, isFullLength: true });
+    await home.sendRequest('setVoiceBridgeStatus', { state: 'running', devices, pairingCodes: null });
+    await captureWhenShown('Paired with your assistant', 'voice-bridge-paired');
+});
+
+test('add-ons at two sites, and their rare states', async ({ createHome, localNetwork, cleanupStack, app, page }) => {
+    const { pressButton, captureWhenShown } = createSteps(page);
+    const home = await createHome({ planTier: 'plus' });
+    await home.addDevice('socket', { name: 'TV socket' });
+    await addSite({ home, localNetwork, cleanupStack }, { siteName: 'Shop', switchName: 'Window sign' });
+    const addOn = await startTestAddOn(getEmulatorAdmin().firestore, { scopes: ['lighting'] });
+    cleanupStack.add(addOn.dispose);
+    addOn.createReply = ({ resources: [{ id: resourceId, category }] }) => ({
+        result:
+            category === 'socket'
+                ? { kind: 'anomalies', checkedResourceCount: 1, anomalies: [] }
+                : { kind: 'notes', notes: [{ title: 'On all night', text: 'Try a schedule.', resourceId }] },
+    });
+    await loadDevCatalogue();
+    await blockAddOnDirectory(home, 'history-archive');
+    await installAddOn(home, addOn.id, ['lighting']);
+    await installAddOn(home, 'history-archive', ['energy']);
+    await installAddOn(home, 'energy-report', []);
+
+    await app.signIn(home.owner, home.getPath('add-on', addOn.id));
+    await captureWhenShown('It compared the last 24 hours', 'no-anomalies');
+    await page.getByRole('radio', { name: 'Shop' }).click();
+    await captureWhenShown('Window sign', 'second-site');
+    addOn.createReply = () => ({ result: { kind: 'routines', routines: [] } });
+    await pressButton('Update now');
+    await captureWhenShown('When you do the same thing', 'no-routines');
+
+    await home.setFirebaseFault('refuse');
+    await home.sendRequest('runAddOn', { addOnId: addOn.id });
+    await home.sendRequest('runAddOn', { addOnId: addOn.id });
+    await app.navigateTo(home.getPath('add-on', addOn.id, 'log'));
+    await captureWhenShown(/2 attempts/, 'log-unconfirmed');
+    await pressButton(/2 attempts/);
+    await captureWhenShown('"version"', 'log-unconfirmed-payload');
+    await pressButton('Done');
+
+    for (const [subpath, text, name] of [
+        ['add-on/history-archive', 'couldn’t save', 'archive-failed'],
+        ['add-on/energy-report', 'so it gets no data', 'paused'],
+        ['add-on/missing', 'Add-on not found', 'not-found'],
+        ['add-ons', ': Couldn’t update', 'store-two-sites'],
+    ]) {
+        await app.navigateTo(home.getPath(subpath));
+        await captureWhenShown(text, name);
+    }
 });
 
 test('add-ons without a gateway', async ({ emptyHome: home, createAccount, createApp, app, page }) => {

@@ -1,5 +1,4 @@
 import { CHAT_CONTROL_ID, HISTORY_ARCHIVE_ID, VOICE_BRIDGE_ID } from '@ingle/domain/add-ons/catalogue';
-import { listDataScopes } from '@ingle/domain/add-ons/scopes';
 import { useNetwork } from '../../hooks/useNetwork';
 import { AddOnRoute } from './AddOnRoute';
 import { ArchiveScreen } from './archive/ArchiveScreen';
@@ -7,6 +6,7 @@ import { VoiceBridgeScreen } from './bridge/VoiceBridgeScreen';
 import { ChatScreen } from './chat/ChatScreen';
 import { ResultScreen } from './results/ResultScreen';
 import { AddOnDetails } from './store/AddOnDetails';
+import { isPaused } from './store/getAddOnStatus';
 
 const SCREENS_BY_ADD_ON_ID = {
     [HISTORY_ARCHIVE_ID]: ArchiveScreen,
@@ -16,7 +16,7 @@ const SCREENS_BY_ADD_ON_ID = {
 
 function AddOnContent({ addOn }) {
     const { network } = useNetwork();
-    const hasData = listDataScopes(addOn.installation?.grantedScopes ?? []).length > 0;
+    const hasData = addOn.installation && !isPaused(addOn);
     const hasHost = addOn.runtime !== 'gateway' || network.sites.length > 0;
     const OwnScreen = addOn.runtime === 'cloud' ? ResultScreen : SCREENS_BY_ADD_ON_ID[addOn.id];
 

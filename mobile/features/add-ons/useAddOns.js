@@ -25,10 +25,12 @@ function mergeAddOns(catalogueDocuments, installationDocuments) {
     );
     const installations = parseDocuments(installationSchema, installationDocuments);
     const unlisted = installations.filter(({ id }) => !listed.some((addOn) => addOn.id === id));
-    return [...listed, ...unlisted.map(createUnlistedAddOn)].map((addOn) => ({
-        ...addOn,
-        installation: installations.find(({ id }) => id === addOn.id),
-    }));
+    return [...listed, ...unlisted.map(createUnlistedAddOn)].map((addOn) => {
+        const installation = installations.find(({ id }) => id === addOn.id);
+        // An installation keeps the terms that the owner accepted, whatever the catalogue says now.
+        const { history, intervalHours } = installation ?? addOn;
+        return { ...addOn, history, intervalHours, installation };
+    });
 }
 
 /** Returns the catalogue. For the owner, an installed add-on has its `installation`. */

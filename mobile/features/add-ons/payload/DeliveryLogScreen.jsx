@@ -25,9 +25,23 @@ const FOOTNOTES_BY_RUNTIME = {
     gateway: 'Between these entries it also gets each change of these devices as it happens.',
 };
 
-function DeliveryRow({ delivery: { at, scopes, resourceCount, byteCount, errorCode }, onPress }) {
+const SENT_SHEET_TEXTS = {
+    title: 'Exactly what it got',
+    note: 'This is everything that was sent. The ids are random and belong to this add-on alone.',
+};
+const UNCONFIRMED_SHEET_TEXTS = {
+    title: 'What it may have got',
+    note: 'These are the readings of the latest attempt. If it arrived, it had this add-on’s own random ids.',
+};
+
+function DeliveryRow({ delivery: { at, scopes, resourceCount, byteCount, attemptCount, errorCode }, onPress }) {
     const nowMs = useNow();
-    const summary = `${describeScopes(scopes)}\n${joinDetails(formatCount(resourceCount, 'device'), formatByteCount(byteCount))}`;
+    const details = joinDetails(
+        formatCount(resourceCount, 'device'),
+        formatByteCount(byteCount),
+        attemptCount > 1 && formatCount(attemptCount, 'attempt'),
+    );
+    const summary = `${describeScopes(scopes)}\n${details}`;
     return (
         <ListRow
             icon={errorCode ? TriangleAlert : Check}
@@ -42,9 +56,10 @@ function DeliveryRow({ delivery: { at, scopes, resourceCount, byteCount, errorCo
 function DeliveryLog({ addOn }) {
     const site = useAddOnSite(addOn.id);
     const payloadSheet = useSheet();
-    const params = { deliveryId: payloadSheet.value };
+    const params = { deliveryId: payloadSheet.value?.id };
     const query = useHubQuery(site.hubId, 'getAddOnPayload', params, { enabled: payloadSheet.isOpen });
     const deliveries = site.record?.deliveries ?? [];
+    const isUnconfirmed = payloadSheet.value?.errorCode === 'ADD_ON_DELIVERY_UNCONFIRMED';
 
     return (
         <>
@@ -52,7 +67,7 @@ function DeliveryLog({ addOn }) {
                 header={<PageHeader title="What it was sent" subtitle={addOn.name} />}
                 isGrouped
                 data={deliveries}
-                renderItem={({ item }) => <DeliveryRow delivery={item} onPress={() => payloadSheet.open(item.id)} />}
+                renderItem={({ item }) => <DeliveryRow delivery={item} onPress={() => payloadSheet.open(item)} />}
                 ListHeaderComponent={
                     <>
                         <ConnectionBanner hubId={site.hubId} />
@@ -74,8 +89,7 @@ function DeliveryLog({ addOn }) {
             />
             <PayloadSheet
                 {...payloadSheet.sheetProps}
-                title="Exactly what it got"
-                note="This is everything that was sent. The ids are random and belong to this add-on alone."
+                {...(isUnconfirmed ? UNCONFIRMED_SHEET_TEXTS : SENT_SHEET_TEXTS)}
                 query={query}
             />
         </>

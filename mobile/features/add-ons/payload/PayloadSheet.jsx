@@ -21,7 +21,15 @@ import { listJsonLines } from './listJsonLines';
 const renderLine = ({ item }) => <JsonLine line={item} />;
 
 /** Shows a payload in full. `query` is `{ data, error, refetch }`, and `children` come above the payload. */
-export function PayloadSheet({ isOpen, onClose, title, note, query: { data: payload, error, refetch }, children }) {
+export function PayloadSheet({
+    isOpen,
+    onClose,
+    title,
+    note,
+    omissionLabel = 'Left out to stay within the size limit',
+    query: { data: payload, error, refetch },
+    children,
+}) {
     const { sharing } = useServices();
     const json = useMemo(() => JSON.stringify(payload), [payload]);
     const lines = useMemo(() => (payload ? listJsonLines(payload) : []), [payload]);
@@ -67,7 +75,7 @@ export function PayloadSheet({ isOpen, onClose, title, note, query: { data: payl
             <Note icon={Info}>{note}</Note>
             {payload?.omittedResourceCount > 0 && (
                 <Note icon={TriangleAlert} color={colors.statusWarning}>
-                    Left out to stay within the size limit: {formatCount(payload.omittedResourceCount, 'device')}.
+                    {omissionLabel}: {formatCount(payload.omittedResourceCount, 'device')}.
                 </Note>
             )}
             <Divider />

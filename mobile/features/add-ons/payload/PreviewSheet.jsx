@@ -25,6 +25,7 @@ export function PreviewSheet({ addOn, grantedScopes, isOpen, onClose }) {
             onClose={onClose}
             title="Exactly what it gets"
             note={getNote(addOn, grantedScopes)}
+            omissionLabel={addOn.runtime === 'cloud' ? undefined : 'It also gets more than this preview can show'}
             query={site.hubId ? query : { data: createPayload({ resources: [] }, { grantedScopes }) }}
         >
             <SitePicker target={site} />

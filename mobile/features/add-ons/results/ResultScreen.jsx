@@ -17,7 +17,7 @@ import { useAddOnSite } from '../useAddOnSite';
 import { WaitingState } from '../WaitingState';
 import { NoDevicesResult, ResultView } from './ResultView';
 
-/** The screen of any cloud add-on: the last result that the hub keeps for it. */
+/** The screen of any cloud add-on: the last result that the selected hub keeps for it. */
 export function ResultScreen({ addOn }) {
     const site = useAddOnSite(addOn.id);
     const { hubId, record, isOffline } = site;
@@ -28,6 +28,11 @@ export function ResultScreen({ addOn }) {
     const error = update.isRunning ? null : (update.error ?? (record?.errorCode && { code: record.errorCode }));
     const omittedCount = record?.deliveries.find(({ errorCode }) => !errorCode)?.omittedResourceCount;
     const age = record?.resultAt && `Updated ${formatAge(record.resultAt, nowMs)}`;
+
+    function selectHub(selectedHubId) {
+        update.clearError();
+        site.selectHub(selectedHubId);
+    }
 
     const header = (
         <AddOnHeader addOn={addOn} subtitle={update.isRunning ? 'Updating…' : age}>
@@ -45,7 +50,7 @@ export function ResultScreen({ addOn }) {
     return (
         <Screen header={header}>
             <ConnectionBanner hubId={hubId} />
-            <SitePicker target={site} />
+            <SitePicker target={{ ...site, selectHub }} />
             {Boolean(error) && (
                 <Banner
                     icon={TriangleAlert}

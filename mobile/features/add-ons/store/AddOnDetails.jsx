@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
-import { Router } from '../../../components/icons';
+import { Pause, Router } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { PageHeader } from '../../../components/PageHeader';
@@ -23,6 +23,7 @@ import { AddOnIcon } from '../AddOnIcon';
 import { AddOnRoute } from '../AddOnRoute';
 import { PreviewSheet } from '../payload/PreviewSheet';
 import { AboutSection } from './AboutSection';
+import { isPaused } from './getAddOnStatus';
 import { PrivacyBanner } from './PrivacyBanner';
 import { ScopeSheet } from './ScopeSheet';
 import { UninstallButton } from './UninstallButton';
@@ -81,6 +82,15 @@ export function AddOnDetails({ addOn }) {
                     actionLabel="Add a gateway"
                     onAction={() => router.push(getPath('add-device/gateway'))}
                     isActionBelow
+                />
+            )}
+            {isPaused(addOn) && (
+                <Banner
+                    icon={Pause}
+                    color={colors.statusInfo}
+                    isTinted
+                    title="Paused"
+                    message="It may see nothing, so it gets no data. Change its access to start it again."
                 />
             )}
             <SectionHeader

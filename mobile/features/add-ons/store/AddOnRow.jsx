@@ -1,30 +1,16 @@
-import { listDataScopes } from '@ingle/domain/add-ons/scopes';
 import { router } from 'expo-router';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { colors } from '../../../constants/theme';
+import { useHubItems } from '../../../hooks/useHubItems';
+import { useHubs } from '../../../hooks/useHubs';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { AddOnIcon } from '../AddOnIcon';
-import { summarizeResult } from '../results/summarizeResult';
-import { useAddOnSite } from '../useAddOnSite';
-
-/** Returns `{ text, isWarning }` for an installed add-on that has something to report, else undefined. */
-function getStatus({ installation }, record) {
-    if (!installation) {
-        return undefined;
-    }
-    if (listDataScopes(installation.grantedScopes).length === 0) {
-        return { text: 'Paused: it may see nothing' };
-    }
-    if (record?.errorCode) {
-        return { text: 'Couldn’t update', isWarning: true };
-    }
-    return record?.result ? summarizeResult(record.result) : undefined;
-}
+import { getAddOnStatus } from './getAddOnStatus';
 
 export function AddOnRow({ addOn }) {
     const { isOwner, getPath } = useNetwork();
-    const status = getStatus(addOn, useAddOnSite(addOn.id).record);
+    const status = getAddOnStatus(addOn, useHubItems('addOnRecords'), useHubs().gateways);
     return (
         <ListRow
             leading={<AddOnIcon addOn={addOn} size={48} />}
