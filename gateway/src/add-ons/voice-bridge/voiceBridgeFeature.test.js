@@ -142,11 +142,14 @@ testInNetworkNamespace(import.meta.filename, () => {
         await controller.close();
         const previousStatus = getStatus();
         await home.stop();
+        for (const fileName of ['matter.lock', 'matter.pid']) {
+            await writeFile(home.getAddOnPath(BRIDGE.id, installation.installationId, fileName), String(process.ppid));
+        }
         const sourceAddresses = await recordMdnsSources(context);
         const { store, dataDirectory, clock } = home;
         home = await startAddOnHub(context, { host: LOOPBACK_HOST, store, dataDirectory, clock });
 
-        await context.test('which keeps its pairing and its names across a restart', async () => {
+        await context.test('which keeps its pairing and names across a restart with a stale lock', async () => {
             await waitUntilRunning(home);
 
             assert.deepEqual(getStatus(), previousStatus);
