@@ -122,3 +122,20 @@ test('renames, moves and removes a device, naming the scene that uses it', async
     await expect(page.getByRole('heading', { name: 'Unassigned' })).toBeVisible();
     await expect.poll(() => home.getResource(lamp.id)).toBeUndefined();
 });
+
+test('an edited sheet asks before it closes, and keeps its text until then', async ({ emptyHome, app, page }) => {
+    await app.signIn(emptyHome.owner, emptyHome.getPath('zones/edit'));
+    const nameField = page.getByRole('textbox', { name: 'Zone name' });
+    const pressBackdrop = () => page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });
+    await page.getByRole('button', { name: 'Add a zone' }).click();
+    await nameField.fill('Galley');
+
+    await pressBackdrop();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await expect(nameField).toBeInViewport();
+    await expect(nameField).toHaveValue('Galley');
+
+    await pressBackdrop();
+    await page.getByRole('button', { name: 'Discard' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -43,6 +43,7 @@ test('the first device and the first gateway', async ({
     await pressButton(page, 'Continue');
     await captureScreen(page, 'add-device-gateway-address');
     await page.mouse.click(195, 60);
+    await pressButton(page, 'Discard');
 
     const gateway = await spawnUnpairedGateway(cleanupStack);
     await localNetwork.addGateway(gateway);

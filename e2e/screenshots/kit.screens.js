@@ -31,6 +31,7 @@ test('adding a kit device with no gateway', async ({ app, page, emptyHome, clean
     await captureWithText(page, /^Can’t reach the device/, 'unreachable');
 
     await pressButton(page, 'Back');
+    await pressButton(page, 'Discard');
     await pairKitDevice(page, thermostat);
     await page.getByRole('radio', { name: 'Living room' }).click();
     await captureWithText(page, 'Step 3 of 3', 'name-and-zone', { hasAllSizes: true });

@@ -1,11 +1,8 @@
 import { useState } from 'react';
-import { PageHeader } from '../../components/PageHeader';
-import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/SkeletonList';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { StepScreen } from '../../components/StepScreen';
 import { useHubs } from '../../hooks/useHubs';
 import { useNetwork } from '../../hooks/useNetwork';
-import { goBack } from '../../utils/navigation';
 import { useNewDeviceHub } from '../add-device/useNewDeviceHub';
 import { ConnectionBanner } from '../networks/ConnectionBanner';
 import { PlanLimitNotice } from '../plans/PlanLimitNotice';
@@ -32,22 +29,19 @@ export function KitPairingScreen() {
 
     const stepNumber = getStepNumber(address, pairing);
     const showPreviousStep = () => (stepNumber === 3 ? setPairing(null) : setAddress(null));
-    useAndroidBack(stepNumber > 1, showPreviousStep);
+
     // A device that was reset still has its slot, so the plan limit blocks only the last step for a new one.
     const pairingDisabledReason = isLimitReached ? editDisabledReason : target.disabledReason;
     const isKnownDevice = stepNumber === 3 && pairing.knownDevice !== null;
     // The list has its own banner for a denied permission.
     const hasDiscoveryList = stepNumber === 1 && !pairingDisabledReason;
 
-    const header = (
-        <PageHeader
+    return (
+        <StepScreen
             title="Add a kit device"
             subtitle={`Step ${stepNumber} of 3`}
-            onBack={stepNumber > 1 ? showPreviousStep : goBack}
-        />
-    );
-    return (
-        <Screen header={header}>
+            onPreviousStep={stepNumber > 1 ? showPreviousStep : undefined}
+        >
             {!hasDiscoveryList && <ConnectionBanner hubId={stepNumber === 3 ? pairing.hubId : target.hubId} />}
             {!isKnownDevice && <PlanLimitNotice limitName="devices" />}
             {stepNumber === 1 && isLoading && <SkeletonList rowCount={2} />}
@@ -66,6 +60,6 @@ export function KitPairingScreen() {
                     disabledReason={isKnownDevice ? pairingDisabledReason : target.disabledReason}
                 />
             )}
-        </Screen>
+        </StepScreen>
     );
 }
