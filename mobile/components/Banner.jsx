@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { Card } from './Card';
 import { Column } from './Column';
 import { ChevronRight, Info } from './icons';
@@ -18,6 +19,8 @@ export function Banner({
     onPress,
     style,
 }) {
+    const isTextLarge = useIsTextLarge();
+    const isStacked = isActionBelow || isTextLarge;
     const action = Boolean(actionLabel) && <TextLink label={actionLabel} onPress={onAction} />;
     const hasTwoLines = Boolean(title && message);
 
@@ -25,7 +28,7 @@ export function Banner({
         <Card
             tint={isTinted ? color : undefined}
             onPress={onPress}
-            style={[styles.banner, isActionBelow && styles.topAligned, style]}
+            style={[styles.banner, isStacked && styles.topAligned, style]}
         >
             <Icon size={sizes.icon} color={color} />
             <Column gap={spacing.hairline} isFlexible>
@@ -37,9 +40,9 @@ export function Banner({
                     {title || message}
                 </Text>
                 {hasTwoLines && <Text variant="caption">{message}</Text>}
-                {isActionBelow && action && <View style={styles.actionBelow}>{action}</View>}
+                {isStacked && action && <View style={styles.actionBelow}>{action}</View>}
             </Column>
-            {!isActionBelow && action}
+            {!isStacked && action}
             {onPress && <ChevronRight size={sizes.icon} color={colors.mutedText} />}
         </Card>
     );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../constants/theme';
+import { colors, MAX_HEADER_FONT_SCALE, sizes, spacing } from '../constants/theme';
 import { PressableScale } from './PressableScale';
 import { SlantedView } from './SlantedView';
 import { Text } from './Text';
@@ -13,6 +13,7 @@ export function HeaderTitle({ title, variant, icon: Icon, label, onPress }) {
             variant={variant}
             numberOfLines={isDisplay ? 1 : 2}
             adjustsFontSizeToFit={isDisplay}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.heading}
         >
             {title}

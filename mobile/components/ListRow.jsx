@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, sizes, spacing } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { IconCircle } from './IconCircle';
 import { ChevronRight } from './icons';
 import { PressableScale } from './PressableScale';
@@ -9,7 +10,7 @@ import { TextLink } from './TextLink';
 
 /**
  * `indicator` is drawn inside the row's touch target. `trailing` and the action are outside it, so that they can be
- * controls of their own.
+ * controls of their own. With large text the icon is omitted, and what does not fit moves below the title.
  */
 export function ListRow({
     icon: Icon,
@@ -32,17 +33,27 @@ export function ListRow({
     ...containerProps
 }) {
     const Container = onPress ? PressableScale : View;
+    const isTextLarge = useIsTextLarge();
+    const valueText = Boolean(value) && (
+        <Text
+            variant={subtitle && !onPress ? 'caption' : 'body'}
+            color={colors.mutedText}
+            style={!isTextLarge && styles.value}
+        >
+            {value}
+        </Text>
+    );
 
     return (
-        <Row style={style}>
+        <Row isWrapping={isTextLarge} style={[isTextLarge && styles.wrapping, style]}>
             <Container
                 accessible
-                style={[styles.content, isDisabled && styles.disabled]}
+                style={[styles.content, isTextLarge && styles.wideContent, isDisabled && styles.disabled]}
                 {...(onPress && { onPress, isDisabled })}
                 {...containerProps}
             >
                 {leading}
-                {Icon && (
+                {Icon && !isTextLarge && (
                     <View>
                         {isIconPlain ? (
                             <Icon size={sizes.icon} color={color} />
@@ -60,16 +71,9 @@ export function ListRow({
                             {subtitle}
                         </Text>
                     )}
+                    {isTextLarge && valueText}
                 </View>
-                {Boolean(value) && (
-                    <Text
-                        variant={subtitle && !onPress ? 'caption' : 'body'}
-                        color={colors.mutedText}
-                        style={styles.value}
-                    >
-                        {value}
-                    </Text>
-                )}
+                {!isTextLarge && valueText}
                 {indicator}
                 {hasChevron && <ChevronRight size={sizes.icon} color={colors.mutedText} />}
             </Container>
@@ -81,13 +85,17 @@ export function ListRow({
 
 const styles = StyleSheet.create({
     content: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: 0,
         minHeight: 48,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.gap,
         paddingVertical: spacing.gap,
     },
+    wrapping: { rowGap: 0, paddingVertical: spacing.small },
+    wideContent: { flexBasis: '60%' },
     texts: { flex: 1, gap: 1 },
     value: { maxWidth: '50%', textAlign: 'right' },
     disabled: { opacity: opacities.disabled },

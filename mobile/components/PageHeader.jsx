@@ -1,4 +1,4 @@
-import { spacing } from '../constants/theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../constants/theme';
 import { goBack } from '../utils/navigation';
 import { Column } from './Column';
 import { HeaderTitle } from './HeaderTitle';
@@ -26,7 +26,7 @@ export function PageHeader({ title, subtitle, isModal, onBack = goBack, titleLab
                     />
                 )}
                 {Boolean(subtitle) && (
-                    <Text variant="caption" numberOfLines={1}>
+                    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                         {subtitle}
                     </Text>
                 )}

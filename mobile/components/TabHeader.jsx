@@ -1,4 +1,4 @@
-import { spacing } from '../constants/theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../constants/theme';
 import { Column } from './Column';
 import { HeaderTitle } from './HeaderTitle';
 import { ChevronDown } from './icons';
@@ -13,7 +13,7 @@ export function TabHeader({ eyebrow, title, titleLabel, onTitlePress, children }
         <Row gap={spacing.small}>
             <Column gap={0} isFlexible>
                 {Boolean(eyebrow) && (
-                    <Text variant="caption" numberOfLines={1}>
+                    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                         {eyebrow}
                     </Text>
                 )}

@@ -90,6 +90,9 @@ export const sizes = {
     wideContentWidth: 1100,
 };
 
+// A header does not scroll, so at the full text size it would take a quarter of the screen.
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const durations = { pressMs: 100, stateChangeMs: 250, pulseMs: 900 };
 
 // Android selects a custom font's weight by family name, not by `fontWeight`.
