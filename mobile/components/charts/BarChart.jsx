@@ -49,6 +49,7 @@ export function BarChart({ label, bars, formatValue, color = colors.accentFill, 
     return (
         <ChartFrame
             label={label}
+            summary={bars.map((bar) => `${bar.label}: ${formatValue(bar.value)}`).join(', ')}
             height={height}
             valueTicks={getValueTicks(0, Math.max(0, ...bars.map(({ value }) => value)), MIN_TICK_STEP)}
             formatAxisValue={(value) => formatNumber(value, 2)}

@@ -44,7 +44,17 @@ function Readout({ title, lines, fraction, plot }) {
  * The axes, touch handling and read-out of a chart. Horizontal positions are fractions of the plot's width.
  * `renderPlot` receives the plot's edges and its `getX(fraction)` and `getY(value)`, and returns SVG elements.
  */
-export function ChartFrame({ label, height, valueTicks, formatAxisValue, xTicks, readout, onSelect, renderPlot }) {
+export function ChartFrame({
+    label,
+    summary,
+    height,
+    valueTicks,
+    formatAxisValue,
+    xTicks,
+    readout,
+    onSelect,
+    renderPlot,
+}) {
     const [width, handleLayout] = useElementWidth();
     const valueLabels = valueTicks.map((tick) => formatAxisValue(tick));
     const left = Math.max(...valueLabels.map((text) => text.length)) * LABEL_CHARACTER_WIDTH + spacing.gap;
@@ -68,7 +78,14 @@ export function ChartFrame({ label, height, valueTicks, formatAxisValue, xTicks,
 
     return (
         <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
-            <View accessible role="img" aria-label={label} onLayout={handleLayout} style={{ height }}>
+            <View
+                accessible
+                role="img"
+                aria-label={label}
+                accessibilityHint={summary}
+                onLayout={handleLayout}
+                style={{ height }}
+            >
                 {right > left && (
                     <Svg width={width} height={height}>
                         {valueTicks.map((tick) => (

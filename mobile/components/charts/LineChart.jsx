@@ -97,6 +97,7 @@ export function LineChart({
         <Column>
             <ChartFrame
                 label={label}
+                summary={`Between ${formatValue(minValue)} and ${formatValue(maxValue)}`}
                 height={height}
                 valueTicks={getValueTicks(minValue, maxValue, minTickStep)}
                 formatAxisValue={formatAxisValue}
