@@ -1,15 +1,15 @@
 import { RESOURCE_CATEGORIES } from '@ingle/domain/resources';
 import { useMemo } from 'react';
 import { useHubSelector } from '../../hooks/useHubSelector';
+import { compareNames } from '../../utils/compareNames';
 
 const CATEGORY_ORDER = ['thermostat', 'valve', ...RESOURCE_CATEGORIES];
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 /** Orders resources by category, controls before sensors, and then by name. */
 export function compareResources(first, second) {
     return (
         CATEGORY_ORDER.indexOf(first.category) - CATEGORY_ORDER.indexOf(second.category) ||
-        nameCollator.compare(first.name, second.name)
+        compareNames(first.name, second.name)
     );
 }
 

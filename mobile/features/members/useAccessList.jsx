@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { Note } from '../../components/Note';
 import { colors, spacing } from '../../constants/theme';
+import { compareNames } from '../../utils/compareNames';
 import { formatCount } from '../../utils/formatText';
 import { matchesSearch } from '../../utils/search';
 import { useZoneNames } from '../zones/useZoneNames';
@@ -31,8 +32,8 @@ export function useAccessList({ grant, initialGrant, home, isDisabled, onChange 
             .sort(
                 (first, second) =>
                     getRank(first) - getRank(second) ||
-                    first.zoneName.localeCompare(second.zoneName) ||
-                    first.name.localeCompare(second.name),
+                    compareNames(first.zoneName, second.zoneName) ||
+                    compareNames(first.name, second.name),
             );
     }
 
