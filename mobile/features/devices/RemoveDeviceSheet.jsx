@@ -38,8 +38,8 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
     });
 
     const radioInstruction = RADIO_APPEARANCES[kind]?.removalInstruction;
-    const isOfflineRadioDevice = Boolean(radioInstruction) && !resource.online;
-    const canForce = isOfflineRadioDevice || FORCIBLE_ERROR_CODES.includes(removal.error?.code);
+    const isPaired = Boolean(radioInstruction) || kind === 'native';
+    const canForce = (isPaired && !resource.online) || FORCIBLE_ERROR_CODES.includes(removal.error?.code);
     const siblingNames = deviceResources.filter(({ id }) => id !== resource.id).map(({ name }) => name);
 
     function cancelRemoval() {
@@ -71,7 +71,7 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
             {radioInstruction && !canForce && <Text>{radioInstruction}</Text>}
             <AutomationCleanupList scenes={scenes} rules={rules} />
             <InlineError message={removal.error && getErrorMessage(removal.error)} />
-            {radioInstruction && canForce && (
+            {isPaired && canForce && (
                 <Note>Ingle can forget it without its answer. Reset the device before you add it again.</Note>
             )}
         </Sheet>

@@ -24,7 +24,7 @@ import { getCategoryAppearance, getResourceAppearance } from './resourceAppearan
 const KIND_NAMES = {
     zigbee: 'Zigbee',
     zwave: 'Z-Wave',
-    native: 'Ingle device',
+    native: 'Kit device',
     simulated: 'Simulated',
     virtual: 'Made from your devices',
 };
