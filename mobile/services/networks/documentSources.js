@@ -26,7 +26,8 @@ export const SUMMARY_COLLECTION_NAMES = ['network', 'hubs', 'clientKeys'];
 
 /** Returns, for each collection name, the Firestore queries that the security rules allow `membership` to run. */
 export function getDocumentSources(membership) {
-    const { networkId, id: userId, accessMode, zoneIds } = membership;
+    const { networkId, id: userId, accessMode, zoneIds, accessExpiresAt } = membership;
+    const hasExpired = accessExpiresAt !== null && accessExpiresAt <= Date.now();
     const networkPath = `networks/${networkId}`;
     const createSource = (name, filters) => ({ collectionPath: `${networkPath}/${name}`, filters });
     const createZoneSource = (id) => ({ documentPath: `${networkPath}/zones/${id}`, documentId: id });
@@ -44,6 +45,7 @@ export function getDocumentSources(membership) {
         installations: restrictSource(isOwner, createSource('installations')),
         invites: restrictSource(isOwner, { collectionPath: 'invites', filters: { networkId, status: 'open' } }),
         addOns: [{ collectionPath: 'addOns' }],
+        ...(hasExpired && { zones: [], scenes: [], rules: [] }),
     };
 }
 

@@ -45,10 +45,16 @@ export async function loadNetworkSession(accountContext, initialMembership) {
         });
     }
 
+    function applyGrant() {
+        documents.applyGrant();
+        items.invalidate();
+        updateActivity();
+    }
+
     function checkTimedGrant() {
         const { accessExpiresAt, accessWindow } = store.getState().membership;
         if (accessExpiresAt || accessWindow) {
-            items.invalidate();
+            applyGrant();
         }
     }
 
@@ -147,10 +153,8 @@ export async function loadNetworkSession(accountContext, initialMembership) {
             const previous = store.getState().membership;
             store.setState({ membership });
             if (membership.accessVersion !== previous.accessVersion) {
-                documents.applyGrant();
-                items.invalidate();
+                applyGrant();
                 mirrors.runForEach((mirror) => mirror.link.hasSession() || mirror.dropUnfilterableItems());
-                updateActivity();
             }
         },
 

@@ -141,6 +141,18 @@ describe('a gateway', () => {
     });
 });
 
+test('drops the zones of a member whose access has expired', async () => {
+    const home = await createTestHome();
+    await runInAct(home.getSession().open);
+    await home.addZone('Hall');
+    await home.updateMembership({ role: 'member', accessExpiresAt: Date.now() + MINUTE_MS });
+    expect(getDocuments(home).zones).toHaveLength(1);
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(getDocuments(home).zones).toEqual([]);
+});
+
 describe('the embedded hub', () => {
     test('keeps its devices and their state across a restart with no internet', async () => {
         const home = await createTestHome();
