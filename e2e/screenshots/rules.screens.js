@@ -1,8 +1,8 @@
 import { createRule, createSchedule, createSwitchAction } from '@ingle/domain/rules/testing/ruleBuilders';
+import { pressButton } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
-const pressButton = (scope, name) => scope.getByRole('button', { name }).click();
 const selectRadio = (scope, name) => scope.getByRole('radio', { name, exact: true }).click();
 const getSheet = (page) => page.getByRole('dialog').last();
 const dismissSheet = (page) =>
@@ -33,13 +33,13 @@ test('rule list and detail', async ({ demoHome, app, page, localNetwork }) => {
 
     await pressButton(page, 'New rule');
     await captureSheet(page, 'rules-new');
-    await pressButton(getSheet(page), 'Light that follows motion');
+    await pressButton(getSheet(page), /Light that follows motion/);
     await captureSheet(page, 'rules-idea');
 
     await app.navigateTo(demoHome.getPath('rule/fanOff'));
     await expect(page.getByText('With these settings')).toBeVisible();
     await captureScreen(page, 'rules-detail', { hasAllSizes: true });
-    await pressButton(page, 'Ran, 1 action failed');
+    await pressButton(page, /Ran, 1 action failed/);
     await captureSheet(page, 'rules-log-entry');
 
     await app.navigateTo(demoHome.getPath('rule/hallAtDusk'));
@@ -74,17 +74,17 @@ test('rule editor', async ({ demoHome, app, page }) => {
         Close: 'discard',
     };
     for (const [buttonName, sheetName] of Object.entries(sheetNamesByButton)) {
-        await pressButton(page, buttonName);
+        await pressButton(page, new RegExp(buttonName));
         await captureSheet(page, `rules-editor-${sheetName}`);
         await dismissSheet(page);
     }
 
     await app.navigateTo(demoHome.getPath('rule/warmBathroom/edit'));
-    await pressButton(page, 'Weekdays at 06:30');
+    await pressButton(page, /Weekdays at 06:30/);
     await captureSheet(page, 'rules-editor-schedule', { hasAllSizes: true });
     await selectRadio(page, 'Sunset');
     await pressButton(page, 'Decrease Offset');
-    await pressButton(page, 'Repeats');
+    await pressButton(page, /Repeats/);
     await captureSheet(page, 'rules-editor-sunset');
 
     await app.navigateTo(demoHome.getPath('rule/new'));
@@ -92,10 +92,10 @@ test('rule editor', async ({ demoHome, app, page }) => {
     await captureScreen(page, 'rules-editor-empty');
     await pressButton(page, 'Save rule');
     await captureScreen(page, 'rules-editor-errors');
-    await pressButton(page, 'Add condition');
+    await pressButton(page, /Add condition/);
     await captureSheet(page, 'rules-editor-picker');
     await page.getByRole('textbox', { name: 'Search devices' }).fill('kitchen sensor');
-    await pressButton(getSheet(page), 'Kitchen sensor');
+    await pressButton(getSheet(page), /Kitchen sensor/);
     await page.getByRole('textbox', { name: 'Temperature' }).fill('28,5');
     await captureSheet(page, 'rules-editor-condition-temperature', { hasAllSizes: true });
     await pressButton(page, 'Done');
@@ -119,10 +119,10 @@ test('no rules or scenes yet', async ({ home, app, page }) => {
     await captureScreen(page, 'scenes-empty');
 
     await app.navigateTo(home.getPath('rule/new'));
-    await pressButton(page, 'Add a schedule');
+    await pressButton(page, /Add a schedule/);
     await selectRadio(page, 'Sunrise');
     await captureSheet(page, 'rules-editor-no-location');
-    await pressButton(page, 'Location');
+    await pressButton(page, /Location/);
     await captureSheet(page, 'rules-location');
 
     await app.navigateTo(home.getPath('rule/deleted'));
@@ -160,7 +160,7 @@ test('rule states', async ({ home, app, page, createAccount, createApp }) => {
 
     await app.navigateTo(home.getPath('resources', lamp.id));
     await pressButton(page, 'Device options');
-    await pressButton(page, 'Remove device');
+    await pressButton(page, /Remove device/);
     await captureSheet(page, 'rules-device-removal');
 });
 
@@ -182,16 +182,16 @@ test('scenes', async ({ demoHome, app, page }) => {
     await expect(page.getByRole('heading', { name: 'Edit scene' })).toBeVisible();
     await captureScreen(page, 'scenes-editor', { hasAllSizes: true });
 
-    await pressButton(page, 'Ceiling light');
+    await pressButton(page, /Ceiling light/);
     await captureSheet(page, 'scenes-action-level');
     await selectRadio(page, 'Colour');
     await captureSheet(page, 'scenes-action-colour');
-    await dismissSheet(page);
-    await pressButton(page, 'Use the current state');
+    await pressButton(page, 'Done');
+    await pressButton(page, /Use the current state/);
     await page.getByRole('checkbox', { name: 'Ceiling light' }).click();
     await captureSheet(page, 'scenes-current-state');
 
     await app.navigateTo(demoHome.getPath('scene/leaving'));
-    await pressButton(page, 'Set to Away');
+    await pressButton(page, /Set to Away/);
     await captureSheet(page, 'scenes-action-thermostat');
 });
