@@ -41,6 +41,14 @@ test('unlocks through the accessibility action of the slide control', async () =
     expect(getState().lock.locked).toBe(false);
 });
 
+test('unlocks on a double tap in VoiceOver', async () => {
+    const { getState } = await renderDevice('lock');
+
+    await runInAct(() => fireEvent(screen.getByLabelText('Slide to unlock'), 'accessibilityTap'));
+
+    expect(getState().lock.locked).toBe(false);
+});
+
 test('shows a shade of white as selected after a colour', async () => {
     await renderDevice('colourLight');
     await pressControl('radio', 'Lavender');

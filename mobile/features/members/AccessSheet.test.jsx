@@ -36,3 +36,9 @@ test('returning from another access mode restores the chosen devices', async () 
 
     expect(onSave).toHaveBeenCalledWith(savedGrant);
 });
+
+test('the level control does not grow, which in Yoga would leave the device name no width', async () => {
+    await renderAccessSheet();
+
+    expect(screen.getByRole('radio', { name: 'Control' })).not.toHaveStyle({ flexGrow: 1 });
+});
