@@ -22,7 +22,6 @@ export function InputField({
     trailing,
     autoFocus,
     ref,
-    onFocus,
     onBlur,
     style,
     ...inputProps
@@ -44,11 +43,6 @@ export function InputField({
             inputRef.current.focus();
         }
     }, [shouldFocusInSheet]);
-
-    function handleFocus(event) {
-        setIsFocused(true);
-        onFocus?.(event);
-    }
 
     function handleBlur(event) {
         setIsFocused(false);
@@ -78,7 +72,7 @@ export function InputField({
                     keyboardAppearance="dark"
                     maxFontSizeMultiplier={2}
                     secureTextEntry={isPassword && !isRevealed}
-                    onFocus={handleFocus}
+                    onFocus={() => setIsFocused(true)}
                     onBlur={handleBlur}
                     style={styles.input}
                     {...(isPassword && PASSWORD_PROPS)}

@@ -1,12 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import { ScreenFrame } from './ScreenFrame';
 
-export function Screen({ isScrollable = true, style, children, ...frameProps }) {
+export function Screen({ style, children, ...frameProps }) {
     function renderContent(contentStyle) {
-        if (!isScrollable) {
-            return <View style={[contentStyle, styles.content, styles.fixedContent, style]}>{children}</View>;
-        }
         return (
             <ScrollView
                 tabIndex={0}
@@ -23,5 +20,4 @@ export function Screen({ isScrollable = true, style, children, ...frameProps }) 
 
 const styles = StyleSheet.create({
     content: { gap: spacing.gap },
-    fixedContent: { flexBasis: 0 },
 });

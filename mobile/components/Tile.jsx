@@ -33,7 +33,6 @@ export function Tile({
     onIconPress,
     iconLabel,
     iconProps,
-    testID,
     style,
     ...cardProps
 }) {
@@ -49,7 +48,7 @@ export function Tile({
     );
 
     return (
-        <View testID={testID} style={[styles.tile, style]}>
+        <View style={[styles.tile, style]}>
             <Card
                 aria-label={`${title}, ${status}`}
                 aria-busy={Boolean(isPending)}

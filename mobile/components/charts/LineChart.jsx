@@ -11,6 +11,7 @@ import { findPointAt } from './linePaths';
 import { LineSeries } from './LineSeries';
 
 const BAND_OPACITY = 0.2;
+const MIN_TICK_STEP = 1;
 
 /** Series of `{ timeMs, value }`, oldest first, over shaded `bands`. A null value is a gap in the line. */
 export function LineChart({
@@ -22,7 +23,6 @@ export function LineChart({
     bands = [],
     formatValue,
     formatAxisValue = formatValue,
-    minTickStep = 1,
     height = 176,
 }) {
     const [selectedFraction, setSelectedFraction] = useState(null);
@@ -99,7 +99,7 @@ export function LineChart({
                 label={label}
                 summary={`Between ${formatValue(minValue)} and ${formatValue(maxValue)}`}
                 height={height}
-                valueTicks={getValueTicks(minValue, maxValue, minTickStep)}
+                valueTicks={getValueTicks(minValue, maxValue, MIN_TICK_STEP)}
                 formatAxisValue={formatAxisValue}
                 xTicks={getTimeTicks(startMs, endMs, timeZone).map((tick) => ({
                     ...tick,
