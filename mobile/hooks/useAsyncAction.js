@@ -5,7 +5,7 @@ import { playHaptic } from '../utils/haptics';
 export function useAsyncAction(action) {
     const [status, setStatus] = useState({ isRunning: false, error: null });
 
-    async function run(...args) {
+    async function runAction(...args) {
         setStatus({ isRunning: true, error: null });
         try {
             await action(...args);
@@ -20,5 +20,5 @@ export function useAsyncAction(action) {
 
     const clearError = () => setStatus((currentStatus) => ({ ...currentStatus, error: null }));
 
-    return { ...status, run, clearError };
+    return { ...status, run: runAction, clearError };
 }

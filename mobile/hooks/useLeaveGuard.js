@@ -21,10 +21,10 @@ export function useLeaveGuard(isDirty) {
         }
     });
 
-    function leave(navigate = goBack) {
+    function leaveScreen(navigate = goBack) {
         isLeavingRef.current = true;
         navigate();
     }
 
-    return { sheetProps: sheet.sheetProps, discardChanges: () => navigation.dispatch(sheet.value), leave };
+    return { sheetProps: sheet.sheetProps, discardChanges: () => navigation.dispatch(sheet.value), leave: leaveScreen };
 }

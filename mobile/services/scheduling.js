@@ -32,7 +32,7 @@ export function createThrottle(callback, intervalMs) {
     let timer = null;
     let isPending = false;
 
-    function schedule() {
+    function scheduleCall() {
         isPending = timer !== null;
         if (!isPending) {
             timer = setTimeout(endInterval, intervalMs);
@@ -43,16 +43,16 @@ export function createThrottle(callback, intervalMs) {
     function endInterval() {
         timer = null;
         if (isPending) {
-            schedule();
+            scheduleCall();
         }
     }
 
-    function cancel() {
+    function cancelCall() {
         clearTimeout(timer);
         timer = null;
     }
 
-    return { schedule, cancel };
+    return { schedule: scheduleCall, cancel: cancelCall };
 }
 
 /**
@@ -100,16 +100,16 @@ export function createRetryingTask(runAttempt, { maxDelayMs, onFailure } = {}) {
 /** Returns `retain()`, which returns `release()`. `onChange(isRetained)` follows the first retain and last release. */
 export function createReferenceCounter(onChange) {
     const references = new Set();
-    return function retain() {
-        function release() {
-            if (references.delete(release) && references.size === 0) {
+    return function retainReference() {
+        function releaseReference() {
+            if (references.delete(releaseReference) && references.size === 0) {
                 onChange(false);
             }
         }
-        if (references.add(release).size === 1) {
+        if (references.add(releaseReference).size === 1) {
             onChange(true);
         }
-        return release;
+        return releaseReference;
     };
 }
 

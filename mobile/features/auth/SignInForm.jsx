@@ -42,7 +42,7 @@ export function SignInForm({ mode, onModeChange }) {
     const isSignUp = mode === 'signUp';
     const { account: openAccount } = sessionManager.store.getState();
 
-    async function authenticate(values) {
+    async function authenticateUser(values) {
         await (isSignUp ? sessionManager.signUp(values) : sessionManager.signIn(values));
         // Renewing the open account's sign-in opens no new account, so the root navigator does not redirect.
         if (openAccount?.userId === cloud.getUser().userId) {
@@ -60,7 +60,7 @@ export function SignInForm({ mode, onModeChange }) {
                 isDeveloper: false,
             },
             fieldNamesByErrorCode: FIELD_NAMES_BY_ERROR_CODE,
-            onSubmit: authenticate,
+            onSubmit: authenticateUser,
         });
     const { field: developerField } = useController({ control, name: 'isDeveloper' });
     const { label: modeLabel } = MODE_OPTIONS.find(({ value }) => value === mode);

@@ -32,10 +32,16 @@ export function useNodeSearch(radio) {
     const stopOnUnmount = useEffectEvent(() => stopInclusion());
     useEffect(() => () => stopOnUnmount(), []);
 
-    function clear() {
+    function clearSearch() {
         stopInclusion();
         setSearch(null);
     }
 
-    return { endsAtMs: search?.endsAtMs, newNodes, start, clear, stop: newNodes.length > 0 ? stopInclusion : clear };
+    return {
+        endsAtMs: search?.endsAtMs,
+        newNodes,
+        start,
+        clear: clearSearch,
+        stop: newNodes.length > 0 ? stopInclusion : clearSearch,
+    };
 }

@@ -45,14 +45,14 @@ export function createCloud({ firebase: { auth, firestore, functions }, getRando
     }
 
     /** Reopens Firestore's streams with the current token, without waiting for the SDK's backoff. */
-    async function reconnect() {
+    async function reconnectFirestore() {
         await disableNetwork(firestore);
         await enableNetwork(firestore);
     }
 
     return {
         ...createCloudAuth(auth),
-        reconnect,
+        reconnect: reconnectFirestore,
         callFunction: (name, data) => callFunction(functions, name, data),
         openRelayTransport: (options) => openRelayTransport({ ...options, firestore, getRandomBytes }),
 
@@ -67,7 +67,7 @@ export function createCloud({ firebase: { auth, firestore, functions }, getRando
                 const convertedError = convertFirebaseError(error);
                 if (convertedError.code === 'CLOUD_UNREACHABLE') {
                     // An open stream takes much longer than a new one to report that it is offline.
-                    reconnect();
+                    reconnectFirestore();
                 }
                 throw convertedError;
             }

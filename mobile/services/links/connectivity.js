@@ -45,7 +45,7 @@ export function createConnectivity(discovery) {
     }
 
     /** Restarts discovery, which also checks the permission again, and makes every link retry now. */
-    function refresh() {
+    function refreshConnections() {
         setBrowsing(stopBrowsing !== null);
         store.setState(({ hintCount }) => ({ hintCount: hintCount + 1 }));
     }
@@ -54,7 +54,7 @@ export function createConnectivity(discovery) {
         const isForeground = isForegroundState(appState);
         const previous = store.getState();
         if (isForeground && (!previous.isForeground || previous.isPermissionDenied)) {
-            refresh();
+            refreshConnections();
         }
         store.setState({ isForeground });
     }
@@ -68,7 +68,7 @@ export function createConnectivity(discovery) {
         const previous = store.getState();
         saveNetworkState(networkState);
         if (hasNetworkChanged(store.getState(), previous)) {
-            refresh();
+            refreshConnections();
         }
     }
 
@@ -80,7 +80,7 @@ export function createConnectivity(discovery) {
 
     return {
         store,
-        refresh,
+        refresh: refreshConnections,
         retainDiscovery: createReferenceCounter(setBrowsing),
         stop() {
             subscriptions.forEach((subscription) => subscription.remove());

@@ -86,7 +86,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         }
     }
 
-    function reconnect() {
+    function restartPaths() {
         replaceClient(null);
         offlineTimer = setTimeout(() => store.setState({ state: 'offline' }), OFFLINE_TIMEOUT_MS);
         startLocalPaths();
@@ -110,7 +110,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
     }
 
     function handleClose(error) {
-        reconnect();
+        restartPaths();
         store.setState({ lostAt: Date.now() });
         recordRefusal(error);
     }
@@ -126,7 +126,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         if (store.getState().state !== 'local') {
             startLocalPaths();
         } else if (isPermissionDenied) {
-            reconnect();
+            restartPaths();
         } else if (networkType !== previous.networkType) {
             checkClient(client);
         }
@@ -144,7 +144,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         }
         const cleanups = [connectivity.retainDiscovery(), connectivity.store.subscribe(handleConnectivityChange)];
         stopObserving = () => cleanups.forEach((cleanUp) => cleanUp());
-        reconnect();
+        restartPaths();
     }
 
     async function waitForClient() {
@@ -189,7 +189,7 @@ export function createGatewayLink({ hubId, address, credentials, connectivity, t
         retry: () =>
             runRetained(() => {
                 if (store.getState().state === 'offline' && !isStopped) {
-                    reconnect();
+                    restartPaths();
                 }
                 return waitForClient();
             }),

@@ -15,7 +15,7 @@ export function createGatewayPath({
     onClose,
     onFailure,
 }) {
-    async function connect(signal) {
+    async function openSession(signal) {
         const transport = await openTransport();
         if (signal.aborted) {
             transport.close();
@@ -47,5 +47,5 @@ export function createGatewayPath({
         }
     }
 
-    return createRetryingTask(connect, { maxDelayMs, onFailure });
+    return createRetryingTask(openSession, { maxDelayMs, onFailure });
 }

@@ -5,7 +5,7 @@ import Zeroconf from 'react-native-zeroconf';
 const POLICY_DENIED_ERROR_CODE = -65570;
 
 /** Reports the gateways and kit devices on the local network until the returned function is called. */
-function browse({ onService, onServiceLost, onPermissionDenied }) {
+function browseServices({ onService, onServiceLost, onPermissionDenied }) {
     const zeroconf = new Zeroconf();
     const idsByServiceName = new Map();
     let isStopped = false;
@@ -51,4 +51,4 @@ function browse({ onService, onServiceLost, onPermissionDenied }) {
     };
 }
 
-export const discovery = { browse };
+export const discovery = { browse: browseServices };

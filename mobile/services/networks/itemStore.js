@@ -54,7 +54,7 @@ export function createItemStore(filterItem) {
     }
 
     /** Applies `filterItem` afresh and notifies every listener. */
-    function invalidate() {
+    function invalidateItems() {
         filteredItems = new WeakMap();
         collections.forEach((collection) => Object.assign(collection, { visibleItems: null }));
         for (const { listeners, listenersByItemId } of collections.values()) {
@@ -63,7 +63,7 @@ export function createItemStore(filterItem) {
     }
 
     return {
-        invalidate,
+        invalidate: invalidateItems,
 
         /** Returns the item from the first hub that has it, or undefined. */
         getItem(name, id) {
@@ -104,7 +104,7 @@ export function createItemStore(filterItem) {
         replaceSnapshot(hubId, changes) {
             collections.forEach(({ itemsByHubId }) => itemsByHubId.get(hubId)?.clear());
             changes.forEach((change) => writeChange(hubId, change));
-            invalidate();
+            invalidateItems();
         },
 
         /** Returns the unfiltered items of `hubId` in the form that `replaceSnapshot` takes. */

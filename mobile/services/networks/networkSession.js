@@ -92,7 +92,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
         await waitForState(store, ({ links }) => registration.hubId in links, SNAPSHOT_TIMEOUT_MS);
     }
 
-    async function stop() {
+    async function stopSession() {
         isStopped = true;
         unsubscribers.forEach((unsubscribe) => unsubscribe());
         clearInterval(grantTimer);
@@ -116,7 +116,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
         items,
         callFunction,
         registerHub,
-        stop,
+        stop: stopSession,
         writeDocuments: documents.writeDocuments,
         renameNetwork: documents.renameNetwork,
         sendRequest: mirrors.sendRequest,
@@ -160,7 +160,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
 
         /** For a network that the server no longer lists: stops the session and deletes all that it stored. */
         async erase() {
-            await stop();
+            await stopSession();
             await Promise.all([cache.erase(), eraseEmbeddedHub(context)]);
         },
     };
