@@ -38,6 +38,7 @@ test('thermostat', async ({ demoHome: home, app, page }) => {
     await captureWithText(page, 'Hold 21.5°', 'hold-sheet');
     await chooseOption(page, 'Until a date');
     await captureWithText(page, 'Time', 'hold-sheet-date');
+    await chooseOption(page, 'Until the next change');
     await closeSheet(page);
     await captureSheet(page, /^Fan/, 'fan-sheet');
     await captureSheet(page, 'Turn off later', 'off-timer-sheet');
@@ -60,6 +61,9 @@ test('thermostat', async ({ demoHome: home, app, page }) => {
     await captureWithText(page, 'Holding 71°', 'fahrenheit');
     await pressButton(page, /^History/);
     await captureWithText(page, 'On target', 'history-fahrenheit');
+    await pressButton(page, 'Back');
+    await home.sendRequest('updateHubSettings', { timeZone: 'America/New_York' });
+    await captureWithText(page, 'Times are for New York', 'other-time-zone');
 });
 
 test('schedule, history and all thermostats', async ({ demoHome: home, app, page }) => {

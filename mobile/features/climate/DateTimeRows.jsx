@@ -2,12 +2,11 @@ import { formatTimeOfDay, getLocalTime, resolveLocalTime } from '@ingle/domain/l
 import { DateRow } from '../../components/DateRow';
 import { ListGroup } from '../../components/ListGroup';
 import { TimeRow } from '../../components/TimeRow';
-import { useNow } from '../../hooks/useNow';
 
-/** Edits the instant `valueMs` as a date and a time in `timeZone`. */
-export function DateTimeRows({ dateTitle, timeTitle, valueMs, timeZone, onChange }) {
+/** Edits the instant `valueMs` as a date and a time in the thermostat's time zone. */
+export function DateTimeRows({ thermostat: { nowMs, timeZone }, dateTitle, timeTitle, valueMs, onChange }) {
     const { localDate, minuteOfDay } = getLocalTime(valueMs, timeZone);
-    const today = getLocalTime(useNow(), timeZone).localDate;
+    const today = getLocalTime(nowMs, timeZone).localDate;
     const time = formatTimeOfDay(minuteOfDay);
 
     return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
@@ -5,9 +6,11 @@ import { useSheetAction } from '../../hooks/useSheetAction';
 
 /**
  * A sheet that awaits `onSubmit` and closes, or shows its error. A `validationMessage` is shown instead and disables
- * the button. `removeLabel` and `onRemove` add a second, destructive action.
+ * the button. `removeLabel` and `onRemove` add a second, destructive action. It asks before it is dismissed with
+ * `values` that differ from those it was mounted with.
  */
 export function FormSheet({
+    values,
     onClose,
     submitLabel,
     onSubmit,
@@ -17,6 +20,8 @@ export function FormSheet({
     onRemove,
     ...sheetProps
 }) {
+    const [initialValues] = useState(values);
+    const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
     const { run, isRunning, errorMessage, closeSheet } = useSheetAction((action) => action(), onClose);
 
     const footer = (
@@ -39,5 +44,5 @@ export function FormSheet({
         </>
     );
 
-    return <Sheet onClose={closeSheet} footer={footer} {...sheetProps} />;
+    return <Sheet isDirty={isDirty} onClose={closeSheet} footer={footer} {...sheetProps} />;
 }

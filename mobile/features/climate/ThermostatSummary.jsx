@@ -8,7 +8,6 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../constants/theme';
 import { useNetwork } from '../../hooks/useNetwork';
-import { useNow } from '../../hooks/useNow';
 import { describeReason } from './describeReason';
 import { formatRoomTemperature, formatSetpoints, listShownAttributes } from './setpointDisplay';
 import { StepButtons } from './StepButtons';
@@ -22,7 +21,7 @@ function SummaryCard({ thermostat, isNamed, children }) {
     const { getPath } = useNetwork();
     const { width, fontScale } = useWindowDimensions();
     const draft = useSetpointDraft(thermostat);
-    const reason = describeReason(thermostat, useNow(), draft.setpoints);
+    const reason = describeReason(thermostat, draft.setpoints);
 
     const attributes = listShownAttributes(thermostat);
     const attribute = status.operatingState === 'cooling' ? attributes.at(-1) : attributes[0];

@@ -5,7 +5,6 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { colors } from '../../constants/theme';
 import { useNetwork } from '../../hooks/useNetwork';
-import { useNow } from '../../hooks/useNow';
 import { LowBatteryChip } from '../devices/LowBatteryChip';
 import { describeReason } from './describeReason';
 import { formatRoomTemperature } from './setpointDisplay';
@@ -28,13 +27,12 @@ function renderCorner(thermostat) {
 export function ThermostatTile({ resourceId }) {
     const thermostat = useThermostat(resourceId);
     const { getPath } = useNetwork();
-    const nowMs = useNow();
 
     if (!thermostat) {
         return null;
     }
     const { resource } = thermostat;
-    const { icon, color, isActive, text } = describeReason(thermostat, nowMs);
+    const { icon, color, isActive, text } = describeReason(thermostat);
     const labelParts = [
         resource.name,
         formatRoomTemperature(thermostat),

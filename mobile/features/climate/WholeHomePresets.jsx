@@ -1,6 +1,7 @@
 import { convertErrorToCommandResult } from '@ingle/protocol/commandResults';
 import { useState } from 'react';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Note } from '../../components/Note';
 import { Pill } from '../../components/Pill';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useHubRequest } from '../../hooks/useHubRequest';
@@ -33,6 +34,9 @@ export function WholeHomePresets() {
     const link = useLink();
     const hasHold = useHubSelector('thermostatConfigurations', (items) =>
         items.some(({ source }) => source === 'hold'),
+    );
+    const hasProgram = useHubSelector('thermostatConfigurations', (items) =>
+        items.some(({ program }) => program.isEnabled),
     );
     const [pendingPreset, setPendingPreset] = useState(null);
 
@@ -77,6 +81,7 @@ export function WholeHomePresets() {
                     />
                 ))}
             </ButtonRow>
+            {hasProgram && <Note>Schedules take over at their next change. For a trip, use Vacation.</Note>}
         </>
     );
 }

@@ -28,7 +28,7 @@ const FAULT = { icon: TriangleAlert, color: colors.statusAlert };
 const HEATING = { icon: Flame, color: colors.heatAccent, isActive: true };
 const COOLING = { icon: Snowflake, color: colors.coolAccent, isActive: true };
 
-function describeDeferral(verb, { at, isCompressor }, { status }, nowMs) {
+function describeDeferral(verb, { at, isCompressor }, { status, nowMs }) {
     const minuteCount = Math.max(Math.round((at - nowMs) / MINUTE_MS), 1);
     const heaterName = status.type === 'boiler' ? 'boiler' : 'heater';
     return {
@@ -94,14 +94,13 @@ function describeWriteStatus({ resource, status }) {
  * Returns why the thermostat is doing what it does: `{ text, icon, color, isActive }`, and `setpointLabel` where
  * the text is only that label and the setpoint. `setpoints` are those on screen, which may be a draft.
  */
-export function describeReason(thermostat, nowMs, setpoints = thermostat.setpoints) {
-    const { resource, status, unit } = thermostat;
+export function describeReason(thermostat, setpoints = thermostat.setpoints) {
+    const { resource, status, unit, nowMs } = thermostat;
     if (!resource.online) {
         const text = describeStatus(resource, { nowMs });
         return { ...STALE, icon: Unplug, setpointLabel: 'Offline · set to', text };
     }
-    const description =
-        describeWriteStatus(thermostat) ?? DESCRIBERS[status.reason.code](status.reason, thermostat, nowMs);
+    const description = describeWriteStatus(thermostat) ?? DESCRIBERS[status.reason.code](status.reason, thermostat);
     const { setpointLabel, attribute } = description;
     const setpointText = attribute
         ? formatSetpoint(setpoints[attribute], unit)

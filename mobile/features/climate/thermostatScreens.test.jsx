@@ -66,6 +66,15 @@ test('the off timer turns the thermostat off', async () => {
     expect(getState().mode).toBe('off');
 });
 
+test("times are the hub's, and say so, when the phone is in another time zone", async () => {
+    const { home } = await openThermostat();
+    expect(screen.queryByText(/^Times are for/)).toBeNull();
+
+    await home.sendRequest('updateHubSettings', { timeZone: 'Asia/Tokyo' });
+
+    expect(await screen.findByText(/^Times are for Tokyo/)).toBeOnTheScreen();
+});
+
 test('a schedule is copied to another thermostat', async () => {
     const { home, getProgram } = await openThermostat('schedule');
     const other = await home.addDevice('thermostat', { name: 'Upstairs' });

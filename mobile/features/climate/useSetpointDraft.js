@@ -2,8 +2,9 @@ import { clampSetpoints, DEFAULT_PRESETS, moveSetpoint } from '@ingle/domain/cli
 import { clampNumber } from '@ingle/domain/numbers';
 import { convertToCelsius } from '@ingle/domain/temperature';
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { playHaptic } from '../../utils/haptics';
-import { convertToScale, getSetpointScale } from './setpointDisplay';
+import { convertToScale, formatSetpoint, getSetpointScale } from './setpointDisplay';
 
 /**
  * Returns the setpoints to show while the user adjusts them, before the thermostat has answered.
@@ -19,15 +20,15 @@ export function useSetpointDraft(thermostat) {
     const setpoints = clampSetpoints(drafts.reduce(applyDraft, thermostat.setpoints), ranges);
 
     /** `degrees` is in the display unit. */
-    function previewSetpoint(attribute, degrees) {
+    function addDraft(attribute, degrees, isPreview) {
         const { min, max } = ranges[attribute];
-        const draft = { attribute, valueC: clampNumber(convertToCelsius(degrees, unit), min, max) };
+        const draft = { attribute, valueC: clampNumber(convertToCelsius(degrees, unit), min, max), isPreview };
         setDrafts((current) => [...current.filter((other) => other.attribute !== attribute), draft]);
         return draft;
     }
 
     async function commitSetpoint(attribute, degrees) {
-        unsentDrafts.current.set(attribute, previewSetpoint(attribute, degrees));
+        unsentDrafts.current.set(attribute, addDraft(attribute, degrees, false));
         if (isSending.current) {
             return;
         }
@@ -53,6 +54,7 @@ export function useSetpointDraft(thermostat) {
         const degrees = getSteppedDegrees(attribute, sign);
         if (degrees !== null) {
             playHaptic('selection');
+            AccessibilityInfo.announceForAccessibility(formatSetpoint(convertToCelsius(degrees, unit), unit));
             commitSetpoint(attribute, degrees);
         }
     }
@@ -60,7 +62,8 @@ export function useSetpointDraft(thermostat) {
     return {
         setpoints,
         isAdjusting: drafts.length > 0,
-        previewSetpoint,
+        previewSetpoint: (attribute, degrees) => addDraft(attribute, degrees, true),
+        cancelPreview: () => setDrafts((current) => current.filter(({ isPreview }) => !isPreview)),
         commitSetpoint,
         getSteppedDegrees,
         stepSetpoint,

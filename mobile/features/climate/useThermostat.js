@@ -2,6 +2,7 @@ import { getThermostatTraits } from '@ingle/domain/climate/constraints';
 import { getValue } from '@ingle/domain/resources';
 import { useCommand } from '../../hooks/useCommand';
 import { useHubItem } from '../../hooks/useHubItem';
+import { useHubNow } from '../../hooks/useHubNow';
 import { useHubRequest } from '../../hooks/useHubRequest';
 import { useLink } from '../../hooks/useLink';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -10,12 +11,14 @@ import { useResource } from '../../hooks/useResource';
 /**
  * Gathers what the climate screens need about one thermostat, or returns undefined until it is known.
  * `configuration` (program, hold, vacation and settings) is undefined for a member with a partial grant.
+ * `nowMs` and `timeZone` are the hub's.
  */
 export function useThermostat(resourceId) {
     const resource = useResource(resourceId);
     const status = useHubItem('thermostats', resourceId);
     const configuration = useHubItem('thermostatConfigurations', resourceId);
     const hubStatus = useHubItem('hubStatus', resource?.hubId);
+    const nowMs = useHubNow(resource?.hubId);
     const link = useLink(resource?.hubId);
     const command = useCommand(resourceId);
     const sendHubRequest = useHubRequest();
@@ -35,6 +38,7 @@ export function useThermostat(resourceId) {
         configuration,
         command,
         unit: temperatureUnit,
+        nowMs,
         timeZone: hubStatus.timeZone,
         ranges: getThermostatTraits(resource.constraints).ranges,
         mode: getRequestedValue('thermostat', 'mode'),

@@ -9,7 +9,7 @@ export function BoilerPanel({ reason }) {
     return (
         <Column align="center" style={styles.panel}>
             <HeroIcon icon={reason.icon} gradient={gradients.warning} isInactive={!reason.isActive} />
-            <Text variant="title" isCentered aria-live="polite">
+            <Text variant="title" isCentered>
                 {reason.text}
             </Text>
             <Text color={colors.mutedText} isCentered>

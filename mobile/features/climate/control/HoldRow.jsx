@@ -2,7 +2,6 @@ import { isVacationActive } from '@ingle/domain/climate/target';
 import { Clock, Hand, Plane } from '../../../components/icons';
 import { ListRow } from '../../../components/ListRow';
 import { colors } from '../../../constants/theme';
-import { useNow } from '../../../hooks/useNow';
 import { useSheet } from '../../../hooks/useSheet';
 import { PRESET_APPEARANCES } from '../climateAppearance';
 import { VacationSheet } from '../schedule/VacationSheet';
@@ -10,22 +9,21 @@ import { formatSetpoints } from '../setpointDisplay';
 import { formatUpcomingTime } from './formatUpcomingTime';
 import { HoldSheet } from './HoldSheet';
 
-function describeNextChange(thermostat, nowMs) {
+function describeNextChange(thermostat) {
     const { nextChange } = thermostat.configuration;
     if (!nextChange) {
         return 'Until you resume the schedule';
     }
     const nextTarget = [PRESET_APPEARANCES[nextChange.preset]?.label, formatSetpoints(nextChange, thermostat)];
-    return `Until ${formatUpcomingTime(nextChange.at, nowMs, thermostat.timeZone)}, then ${nextTarget.filter(Boolean).join('\u00a0')}`;
+    return `Until ${formatUpcomingTime(nextChange.at, thermostat.nowMs, thermostat.timeZone)}, then ${nextTarget.filter(Boolean).join('\u00a0')}`;
 }
 
 /** Says what sets the temperature now (the schedule, a hold or a vacation) and what comes next. */
 export function HoldRow({ thermostat }) {
-    const { configuration, setpoints, command } = thermostat;
-    const nowMs = useNow();
+    const { configuration, setpoints, command, nowMs } = thermostat;
     const sheet = useSheet();
 
-    const isOnVacation = isVacationActive(configuration, nowMs);
+    const isOnVacation = configuration.source === 'vacation' || isVacationActive(configuration, nowMs);
     const setpointText = formatSetpoints(setpoints, thermostat);
     const rowPropsBySource = {
         program: {
@@ -49,7 +47,7 @@ export function HoldRow({ thermostat }) {
         <>
             <ListRow
                 {...rowPropsBySource[configuration.source]}
-                subtitle={describeNextChange(thermostat, nowMs)}
+                subtitle={describeNextChange(thermostat)}
                 isDisabled={Boolean(command.disabledReason)}
                 onPress={sheet.open}
             />

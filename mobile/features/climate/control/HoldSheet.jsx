@@ -5,21 +5,20 @@ import { useState } from 'react';
 import { CalendarClock, InfinityIcon, Plane, Timer } from '../../../components/icons';
 import { ListGroup } from '../../../components/ListGroup';
 import { RadioRow } from '../../../components/RadioRow';
-import { useNow } from '../../../hooks/useNow';
 import { capitalizeFirst, formatCount } from '../../../utils/formatText';
 import { formatDayAndTime } from '../../../utils/formatTime';
 import { DateTimeRows } from '../DateTimeRows';
 import { FormSheet } from '../FormSheet';
 import { formatSetpoints } from '../setpointDisplay';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { DurationStepper } from './DurationStepper';
 import { formatUpcomingTime } from './formatUpcomingTime';
 
 const DEFAULT_HOLD_MINUTES = 120;
 
 export function HoldSheet({ thermostat, ...sheetProps }) {
-    const { configuration, setpoints, timeZone } = thermostat;
+    const { configuration, setpoints, timeZone, nowMs } = thermostat;
     const { hold, program } = configuration;
-    const nowMs = useNow();
     const [type, setType] = useState(hold?.type ?? 'nextTransition');
     const [minutes, setMinutes] = useState(DEFAULT_HOLD_MINUTES);
     const [endsAt, setEndsAt] = useState(hold?.type === 'date' ? hold.endsAt : roundToStep(nowMs + DAY_MS, HOUR_MS));
@@ -45,6 +44,7 @@ export function HoldSheet({ thermostat, ...sheetProps }) {
             title={`Hold ${formatSetpoints(setpoints, thermostat)}`}
             subtitle="Your schedule takes over afterwards."
             submitLabel="Hold temperature"
+            values={{ type, minutes, endsAt }}
             onSubmit={() => thermostat.sendRequest('setThermostatHold', { end: { type, minutes, endsAt } })}
             {...sheetProps}
         >
@@ -59,10 +59,11 @@ export function HoldSheet({ thermostat, ...sheetProps }) {
                     dateTitle="Date"
                     timeTitle="Time"
                     valueMs={endsAt}
-                    timeZone={timeZone}
+                    thermostat={thermostat}
                     onChange={setEndsAt}
                 />
             )}
+            <TimeZoneNote thermostat={thermostat} />
         </FormSheet>
     );
 }

@@ -4,17 +4,16 @@ import { Timer } from '../../../components/icons';
 import { ListRow } from '../../../components/ListRow';
 import { PillGroup } from '../../../components/PillGroup';
 import { colors } from '../../../constants/theme';
-import { useNow } from '../../../hooks/useNow';
 import { useSheet } from '../../../hooks/useSheet';
 import { formatDayAndTime, formatDuration, formatTime } from '../../../utils/formatTime';
 import { FormSheet } from '../FormSheet';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { DurationStepper } from './DurationStepper';
 
 const QUICK_OPTIONS = [30, 60, 120, 240].map((value) => ({ value, label: formatDuration(value * MINUTE_MS) }));
 
 function OffTimerSheet({ thermostat, ...sheetProps }) {
-    const { status, configuration, timeZone } = thermostat;
-    const nowMs = useNow();
+    const { status, configuration, timeZone, nowMs } = thermostat;
     const [minutes, setMinutes] = useState(60);
     const setTimer = (value) => thermostat.sendRequest('setThermostatOffTimer', { minutes: value });
 
@@ -23,6 +22,7 @@ function OffTimerSheet({ thermostat, ...sheetProps }) {
             title="Turn off later"
             subtitle={configuration?.program.isEnabled ? 'It comes back on at the schedule’s next change.' : undefined}
             submitLabel={`Turn off at ${formatTime(nowMs + minutes * MINUTE_MS, timeZone)}`}
+            values={{ minutes }}
             onSubmit={() => setTimer(minutes)}
             removeLabel={status.offAt === null ? undefined : 'Cancel timer'}
             onRemove={() => setTimer(null)}
@@ -36,11 +36,12 @@ function OffTimerSheet({ thermostat, ...sheetProps }) {
                 onChange={setMinutes}
             />
             <DurationStepper minutes={minutes} onChange={setMinutes} />
+            <TimeZoneNote thermostat={thermostat} />
         </FormSheet>
     );
 }
 
-function describeTimer({ status, configuration, mode, timeZone }, nowMs) {
+function describeTimer({ status, configuration, mode, timeZone, nowMs }) {
     if (status.offAt !== null) {
         return `Turns off ${formatDayAndTime(status.offAt, nowMs, timeZone)}`;
     }
@@ -51,7 +52,6 @@ function describeTimer({ status, configuration, mode, timeZone }, nowMs) {
 }
 
 export function OffTimerRow({ thermostat }) {
-    const nowMs = useNow();
     const sheet = useSheet();
 
     return (
@@ -60,7 +60,7 @@ export function OffTimerRow({ thermostat }) {
                 icon={Timer}
                 color={colors.statusInfo}
                 title="Turn off later"
-                subtitle={describeTimer(thermostat, nowMs)}
+                subtitle={describeTimer(thermostat)}
                 onPress={thermostat.mode === 'off' || thermostat.editDisabledReason ? undefined : sheet.open}
             />
             <OffTimerSheet key={sheet.openCount} thermostat={thermostat} {...sheet.sheetProps} />

@@ -11,7 +11,6 @@ import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { colors } from '../../../constants/theme';
 import { useNetwork } from '../../../hooks/useNetwork';
-import { useNow } from '../../../hooks/useNow';
 import { BatteryRow } from '../../devices/readings/BatteryRow';
 import { ResourceNotice } from '../../devices/ResourceNotice';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
@@ -21,6 +20,7 @@ import { describeReason } from '../describeReason';
 import { ThermostatDial } from '../dial/ThermostatDial';
 import { describeProgram } from '../schedule/weekSummary';
 import { ThermostatSummary } from '../ThermostatSummary';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { useSetpointDraft } from '../useSetpointDraft';
 import { BoilerPanel } from './BoilerPanel';
 import { DeviceOptionsRow } from './DeviceOptionsRow';
@@ -68,7 +68,7 @@ export function ThermostatScreen({ thermostat }) {
     const { getPath } = useNetwork();
     const getZoneName = useZoneNames();
     const draft = useSetpointDraft(thermostat);
-    const reason = describeReason(thermostat, useNow(), draft.setpoints);
+    const reason = describeReason(thermostat, draft.setpoints);
 
     const isBoiler = status.type === 'boiler';
     const demandIds = configuration?.settings.demandThermostatIds ?? [];
@@ -102,6 +102,7 @@ export function ThermostatScreen({ thermostat }) {
                     onChange={(preset) => thermostat.setAttribute('preset', preset)}
                 />
             )}
+            {!isBoiler && <TimeZoneNote thermostat={thermostat} />}
             <ThermostatRows thermostat={thermostat} openPage={openPage} />
             {demandIds.length > 0 && <SectionHeader title="Its rooms" />}
             {demandIds.map((resourceId) => (

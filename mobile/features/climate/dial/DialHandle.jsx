@@ -23,7 +23,8 @@ export function DialHandle({ handle, label, color, center, radius, isDisabled, o
         <GestureDetector gesture={gesture}>
             <Animated.View
                 accessible
-                role="slider"
+                // Unlike role="slider", this gives the Adjustable trait on iOS.
+                accessibilityRole="adjustable"
                 aria-label={label}
                 aria-valuemin={Math.floor(limits.min)}
                 aria-valuemax={Math.ceil(limits.max)}

@@ -62,7 +62,7 @@ export function ThermostatDial({ thermostat, draft, reason }) {
             draft.previewSetpoint(attribute, value);
         }
         const onCommit = (value) => draft.commitSetpoint(attribute, value);
-        return { degrees, scale, limits, radius, isDisabled, onPreview, onCommit };
+        return { degrees, scale, limits, radius, isDisabled, onPreview, onCommit, onCancel: draft.cancelPreview };
     }
 
     const handles = {

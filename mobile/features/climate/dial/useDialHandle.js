@@ -13,7 +13,7 @@ const MAX_FRACTION_JUMP = 0.5;
  * Returns a handle's gesture and its position. The position follows the finger on the UI thread during a drag, and
  * otherwise follows `degrees`. `scale` is the whole dial's range and `limits` this handle's.
  */
-export function useDialHandle({ degrees, scale, limits, radius, isDisabled, onPreview, onCommit }) {
+export function useDialHandle({ degrees, scale, limits, radius, isDisabled, onPreview, onCommit, onCancel }) {
     const restingFraction = getValueFraction(degrees, scale);
     const fraction = useSharedValue(restingFraction);
     const dragOrigin = useSharedValue({ x: 0, y: 0 });
@@ -31,9 +31,11 @@ export function useDialHandle({ degrees, scale, limits, radius, isDisabled, onPr
         playHaptic('selection');
         onPreview(value);
     };
-    const finishDrag = (value, isChanged) => {
-        if (isChanged) {
+    const finishDrag = (value, shouldCommit) => {
+        if (shouldCommit) {
             onCommit(value);
+        } else {
+            onCancel();
         }
         setIsDragging(false);
     };
@@ -65,7 +67,7 @@ export function useDialHandle({ degrees, scale, limits, radius, isDisabled, onPr
                 scheduleOnRN(previewStep, value);
             }
         })
-        .onEnd(() => scheduleOnRN(finishDrag, draggedDegrees.get(), hasStepped.get()));
+        .onEnd((event, isCompleted) => scheduleOnRN(finishDrag, draggedDegrees.get(), isCompleted && hasStepped.get()));
 
     return { gesture, fraction, restingFraction, degrees, limits, isDragging };
 }

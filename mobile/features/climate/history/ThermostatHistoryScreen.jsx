@@ -12,13 +12,13 @@ import { radii } from '../../../constants/theme';
 import { useHubPages } from '../../../hooks/useHubPages';
 import { useHubQuery } from '../../../hooks/useHubQuery';
 import { useLink } from '../../../hooks/useLink';
-import { useNow } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
 import { formatTime, formatTimestamp } from '../../../utils/formatTime';
 import { HistoryFooter } from '../../devices/history/HistoryFooter';
 import { HistoryPlaceholder } from '../../devices/history/HistoryPlaceholder';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
 import { ThermostatPageHeader } from '../ThermostatPageHeader';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { describeLogEntry } from './describeLogEntry';
 import { RuntimeSection } from './RuntimeSection';
 import { TemperatureChart } from './TemperatureChart';
@@ -53,9 +53,8 @@ function ChartSection({ thermostat, period }) {
 }
 
 export function ThermostatHistoryScreen({ thermostat }) {
-    const { resource, timeZone } = thermostat;
+    const { resource, timeZone, nowMs } = thermostat;
     const { userId } = useSession();
-    const nowMs = useNow();
     const [period, setPeriod] = useState('day');
     const log = useHubPages(
         resource.hubId,
@@ -78,6 +77,7 @@ export function ThermostatHistoryScreen({ thermostat }) {
         <>
             <ConnectionBanner hubId={resource.hubId} />
             <PeriodControl value={period} onChange={setPeriod} />
+            <TimeZoneNote thermostat={thermostat} />
             <ChartSection thermostat={thermostat} period={period} />
             <SectionHeader title="What changed" />
         </>

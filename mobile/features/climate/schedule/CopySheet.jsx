@@ -36,6 +36,7 @@ export function CopySheet({ thermostat, day, ...sheetProps }) {
             subtitle="This replaces the changes that are there now."
             submitLabel="Copy"
             isSubmitDisabled={!hasOtherDays && targetIds.length === 0}
+            values={{ days, targetIds }}
             onSubmit={copySchedule}
             {...sheetProps}
         >

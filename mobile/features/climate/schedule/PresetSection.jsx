@@ -17,6 +17,7 @@ function PresetSheet({ thermostat, preset, ...sheetProps }) {
             title={`${label} temperature`}
             subtitle={`Used wherever the schedule, a scene or a rule sets this thermostat to ${label}.`}
             submitLabel="Save"
+            values={setpoints}
             onSubmit={() => thermostat.sendRequest('updateThermostatPreset', { preset, setpoints })}
             {...sheetProps}
         >

@@ -10,11 +10,11 @@ import { Screen } from '../../../components/Screen';
 import { Toggle } from '../../../components/Toggle';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { colors } from '../../../constants/theme';
-import { useNow } from '../../../hooks/useNow';
 import { formatDuration } from '../../../utils/formatTime';
 import { showErrorToast } from '../../../utils/toast';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
 import { ThermostatPageHeader } from '../ThermostatPageHeader';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { DaySection } from './DaySection';
 import { PresetSection } from './PresetSection';
 import { TemplateList } from './TemplateList';
@@ -49,9 +49,9 @@ function getNotice({ configuration: { program }, mode, resource }) {
 }
 
 export function ScheduleScreen({ thermostat }) {
-    const { resource, configuration, mode, timeZone } = thermostat;
+    const { resource, configuration, mode, nowMs, timeZone } = thermostat;
     const { program } = configuration;
-    const [selectedDay, selectDay] = useState(getLocalTime(useNow(), timeZone).weekday);
+    const [selectedDay, selectDay] = useState(getLocalTime(nowMs, timeZone).weekday);
 
     const hasTransitions = program.transitions.length > 0;
     const isDisabled = Boolean(thermostat.editDisabledReason);
@@ -77,6 +77,7 @@ export function ScheduleScreen({ thermostat }) {
             {hasTransitions ? (
                 <>
                     <WeekGrid thermostat={thermostat} selectedDay={selectedDay} onSelectDay={selectDay} />
+                    <TimeZoneNote thermostat={thermostat} />
                     <DaySection thermostat={thermostat} day={selectedDay} />
                 </>
             ) : (

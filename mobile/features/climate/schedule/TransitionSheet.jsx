@@ -42,7 +42,7 @@ export function TransitionSheet({ thermostat, day, transition, onDelete, ...shee
     // The program changes under the sheet as it closes after saving, which must not show as a conflict.
     const [transitions] = useState(thermostat.configuration.program.transitions);
     const [time, setTime] = useState(initial.time);
-    const [entry, setEntry] = useState({ preset: initial.preset, setpoints: initial.setpoints });
+    const [entry, setEntry] = useState(initial.preset ? { preset: initial.preset } : { setpoints: initial.setpoints });
     const [days, setDays] = useState([day]);
 
     const keptTransitions = transition ? removeTransitions(transitions, days, transition.time) : transitions;
@@ -57,6 +57,7 @@ export function TransitionSheet({ thermostat, day, transition, onDelete, ...shee
             title={transition ? 'Edit change' : 'Add a change'}
             submitLabel={transition ? 'Save change' : 'Add change'}
             validationMessage={error?.issues[0].message}
+            values={{ time, entry, days }}
             onSubmit={() => thermostat.sendRequest('updateThermostatProgram', { transitions: result.data })}
             removeLabel={transition && 'Delete change'}
             onRemove={() => onDelete({ days: days.length > 0 ? days : [day], time: transition.time })}

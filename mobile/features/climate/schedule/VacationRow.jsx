@@ -2,12 +2,11 @@ import { isVacationActive } from '@ingle/domain/climate/target';
 import { Plane } from '../../../components/icons';
 import { ListRow } from '../../../components/ListRow';
 import { colors } from '../../../constants/theme';
-import { useNow } from '../../../hooks/useNow';
 import { useSheet } from '../../../hooks/useSheet';
 import { formatDate, formatDayAndTime } from '../../../utils/formatTime';
 import { VacationSheet } from './VacationSheet';
 
-function describeVacation({ configuration, timeZone }, nowMs) {
+function describeVacation({ configuration, timeZone, nowMs }) {
     const { vacation } = configuration;
     if (!vacation) {
         return 'Save energy while you’re away';
@@ -18,7 +17,6 @@ function describeVacation({ configuration, timeZone }, nowMs) {
 }
 
 export function VacationRow({ thermostat }) {
-    const nowMs = useNow();
     const sheet = useSheet();
 
     return (
@@ -27,7 +25,7 @@ export function VacationRow({ thermostat }) {
                 icon={Plane}
                 color={colors.statusInfo}
                 title="Vacation"
-                subtitle={describeVacation(thermostat, nowMs)}
+                subtitle={describeVacation(thermostat)}
                 onPress={thermostat.editDisabledReason ? undefined : sheet.open}
             />
             <VacationSheet key={sheet.openCount} thermostat={thermostat} {...sheet.sheetProps} />

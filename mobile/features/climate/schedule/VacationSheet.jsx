@@ -7,10 +7,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { PillGroup } from '../../../components/PillGroup';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { useHubSelector } from '../../../hooks/useHubSelector';
-import { useNow } from '../../../hooks/useNow';
 import { createPresetOptions } from '../climateAppearance';
 import { DateTimeRows } from '../DateTimeRows';
 import { FormSheet } from '../FormSheet';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { useRoomThermostats } from '../useRoomThermostats';
 
 function createDefaultVacation(nowMs) {
@@ -18,13 +18,12 @@ function createDefaultVacation(nowMs) {
 }
 
 export function VacationSheet({ thermostat, ...sheetProps }) {
-    const { resource, configuration, timeZone } = thermostat;
+    const { resource, configuration, nowMs } = thermostat;
     const { thermostats, sendToThermostats } = useRoomThermostats();
     const vacationCount = useHubSelector(
         'thermostatConfigurations',
         (items) => items.filter((item) => item.vacation).length,
     );
-    const nowMs = useNow();
     const [vacation, setVacation] = useState(configuration.vacation ?? createDefaultVacation(nowMs));
     const [isForAll, setIsForAll] = useState(vacationCount === 0 || vacationCount >= thermostats.length);
 
@@ -40,6 +39,7 @@ export function VacationSheet({ thermostat, ...sheetProps }) {
             subtitle="Rules leave the temperature alone, and it’s comfortable again when you return."
             submitLabel="Save vacation"
             validationMessage={result.error?.issues[0].message}
+            values={{ vacation, isForAll }}
             onSubmit={() => saveVacation(result.data)}
             removeLabel={configuration.vacation ? removeLabel : undefined}
             onRemove={() => saveVacation(null)}
@@ -49,16 +49,17 @@ export function VacationSheet({ thermostat, ...sheetProps }) {
                 dateTitle="Leave on"
                 timeTitle="Leave at"
                 valueMs={vacation.startsAt}
-                timeZone={timeZone}
+                thermostat={thermostat}
                 onChange={updateField('startsAt')}
             />
             <DateTimeRows
                 dateTitle="Return on"
                 timeTitle="Return at"
                 valueMs={vacation.endsAt}
-                timeZone={timeZone}
+                thermostat={thermostat}
                 onChange={updateField('endsAt')}
             />
+            <TimeZoneNote thermostat={thermostat} />
             <PillGroup
                 label="Preset"
                 layout="fill"

@@ -14,12 +14,12 @@ const UNIT_OPTIONS = ['C', 'F'].map((value) => ({ value, label: `°${value}` }))
 
 export function ThermostatSettingsScreen({ thermostat }) {
     const { resource, configuration, unit } = thermostat;
-
     const { updatePreferences } = usePreferences();
 
     const unitControl = (
         <SegmentedControl
             label="Temperature unit"
+            isInline
             options={UNIT_OPTIONS}
             value={unit}
             onChange={(temperatureUnit) => updatePreferences({ temperatureUnit }).catch(showErrorToast)}
