@@ -10,6 +10,26 @@ const WORKSPACES = ['domain', 'protocol', 'hub', 'device-kit', 'gateway', 'funct
 const NODE_MODULES = ['node:*', 'ws'];
 const PLATFORM_MODULES = [...NODE_MODULES, 'react', 'react-native', 'expo', 'expo-*'];
 
+// Code that works in the browser preview and in jest, but not on a phone.
+const PHONE_RESTRICTIONS = [
+    {
+        selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+        message: 'Use accessibilityRole="adjustable": iOS gives role="slider" no trait.',
+    },
+    { selector: 'Property[key.name=/^skew[XY]$/]', message: 'Android ignores skew. Use SlantedView.' },
+    { selector: 'Property[key.name=/^font(Weight|Style)$/]', message: 'Android needs a font family for each weight.' },
+    {
+        selector: 'MemberExpression[property.name="absoluteFillObject"]',
+        message: 'React Native has only StyleSheet.absoluteFill.',
+    },
+    {
+        selector:
+            'MemberExpression[object.name="Intl"][computed=false]:not([property.name=/^(Collator|DateTimeFormat|NumberFormat)$/])',
+        message: 'Hermes has only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+    },
+    { selector: 'MemberExpression[object.name=/^(Buffer|crypto)$/]', message: 'Hermes has neither Buffer nor crypto.' },
+];
+
 /** Limits the production code in `directory` to `allowedWorkspaces`, so that imports point one way. */
 function restrictImports(directory, allowedWorkspaces, forbiddenModules = []) {
     const forbiddenWorkspaces = WORKSPACES.filter((name) => !allowedWorkspaces.includes(name));
@@ -50,6 +70,11 @@ export default defineConfig([
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'prefer-const': 'error',
         },
+    },
+    {
+        files: ['mobile/**/*.{js,jsx}', ...PORTABLE_FILES],
+        ignores: TEST_FILES,
+        rules: { 'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS] },
     },
     restrictImports('packages/domain', [], PLATFORM_MODULES),
     restrictImports('packages/protocol', ['domain'], PLATFORM_MODULES),

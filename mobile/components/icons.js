@@ -103,6 +103,7 @@ export { default as Minus } from 'lucide-react-native/icons/minus';
 export { default as Monitor } from 'lucide-react-native/icons/monitor';
 export { default as Moon } from 'lucide-react-native/icons/moon';
 export { default as PartyPopper } from 'lucide-react-native/icons/party-popper';
+export { default as Pause } from 'lucide-react-native/icons/pause';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Plane } from 'lucide-react-native/icons/plane';
 export { default as Play } from 'lucide-react-native/icons/play';

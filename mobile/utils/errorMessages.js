@@ -2,12 +2,14 @@ const MESSAGES_BY_ERROR_CODE = {
     ACCESS_REVOKED: 'You no longer have access to this network.',
     ACCOUNT_DISABLED: 'This account has been disabled.',
     ADD_ON_ALREADY_INSTALLED: 'This add-on is already installed.',
+    ADD_ON_DELIVERY_UNCONFIRMED: 'The connection failed, so this may or may not have reached the add-on.',
     ADD_ON_FAILED: 'The add-on’s service isn’t working right now.',
     ADD_ON_GRANT_CHANGED: 'Its access changed while it was working, so its answer was discarded.',
     ADD_ON_INVALID_REPLY: 'The add-on sent an answer that Ingle can’t use.',
     ADD_ON_LIMIT_REACHED: 'This network has as many add-ons as its plan allows. Upgrade the plan to add more.',
     ADD_ON_NOT_INSTALLED:
         'Your home doesn’t have this add-on. If you just installed it, check that the gateway is online.',
+    ADD_ON_RATE_LIMITED: 'This add-on has been updated many times in the last hour. Try again later.',
     ADD_ON_SCOPE_DENIED: 'This add-on isn’t allowed to do that.',
     ADD_ON_TIMEOUT: 'The add-on took too long to answer.',
     ADD_ON_UNLISTED: 'This add-on is no longer in the store.',
@@ -48,7 +50,7 @@ const MESSAGES_BY_ERROR_CODE = {
     INVITE_REVOKED: 'The owner cancelled this invite. Ask for a new one.',
     INVITE_UNKNOWN: 'We don’t know that code. Check it and try again.',
     INVITE_USED: 'This invite has already been used. Each one works once, so ask for a new one.',
-    KIT_DEVICE_UNREACHABLE: 'Can’t reach the device. Check that it’s switched on and on your home’s Wi-Fi.',
+    KIT_DEVICE_UNREACHABLE: 'Can’t reach the device. Check that it’s switched on and connected to your router.',
     KIT_PAIRING_LOST: 'The device was reset or paired somewhere else. Go back and enter its code again.',
     LOCK_JAMMED: 'The lock is jammed. Check that the door is fully closed.',
     MEMBER_LIMIT_REACHED:
@@ -61,6 +63,8 @@ const MESSAGES_BY_ERROR_CODE = {
     NOT_A_GATEWAY: 'That isn’t an Ingle gateway. Check the address.',
     NOT_A_KIT_DEVICE: 'That isn’t a kit device that Ingle can use. Check the address, or ask its maker.',
     NOT_FOUND: 'That is no longer there.',
+    NO_GATEWAY_AT_ADDRESS:
+        'Your gateway didn’t answer there. Check the address, and that this phone is on the same Wi-Fi.',
     OUTCOME_UNKNOWN: 'Your gateway couldn’t confirm that. Check the real state before you try again.',
     OUTPUT_IN_USE: 'A thermostat controls this switch. Change the thermostat instead.',
     OUTPUT_STILL_ON: 'The heating or cooling didn’t confirm that it turned off. Check it, then try again.',
