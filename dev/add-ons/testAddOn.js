@@ -45,10 +45,10 @@ export async function startTestAddOn(firestore, fields) {
         ...fields,
     });
 
-    async function dispose() {
+    async function disposeAddOn() {
         endpoint.stop();
         await Promise.all([getAddOnReference(firestore, id).delete(), getEndpointReference(firestore, id).delete()]);
     }
 
-    return Object.assign(endpoint, { id, signingSecret, dispose });
+    return Object.assign(endpoint, { id, signingSecret, dispose: disposeAddOn });
 }

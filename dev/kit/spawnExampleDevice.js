@@ -25,11 +25,11 @@ export async function spawnExampleDevice(cleanupStack, exampleName, options = {}
     subprocess.then(() => (isRunning = false));
 
     /** Resolves to the exit code. */
-    async function stop() {
+    async function stopDevice() {
         subprocess.kill();
         return (await subprocess).exitCode;
     }
-    cleanupStack.add(stop);
+    cleanupStack.add(stopDevice);
 
     const [, portText] = await waitUntil(() => {
         if (!isRunning) {
@@ -43,7 +43,7 @@ export async function spawnExampleDevice(cleanupStack, exampleName, options = {}
         address,
         dataDirectory,
         pairingCode: loadDeviceIdentity(dataDirectory).pairingCode,
-        stop,
+        stop: stopDevice,
         getOutput: () => output,
         /** Returns what mDNS would advertise, or null while the device is stopped. */
         getService() {

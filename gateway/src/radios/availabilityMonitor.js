@@ -8,7 +8,7 @@ const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
  * Decides whether one node is online. After `timeoutMs` of silence it is offline, unless `pingNode()` resolves
  * to true. An offline node is pinged with backoff. `pingNode` is undefined for a node that cannot be reached while
  * it sleeps, and `timeoutMs` is Infinity for one that need never report.
- * `onAvailability(online, seenAtMs)` runs on every sign of life; `onReconnect()` whenever the node comes online.
+ * `onAvailability(online, seenAtMs)` runs on every received frame; `onReconnect()` whenever the node comes online.
  */
 export function createAvailabilityMonitor({ clock, timeoutMs, pingNode, onAvailability, onReconnect }) {
     let isOnline = false;

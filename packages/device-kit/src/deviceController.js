@@ -66,7 +66,7 @@ export function createDeviceController({ attributes, logger, onReports }) {
         await completion;
     }
 
-    async function stop() {
+    async function stopController() {
         await relayTimeouts.expireTimeouts();
         // A command that is still running can start another timeout.
         await Promise.allSettled(lastCommandsByEntry.values());
@@ -74,5 +74,5 @@ export function createDeviceController({ attributes, logger, onReports }) {
     }
 
     const { getValue, reportValues, listCurrentReports } = state;
-    return { getValue, reportValues, listCurrentReports, executeCommand, stop };
+    return { getValue, reportValues, listCurrentReports, executeCommand, stop: stopController };
 }

@@ -201,7 +201,7 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
             ],
         }),
 
-        handleSignOfLife() {
+        handleActivity() {
             availability.markSeen();
             listener.onAwake(address);
             configureDevice().catch(logFailure);

@@ -51,10 +51,10 @@ export function watchZigbeeNodes({ controller, listener, clock, logger }) {
         }
     }
 
-    function handleSignOfLife({ device }) {
+    function handleActivity({ device }) {
         // This installs the read responses that some vendors' devices need before they have a definition.
         onEvent({ type: 'start', data: { device } });
-        getNode(device)?.handleSignOfLife();
+        getNode(device)?.handleActivity();
     }
 
     /** A device announces itself after a power cut, which may have changed its state. */
@@ -71,7 +71,7 @@ export function watchZigbeeNodes({ controller, listener, clock, logger }) {
     }
 
     controller.on('deviceInterview', handleInterview);
-    controller.on('lastSeenChanged', handleSignOfLife);
+    controller.on('lastSeenChanged', handleActivity);
     controller.on('deviceAnnounce', handleAnnouncement);
     controller.on('deviceNetworkAddressChanged', ({ device }) =>
         getNode(device)?.emitEvent('deviceNetworkAddressChanged'),

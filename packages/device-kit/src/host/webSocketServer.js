@@ -33,12 +33,12 @@ export async function startWebSocketServer({ host, port, logger, onTransport }) 
     });
 
     /** Stops accepting connections at once, and resolves when the open transports have been closed. */
-    async function stop() {
+    async function stopServer() {
         webSocketServer.close();
         httpServer.close();
         httpServer.closeAllConnections();
         await once(httpServer, 'close');
     }
 
-    return { port: httpServer.address().port, stop };
+    return { port: httpServer.address().port, stop: stopServer };
 }

@@ -28,10 +28,10 @@ export function createRadioConnection({ kind, openConnection, onStatusChange, cl
         const closing = closeConnection();
         setState('unavailable', error instanceof IngleError ? error.code : 'RADIO_UNAVAILABLE');
         await closing;
-        clock.startTimer(getBackoffDelayMs(failureCount), connect);
+        clock.startTimer(getBackoffDelayMs(failureCount), connectRadio);
     }
 
-    async function connect() {
+    async function connectRadio() {
         if (isStopped || !openConnection) {
             return;
         }
@@ -53,7 +53,7 @@ export function createRadioConnection({ kind, openConnection, onStatusChange, cl
     }
 
     return {
-        connect,
+        connect: connectRadio,
         getState: () => state,
         getConnection: () => connection,
 

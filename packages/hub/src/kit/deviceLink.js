@@ -33,7 +33,7 @@ export function createDeviceLink(context, { connector, discovery, deviceId }) {
         discoveredAddress = address;
         failureCount = 0;
         if (!attempt) {
-            connect();
+            connectDevice();
         }
     }
 
@@ -60,7 +60,7 @@ export function createDeviceLink(context, { connector, discovery, deviceId }) {
             { deviceId, errorCode: error.code },
             'Kit device is not connected',
         );
-        cancelRetry = clock.startTimer(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS), connect);
+        cancelRetry = clock.startTimer(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS), connectDevice);
         stopWatching ??= discovery?.watchService(registry.getDevice(deviceId).description.id, handleDiscovery);
     }
 
@@ -72,7 +72,7 @@ export function createDeviceLink(context, { connector, discovery, deviceId }) {
     }
 
     /** Replaces the current attempt, and resolves when this one has succeeded or failed. */
-    async function connect() {
+    async function connectDevice() {
         cancelAttempt();
         const ownAttempt = (attempt = { session: null });
         const isCurrent = () => attempt === ownAttempt;
@@ -99,7 +99,7 @@ export function createDeviceLink(context, { connector, discovery, deviceId }) {
     }
 
     return {
-        connect,
+        connect: connectDevice,
         /** Whether the device has said that it is no longer paired with this hub. */
         isKeyRefused: () => isKeyRefused,
 

@@ -35,7 +35,7 @@ export async function openDeviceSession({ registry, devices, logger }, { connect
     const { publicKey } = registry.getDevice(deviceId);
     const { client, description } = await connector.openSession({ address, publicKey, onEvent: applyEvent, onClose });
 
-    async function subscribe() {
+    async function subscribeToReports() {
         const device = registry.getDevice(deviceId);
         if (!isEqual([address, description], [device.address, device.description])) {
             devices.updateDevice(deviceId, { address, ...getDescribedFields(description) });
@@ -44,5 +44,5 @@ export async function openDeviceSession({ registry, devices, logger }, { connect
         await client.sendRequest('subscribe');
     }
 
-    return { subscribe, sendRequest: client.sendRequest, close: client.close };
+    return { subscribe: subscribeToReports, sendRequest: client.sendRequest, close: client.close };
 }
