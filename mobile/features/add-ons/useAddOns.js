@@ -1,6 +1,7 @@
 import { ADD_ON_CATEGORIES, addOnSchema, installationSchema } from '@ingle/domain/add-ons/documents';
 import { useMemo } from 'react';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
+import { compareNames } from '../../utils/compareNames';
 
 /** Leaves out the documents that this version of the app does not understand. */
 function parseDocuments(schema, documents) {
@@ -21,7 +22,7 @@ function createUnlistedAddOn(installation) {
 function mergeAddOns(catalogueDocuments, installationDocuments) {
     const getRank = ({ category }) => ADD_ON_CATEGORIES.indexOf(category);
     const listed = parseDocuments(addOnSchema, catalogueDocuments).sort(
-        (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
+        (first, second) => getRank(first) - getRank(second) || compareNames(first.name, second.name),
     );
     const installations = parseDocuments(installationSchema, installationDocuments);
     const unlisted = installations.filter(({ id }) => !listed.some((addOn) => addOn.id === id));

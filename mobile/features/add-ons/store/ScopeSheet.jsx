@@ -33,7 +33,8 @@ function getInstallLabel({ scopes }, grantedScopes) {
 export function ScopeSheet({ addOn, isOpen, onClose }) {
     const { editDisabledReason } = useNetwork();
     const { callFunction } = useCloud();
-    const [grantedScopes, setGrantedScopes] = useState(addOn.installation?.grantedScopes ?? []);
+    const savedScopes = addOn.installation?.grantedScopes ?? [];
+    const [grantedScopes, setGrantedScopes] = useState(savedScopes);
     const scopeRows = useScopeRows(addOn, grantedScopes);
     const previewSheet = useSheet();
     const { run, isRunning, errorMessage, closeSheet } = useSheetAction(saveGrant, onClose);
@@ -66,7 +67,7 @@ export function ScopeSheet({ addOn, isOpen, onClose }) {
         <>
             <Sheet
                 isOpen={isOpen && !previewSheet.isOpen}
-                isDirty={isInstalled && grantedScopes.join() !== addOn.installation.grantedScopes.join()}
+                isDirty={grantedScopes.join() !== savedScopes.join()}
                 onClose={closeSheet}
                 title={addOn.name}
                 subtitle={addOn.tagline}
