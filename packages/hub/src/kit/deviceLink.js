@@ -3,6 +3,7 @@ import { IngleError } from '@ingle/domain/errors';
 import { getBackoffDelayMs } from '@ingle/protocol/backoff';
 import isEqual from 'fast-deep-equal';
 import { openDeviceSession } from './deviceSession.js';
+import { createReportLimiter, RATE_LIMIT_RETRY_DELAY_MS } from './reportLimiter.js';
 
 export const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
 
@@ -12,6 +13,7 @@ export const MAX_RETRY_DELAY_MS = 5 * SECOND_MS;
  */
 export function createDeviceLink(context, { connector, discovery, deviceId }) {
     const { registry, clock, logger } = context;
+    const reportLimiter = createReportLimiter(context, deviceId);
     let attempt = null;
     let discoveredAddress = null;
     let usesDiscoveredAddress = false;
@@ -54,6 +56,12 @@ export function createDeviceLink(context, { connector, discovery, deviceId }) {
             registry.setDeviceOnline(deviceId, false, clock.getWallTimeMs());
         }
         cancelAttempt();
+        if (error.code === 'REPORT_RATE_EXCEEDED') {
+            logger.warn({ deviceId }, 'Disconnected a kit device that exceeded the report rate limit');
+            stopDiscovery();
+            cancelRetry = clock.startTimer(RATE_LIMIT_RETRY_DELAY_MS, connectDevice);
+            return;
+        }
         failureCount += 1;
         isKeyRefused ||= error.code === 'UNKNOWN_KEY';
         logger[failureCount === 1 ? 'info' : 'debug'](
@@ -80,6 +88,7 @@ export function createDeviceLink(context, { connector, discovery, deviceId }) {
         try {
             const session = await openDeviceSession(context, {
                 connector,
+                reportLimiter,
                 deviceId,
                 address: selectAddress(),
                 onClose,

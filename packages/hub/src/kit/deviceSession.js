@@ -1,4 +1,4 @@
-import { describeSchemaError } from '@ingle/domain/errors';
+import { describeSchemaError, IngleError } from '@ingle/domain/errors';
 import { reportsEventSchema } from '@ingle/domain/kit/messages';
 import isEqual from 'fast-deep-equal';
 
@@ -11,12 +11,18 @@ export function getDescribedFields(description) {
 /**
  * Connects to a stored device at `address`. The returned session changes nothing in the hub until `subscribe()`,
  * which stores a changed address or description and then applies the device's reports.
+ * `onClose(error)` must close the session: it is also called for an event that `reportLimiter` refuses.
  */
-export async function openDeviceSession({ registry, devices, logger }, { connector, deviceId, address, onClose }) {
+export async function openDeviceSession(context, { connector, reportLimiter, deviceId, address, onClose }) {
+    const { registry, devices, logger } = context;
     let resourcesByKey = new Map();
 
     /** The registry checks each value. It would also accept the attributes that the hub adds, such as a preset. */
     function applyEvent(event) {
+        if (!reportLimiter.admitEvent(event)) {
+            onClose(new IngleError('REPORT_RATE_EXCEEDED', `deviceId=${deviceId} exceeded the report rate limit`));
+            return;
+        }
         const { data, error } = reportsEventSchema.safeParse(event);
         if (error) {
             logger.debug({ deviceId, issue: describeSchemaError(error) }, 'Ignored an invalid kit event');

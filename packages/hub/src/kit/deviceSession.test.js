@@ -6,6 +6,7 @@ import { MAX_REPORTS_PER_EVENT } from '@ingle/domain/kit/messages';
 import { createTestServer } from '@ingle/protocol/testing/testServer';
 import fc from 'fast-check';
 import { addKitDevice } from '../../../../dev/kit/localDevices.js';
+import { RATE_LIMIT_RETRY_DELAY_MS, REPORT_RATES } from './reportLimiter.js';
 import { startKitTestHub } from './testing/kitTestHub.js';
 
 const PAIRING = { address: { host: 'localhost', port: 7421 }, pairingCode: '0'.repeat(16) };
@@ -29,7 +30,15 @@ async function startScriptedDevice(t, { resource = DIMMER, executeCommand } = {}
         await drainMicrotasks();
     }
 
-    return { hub, sendEvent, addDevice: () => addKitDevice(hub.owner, PAIRING) };
+    /** Sends `reportCount` level reports, in events of 1,000. */
+    async function sendReports(reportCount, value = LEVEL_REPORT.value) {
+        for (let sentCount = 0; sentCount < reportCount; sentCount += 1000) {
+            const reports = Array(Math.min(1000, reportCount - sentCount)).fill({ ...LEVEL_REPORT, value });
+            await sendEvent({ type: 'reports', reports });
+        }
+    }
+
+    return { hub, server, sendEvent, sendReports, addDevice: () => addKitDevice(hub.owner, PAIRING) };
 }
 
 for (const [title, constraints] of [
@@ -105,4 +114,40 @@ test('leaves a command unconfirmed when the connection closes before the respons
     const { hub, addDevice } = await startScriptedDevice(t, { executeCommand: (session) => session.close() });
 
     assert.equal((await hub.switchOn(await addDevice())).status, 'unconfirmed');
+});
+
+test('a device that floods reports', async (t) => {
+    const { hub, server, addDevice, sendReports } = await startScriptedDevice(t);
+    const device = await addDevice();
+    const getStatus = () => ({ online: hub.getResource(device).online, ...hub.getResource(device).state.level });
+
+    await t.test('has a whole burst applied', async () => {
+        await sendReports(REPORT_RATES.gateway.burst - 1);
+        await sendReports(1, 50);
+
+        assert.deepEqual(getStatus(), { online: true, percent: 50 });
+    });
+
+    await t.test('is disconnected at the next report, which is not applied', async () => {
+        await sendReports(1, 60);
+
+        assert.deepEqual(getStatus(), { online: false, percent: 50 });
+    });
+
+    await t.test('is connected again after 4 minutes and no sooner', async () => {
+        const connections = t.mock.method(server, 'openConnection').mock;
+        await hub.clock.advanceBy(RATE_LIMIT_RETRY_DELAY_MS - 1);
+        assert.equal(connections.callCount(), 0);
+
+        await hub.waitUntilOnline(device);
+        await sendReports(MAX_REPORTS_PER_EVENT, 70);
+
+        assert.deepEqual(getStatus(), { online: true, percent: 70 });
+    });
+
+    await t.test('gets no new burst from the new connection', async () => {
+        await sendReports(REPORT_RATES.gateway.burst / 2);
+
+        assert.equal(getStatus().online, false);
+    });
 });
