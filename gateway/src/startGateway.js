@@ -71,7 +71,7 @@ async function startServices(options, addCleanup) {
 export async function startGateway(options) {
     const cleanups = [];
 
-    async function stop() {
+    async function stopGateway() {
         while (cleanups.length > 0) {
             await cleanups.pop()();
         }
@@ -80,8 +80,8 @@ export async function startGateway(options) {
     try {
         await startServices(options, (cleanup) => cleanups.push(cleanup));
     } catch (error) {
-        await stop();
+        await stopGateway();
         throw error;
     }
-    return { stop };
+    return { stop: stopGateway };
 }

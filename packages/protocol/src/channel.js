@@ -70,7 +70,7 @@ export function createChannel(transport, { encrypt, decrypt }) {
     }
 
     /** Closes the transport. With `errorCode`, first sends the unsent messages and tells the peer that code. */
-    function close(errorCode) {
+    function closeChannel(errorCode) {
         if (errorCode) {
             sendMessage({ type: 'close', errorCode });
             flushLines();
@@ -80,5 +80,5 @@ export function createChannel(transport, { encrypt, decrypt }) {
         transport.close();
     }
 
-    return { sendLine, sendMessage, readLines, close };
+    return { sendLine, sendMessage, readLines, close: closeChannel };
 }

@@ -81,12 +81,12 @@ export function createServer({
     }
 
     /** Closes every connection, telling its client `errorCode`, and accepts no more. */
-    function close(errorCode) {
+    function closeServer(errorCode) {
         isClosed = true;
         for (const connection of [...unauthenticatedPeerIds.keys(), ...sessionClientIds.keys()]) {
             connection.close(errorCode);
         }
     }
 
-    return { acceptTransport, close };
+    return { acceptTransport, close: closeServer };
 }

@@ -19,7 +19,7 @@ export function createServerConnection(options) {
     let isClosed = false;
 
     /** With `errorCode`, tells the client why. */
-    function close(errorCode) {
+    function closeConnection(errorCode) {
         if (isClosed) {
             return;
         }
@@ -43,7 +43,7 @@ export function createServerConnection(options) {
     /** Sends nothing, so that the relay gets no document for a client that is gone. */
     function handleDisconnect(error) {
         logClosure(error);
-        close();
+        closeConnection();
     }
 
     function handleTimeout() {
@@ -63,14 +63,14 @@ export function createServerConnection(options) {
         session = client.openSession({
             isRemote: transport.isRemote,
             sendEvent: (event) => channel.sendMessage({ type: 'event', event }),
-            close,
+            close: closeConnection,
         });
         onOpen(client.clientId);
     }
 
     function handleMessage(message) {
         if (message.type === 'close') {
-            close();
+            closeConnection();
             return;
         }
         if (!session) {
@@ -86,10 +86,10 @@ export function createServerConnection(options) {
     function handleError(error) {
         if (error instanceof IngleError) {
             logClosure(error);
-            close(error.code);
+            closeConnection(error.code);
         } else {
             logger?.error({ err: error, peerId: transport.peerId }, 'Connection failed');
-            close('INTERNAL_ERROR');
+            closeConnection('INTERNAL_ERROR');
         }
     }
 
@@ -112,5 +112,5 @@ export function createServerConnection(options) {
     }
 
     transport.setListener({ onFrame: handleFrame, onClose: handleDisconnect });
-    return { close };
+    return { close: closeConnection };
 }

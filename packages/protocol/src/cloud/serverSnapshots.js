@@ -26,15 +26,15 @@ export function subscribeWithRetry(queryOrReference, { onNext, onError }) {
 
     function handleError(error) {
         failureCount += 1;
-        retryTimer = setTimeout(subscribe, getBackoffDelayMs(failureCount));
+        retryTimer = setTimeout(startListener, getBackoffDelayMs(failureCount));
         onError?.(convertFirebaseError(error));
     }
 
-    function subscribe() {
+    function startListener() {
         unsubscribe = onSnapshot(queryOrReference, { includeMetadataChanges: true }, handleSnapshot, handleError);
     }
 
-    subscribe();
+    startListener();
     return () => {
         clearTimeout(retryTimer);
         unsubscribe();

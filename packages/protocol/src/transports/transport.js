@@ -7,7 +7,7 @@ export function createTransport({ isRemote, peerId, writeFrame, releaseResources
     let listener;
     let isClosed = false;
 
-    function close() {
+    function closeTransport() {
         if (!isClosed) {
             isClosed = true;
             releaseResources();
@@ -17,7 +17,7 @@ export function createTransport({ isRemote, peerId, writeFrame, releaseResources
     const transport = {
         isRemote,
         peerId,
-        close,
+        close: closeTransport,
         /** Replaces the listener, `{ onFrame(frame), onClose(error) }`. `close()` does not call `onClose`. */
         setListener(nextListener) {
             listener = nextListener;
@@ -37,7 +37,7 @@ export function createTransport({ isRemote, peerId, writeFrame, releaseResources
 
     function reportFailure(error) {
         if (!isClosed) {
-            close();
+            closeTransport();
             listener?.onClose(error);
         }
     }
