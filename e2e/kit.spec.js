@@ -5,6 +5,7 @@ import {
     expectText,
     fillField,
     pressButton,
+    selectRadio,
     spawnUnpairedGateway,
     submitPairingCode,
     switchTile,
@@ -30,7 +31,7 @@ test('pairs a kit device with the gateway from a typed address and code', async 
     await pressButton(page, 'Continue');
     await submitKitCode(page, formatCode(dimmer.pairingCode).toLowerCase());
     await fillField(page, 'Name', 'Bench light');
-    await page.getByRole('radio', { name: 'Workshop' }).click();
+    await selectRadio(page, 'Workshop');
     await pressButton(page, 'Add device');
 
     await expect(page.getByRole('heading', { name: 'Workshop' })).toBeVisible();

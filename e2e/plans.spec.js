@@ -1,3 +1,4 @@
+import { pressButton } from './steps/networkSteps.js';
 import { expect, test } from './support/test.js';
 
 test('acceptance 10: adding a device at deviceLimit is blocked with the upgrade message', async ({
@@ -9,7 +10,7 @@ test('acceptance 10: adding a device at deviceLimit is blocked with the upgrade 
     await home.addDevice('dimmer');
     await app.signIn(home.owner, home.getPath());
 
-    await page.getByRole('button', { name: 'Add device' }).click();
+    await pressButton(page, 'Add device');
 
     await expect(page.getByText('The Free plan includes 1 device. Upgrade the plan to add more.')).toBeVisible();
     await expect(page.getByRole('button', { name: /Simulated/ })).toBeDisabled();
@@ -19,7 +20,7 @@ test('acceptance 10: adding a device at deviceLimit is blocked with the upgrade 
 test('a purchase raises the limits of the network', async ({ emptyHome, app, page }) => {
     await app.signIn(emptyHome.owner, emptyHome.getPath('plan'));
 
-    await page.getByRole('button', { name: 'Upgrade to Plus' }).click();
+    await pressButton(page, 'Upgrade to Plus');
 
     await expect(page.getByRole('progressbar', { name: '0 of 50 devices' })).toBeVisible();
     await expect(page.getByRole('progressbar', { name: '1 of 8 members' })).toBeVisible();

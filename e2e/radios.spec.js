@@ -1,3 +1,4 @@
+import { fillField, pressButton, selectRadio } from './steps/networkSteps.js';
 import { expect, test } from './support/test.js';
 
 test('includes a Zigbee valve, and a Z-Wave thermostat with its PIN', async ({
@@ -12,25 +13,24 @@ test('includes a Zigbee valve, and a Z-Wave thermostat with its PIN', async ({
     const [pin] = summaryRows[0][1].match(/\d{5}/);
     const home = await createHome(gatewayOptions);
     await home.addZone('Hallway');
-    const pressButton = (name) => page.getByRole('button', { name }).click();
 
     await app.signIn(home.owner, home.getPath('add-device'));
-    await pressButton('Zigbee device');
-    await pressButton('Start looking');
-    await pressButton('Set up Radiator valve');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Hall radiator');
-    await page.getByRole('radio', { name: 'Hallway' }).click();
-    await pressButton('Add device');
+    await pressButton(page, /^Zigbee device/);
+    await pressButton(page, 'Start looking');
+    await pressButton(page, 'Set up Radiator valve');
+    await fillField(page, 'Name', 'Hall radiator');
+    await selectRadio(page, 'Hallway');
+    await pressButton(page, 'Add device');
     await expect(page.getByRole('heading', { name: 'Hallway' })).toBeVisible();
 
     await app.navigateTo(home.getPath('add-device'));
-    await pressButton('Z-Wave device');
-    await pressButton('Start looking');
-    await page.getByRole('textbox', { name: 'PIN' }).fill(pin);
-    await pressButton('Confirm PIN');
-    await pressButton('Set up Thermostat');
-    await page.getByRole('radio', { name: 'Hallway' }).click();
-    await pressButton('Add device');
+    await pressButton(page, /^Z-Wave device/);
+    await pressButton(page, 'Start looking');
+    await fillField(page, 'PIN', pin);
+    await pressButton(page, 'Confirm PIN');
+    await pressButton(page, 'Set up Thermostat');
+    await selectRadio(page, 'Hallway');
+    await pressButton(page, 'Add device');
 
     await expect(page.getByRole('button', { name: /Hall radiator.*19\.5°/ })).toBeVisible();
     await expect(page.getByRole('button', { name: /Thermostat.*20\.0°/ })).toBeVisible();

@@ -5,6 +5,7 @@ import {
     expectText,
     fillField,
     pressButton,
+    selectRadio,
     spawnUnpairedGateway,
     submitPairingCode,
     switchTile,
@@ -28,7 +29,7 @@ async function selectUnpairedGateway({ app, home, localNetwork, cleanupStack }) 
 
 test('acceptance 1: a new account creates "Home" and is listed as its owner', async ({ app: { page } }) => {
     await page.goto('/');
-    await page.getByRole('radio', { name: 'Create account' }).click();
+    await selectRadio(page, 'Create account');
     await fillField(page, 'Your name', 'Alex');
     await fillField(page, 'E-mail', `Alex.${crypto.randomUUID()}@Example.com `);
     await fillField(page, 'Password', 'a long password');

@@ -1,14 +1,11 @@
-import { chooseAccessLevel } from './chooseAccessLevel.js';
+import { expectText, fillField, pressButton } from './steps/networkSteps.js';
+import { chooseAccessLevel } from './steps/sharingSteps.js';
 import { expect, test } from './support/test.js';
 
 const LINK_PATHS = [
     { pathName: 'the local network', isRemote: false, linkLabel: 'Local' },
     { pathName: 'the relay', isRemote: true, linkLabel: 'Remote' },
 ];
-
-function getVisibleText(page, text) {
-    return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 for (const { pathName, isRemote, linkLabel } of LINK_PATHS) {
     test(`acceptance 5: a member invited to the front door sees only that lock, over ${pathName}`, async ({
@@ -26,15 +23,15 @@ for (const { pathName, isRemote, linkLabel } of LINK_PATHS) {
         const memberPage = memberApp.page;
         await Promise.all([app.signIn(home.owner, home.getPath('members')), memberApp.signIn(member, '/join')]);
 
-        await page.getByRole('button', { name: 'Invite someone' }).click();
+        await pressButton(page, 'Invite someone');
         await chooseAccessLevel(page, 'Front door', 'Control');
-        await page.getByRole('button', { name: 'Create invite' }).click();
+        await pressButton(page, 'Create invite');
         const code = await page.getByText(/^[0-9A-Z]{4} [0-9A-Z]{4} [0-9A-Z]{4}$/).textContent();
-        await memberPage.getByRole('textbox', { name: 'Invite code' }).fill(code.toLowerCase());
-        await memberPage.getByRole('button', { name: 'Join', exact: true }).click();
+        await fillField(memberPage, 'Invite code', code.toLowerCase());
+        await pressButton(memberPage, 'Join');
 
-        await expect(getVisibleText(memberPage, 'Front door')).toBeVisible();
-        await expect(getVisibleText(memberPage, linkLabel)).toBeVisible();
+        await expectText(memberPage, 'Front door');
+        await expectText(memberPage, linkLabel);
         await expect(memberPage.getByText(/Hall light|Hallway/)).toHaveCount(0);
         await expect(page.getByRole('img', { name: 'Invite QR code' })).toBeHidden();
         const memberClient = await home.connectAccount(member, { isRemote });
@@ -52,7 +49,7 @@ for (const { pathName, isRemote, linkLabel } of LINK_PATHS) {
         const memberClient = await home.connectAccount(member, { isRemote });
         const { page, signIn, navigateTo } = await createApp({ isAway: isRemote });
         await signIn(member, home.getPath());
-        await expect(getVisibleText(page, linkLabel)).toBeVisible();
+        await expectText(page, linkLabel);
 
         await navigateTo(home.getPath(`resources/${lock.id}`));
         const result = await memberClient.executeCommand({ resourceId: lock.id, capability: 'lock', value: false });
@@ -76,14 +73,14 @@ test("an access change and a removal each reach the member's open session", asyn
     const memberClient = await home.connectAccount(member);
     await app.signIn(home.owner, home.getPath('members'));
 
-    await page.getByRole('button', { name: /Sam/ }).click();
+    await pressButton(page, /Sam/);
     await chooseAccessLevel(page, 'Front door', 'View');
-    await page.getByRole('button', { name: 'Save access' }).click();
+    await pressButton(page, 'Save access');
     await expect.poll(() => memberClient.getItem('resources', lock.id).canControl).toBe(false);
 
-    await page.getByRole('button', { name: /Sam.*view only/ }).click();
-    await page.getByRole('button', { name: 'Remove from Home' }).click();
-    await page.getByRole('button', { name: 'Remove', exact: true }).click();
+    await pressButton(page, /Sam.*view only/);
+    await pressButton(page, 'Remove from Home');
+    await pressButton(page, 'Remove');
     expect(await memberClient.closed).toMatchObject({ code: 'ACCESS_REVOKED' });
 });
 
@@ -97,12 +94,12 @@ test('the owner blocks a removed member while the gateway has no internet', asyn
     await home.addMember(member, { accessMode: 'all' });
     const memberClient = await home.connectAccount(member);
     await app.signIn(home.owner);
-    await expect(getVisibleText(page, 'Local')).toBeVisible();
+    await expectText(page, 'Local');
     await app.navigateTo(home.getPath('members'));
     await home.setFirebaseFault('refuse');
 
     await home.owner.callFunction('removeMember', { networkId: home.networkId, userId: member.userId });
-    await page.getByRole('button', { name: 'Block Sam' }).click();
+    await pressButton(page, 'Block Sam');
 
     await expect(page.getByText('Sam is blocked')).toBeVisible();
     expect(await memberClient.closed).toMatchObject({ code: 'ACCESS_REVOKED' });
@@ -112,12 +109,12 @@ test('a member joins by scanning the QR code, and leaves again', async ({ emptyH
     const { code } = await emptyHome.owner.callFunction('createInvite', { networkId: emptyHome.networkId });
     await app.signIn(await createAccount(), '/join');
 
-    await page.getByRole('button', { name: 'Scan QR code' }).click();
+    await pressButton(page, 'Scan QR code');
     await page.getByText('No camera in the preview').waitFor();
     await app.callFake('camera', 'scanCode', `ingle://join?code=${code}`);
     await page.getByRole('tab', { name: 'Members' }).click();
-    await page.getByRole('button', { name: 'Leave Home' }).click();
-    await page.getByRole('button', { name: 'Leave', exact: true }).click();
+    await pressButton(page, 'Leave Home');
+    await pressButton(page, 'Leave');
 
     await expect(page.getByRole('heading', { name: 'Networks', exact: true })).toBeVisible();
     await expect(page.getByRole('button', { name: /^Home/ })).toHaveCount(0);

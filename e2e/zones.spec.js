@@ -1,9 +1,6 @@
 import { createEmptyHome } from '../dev/startHome.js';
+import { fillField, getButton, pressButton, selectRadio } from './steps/networkSteps.js';
 import { expect, test } from './support/test.js';
-
-function getButton(page, name) {
-    return page.getByRole('button', { name, exact: true });
-}
 
 /** Presses on `locator` and moves the pointer, without releasing it. Positions are fractions of the element's size. */
 async function startDrag(locator, { fromX = 0.5, toX = 0.5, toY = 0.5 }) {
@@ -21,12 +18,12 @@ test('acceptance 11: deleting a zone that holds 2 devices shows both under Unass
     await home.addDevice('fan', { name: 'Desk fan', zoneId });
     await app.signIn(home.owner, home.getPath(''));
 
-    await getButton(page, 'Edit').click();
-    await getButton(page, 'Delete Study').click();
+    await pressButton(page, 'Edit');
+    await pressButton(page, 'Delete Study');
     await expect(page.getByRole('dialog')).toContainText('Its 2 devices move to Unassigned');
-    await getButton(page, 'Delete zone').click();
-    await getButton(page, 'Back').click();
-    await getButton(page, /^Unassigned/).click();
+    await pressButton(page, 'Delete zone');
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Unassigned/);
 
     await expect(getButton(page, 'Desk lamp, Off')).toBeVisible();
     await expect(getButton(page, 'Desk fan, Off')).toBeVisible();
@@ -37,13 +34,13 @@ test('stores added, renamed and reordered zones', async ({ emptyHome, app, page 
     await emptyHome.addZone('Study');
     await app.signIn(emptyHome.owner, emptyHome.getPath('zones/edit'));
 
-    await getButton(page, 'Add a zone').click();
-    await page.getByRole('textbox', { name: 'Zone name' }).fill(' Kitchen ');
+    await pressButton(page, 'Add a zone');
+    await fillField(page, 'Zone name', ' Kitchen ');
     await expect(page.getByRole('radio', { name: 'Cooking pot' })).toBeChecked();
-    await getButton(page, 'Add zone').click();
-    await getButton(page, 'Edit Study').click();
-    await page.getByRole('textbox', { name: 'Zone name' }).fill('Library');
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Add zone');
+    await pressButton(page, 'Edit Study');
+    await fillField(page, 'Zone name', 'Library');
+    await pressButton(page, 'Save');
     await startDrag(getButton(page, 'Reorder Library'), { toY: 1.8 });
     await page.mouse.up();
     await expect(getButton(page, /^Edit /)).toHaveText([/^Kitchen/, /^Library/]);
@@ -57,8 +54,8 @@ test('switches to another network from the title', async ({ emptyHome, owner, ap
     await cabin.addZone('Boathouse');
     await app.signIn(owner, emptyHome.getPath());
 
-    await getButton(page, 'Home, networks and settings').click();
-    await page.getByRole('radio', { name: 'Lake cabin' }).click();
+    await pressButton(page, 'Home, networks and settings');
+    await selectRadio(page, /^Lake cabin/);
 
     await expect(getButton(page, /^Boathouse/)).toBeVisible();
 });
@@ -72,7 +69,7 @@ test('switches a dimmer from its tile, and sends its level when the slider is re
     await app.signIn(home.owner, home.getPath('zones/unassigned'));
 
     await page.getByRole('switch', { name: 'Lamp' }).click();
-    await getButton(page, 'Lamp, On · 100%').click();
+    await pressButton(page, 'Lamp, On · 100%');
     await startDrag(page.getByRole('slider', { name: 'Brightness' }), { fromX: 0.9, toX: 0.25 });
     await expect(page.getByRole('switch', { name: 'Power' })).toContainText('25%');
     expect(home.getResource(lamp.id).state.level.percent).toBe(100);
@@ -102,22 +99,22 @@ test('renames, moves and removes a device, naming the scene that uses it', async
         actions: [{ resourceId: lamp.id, capability: 'onOff', value: true }],
     });
     await app.signIn(home.owner, home.getPath('zones/unassigned'));
-    await getButton(page, 'Lamp, Off').click();
+    await pressButton(page, 'Lamp, Off');
 
     async function selectOption(name) {
-        await getButton(page, 'Device options').click();
-        await getButton(page, name).click();
+        await pressButton(page, 'Device options');
+        await pressButton(page, name);
     }
 
     await selectOption('Rename');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Pendant');
-    await getButton(page, 'Save').click();
+    await fillField(page, 'Name', 'Pendant');
+    await pressButton(page, 'Save');
     await selectOption(/^Move/);
-    await page.getByRole('radio', { name: 'Kitchen' }).click();
+    await selectRadio(page, 'Kitchen');
     await expect(page.getByText('PendantKitchen', { exact: true }).first()).toBeVisible();
     await selectOption('Remove device');
     await expect(page.getByRole('dialog', { name: 'Remove Pendant?' })).toContainText('Dinner');
-    await getButton(page, 'Remove').click();
+    await pressButton(page, 'Remove');
 
     await expect(page.getByRole('heading', { name: 'Unassigned' })).toBeVisible();
     await expect.poll(() => home.getResource(lamp.id)).toBeUndefined();
@@ -127,15 +124,15 @@ test('an edited sheet asks before it closes, and keeps its text until then', asy
     await app.signIn(emptyHome.owner, emptyHome.getPath('zones/edit'));
     const nameField = page.getByRole('textbox', { name: 'Zone name' });
     const pressBackdrop = () => page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });
-    await page.getByRole('button', { name: 'Add a zone' }).click();
+    await pressButton(page, 'Add a zone');
     await nameField.fill('Galley');
 
     await pressBackdrop();
-    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await pressButton(page, 'Keep editing');
     await expect(nameField).toBeInViewport();
     await expect(nameField).toHaveValue('Galley');
 
     await pressBackdrop();
-    await page.getByRole('button', { name: 'Discard' }).click();
+    await pressButton(page, 'Discard');
     await expect(page.getByRole('dialog')).toBeHidden();
 });

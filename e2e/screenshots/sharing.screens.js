@@ -1,13 +1,10 @@
 import { DAY_MS } from '@ingle/domain/durations';
-import { chooseAccessLevel } from '../chooseAccessLevel.js';
+import { pressButton } from '../steps/networkSteps.js';
+import { chooseAccessLevel } from '../steps/sharingSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
-
-function pressButton(page, name) {
-    return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function addHallway(home) {
     const hallwayId = await home.addZone('Hallway', { icon: 'door' });

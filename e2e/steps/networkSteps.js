@@ -10,8 +10,16 @@ export function expectText(page, text) {
     return expect(getVisibleText(page, text)).toBeVisible();
 }
 
+export function getButton(page, name) {
+    return page.getByRole('button', { name, exact: true });
+}
+
 export function pressButton(page, name) {
-    return page.getByRole('button', { name, exact: true }).click();
+    return getButton(page, name).click();
+}
+
+export function selectRadio(page, name) {
+    return page.getByRole('radio', { name, exact: true }).click();
 }
 
 export function fillField(page, name, text) {
