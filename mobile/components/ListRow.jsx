@@ -10,7 +10,7 @@ import { TextLink } from './TextLink';
 
 /**
  * `indicator` is drawn inside the row's touch target. `trailing` and the action are outside it, so that they can be
- * controls of their own. With large text the icon is omitted, and what does not fit moves below the title.
+ * controls of their own. With large text the icon is plain, and what does not fit moves below the title.
  */
 export function ListRow({
     icon: Icon,
@@ -53,9 +53,9 @@ export function ListRow({
                 {...containerProps}
             >
                 {leading}
-                {Icon && !isTextLarge && (
+                {Icon && (
                     <View>
-                        {isIconPlain ? (
+                        {isIconPlain || isTextLarge ? (
                             <Icon size={sizes.icon} color={color} />
                         ) : (
                             <IconCircle icon={Icon} color={color} />

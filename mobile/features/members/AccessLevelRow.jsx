@@ -13,6 +13,7 @@ const LEVEL_OPTIONS = [
 /** Offers `levels` beside the title, or below it on a narrow screen or with large text. */
 export function AccessLevelRow({ levels, level, onChange, isDisabled, ...rowProps }) {
     const { width, fontScale } = useWindowDimensions();
+    const isInline = width / fontScale >= MIN_INLINE_WIDTH;
     const levelControl = (
         <SegmentedControl
             label={`Access to ${rowProps.title}`}
@@ -20,12 +21,12 @@ export function AccessLevelRow({ levels, level, onChange, isDisabled, ...rowProp
             value={level}
             onChange={onChange}
             isCompact
-            isInline
+            isInline={isInline}
             isDisabled={isDisabled}
         />
     );
 
-    if (width / fontScale >= MIN_INLINE_WIDTH) {
+    if (isInline) {
         return <ListRow isIconPlain trailing={levelControl} {...rowProps} />;
     }
     return (
