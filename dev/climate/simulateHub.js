@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@ingle/domain/durations';
 import { getValue } from '@ingle/domain/resources';
-import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
+import { createClimateFeature } from '@ingle/hub/climate/climateFeature';
+import { createSimulatedFeature } from '@ingle/hub/simulated/simulatedFeature';
 import { createMemoryStore } from '@ingle/hub/storage/memoryStore';
 import { createTestClock } from '@ingle/hub/testing/testClock';
 import { startTestHub } from '@ingle/hub/testing/testHub';
@@ -35,7 +36,7 @@ async function setUpThermostat(owner, { equipmentType, setpointProfile }, sensor
 export async function simulateHub(house) {
     const clock = createTestClock(MONDAY_MS);
     const testHub = await startTestHub({
-        features: STANDARD_FEATURES,
+        features: [createSimulatedFeature, createClimateFeature],
         clock,
         // Nothing restarts the hub or reads its history, so its writes are discarded.
         store: { ...createMemoryStore(), commit() {} },
