@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { getPhoneTimeZone } from '../../utils/formatTime';
 import { eraseEmbeddedHub } from '../links/embeddedHub';
 import { createReferenceCounter, createRetryingTask, waitForState } from '../scheduling';
+import { createAddOnLog } from './addOnLog';
 import { COLLECTION_NAMES, SUMMARY_COLLECTION_NAMES } from './documentSources';
 import { filterResource } from './filterResource';
 import { createHubMirrors } from './hubMirrors';
@@ -27,6 +28,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
     const context = { ...accountContext, networkId, networkStore: store, items, cache, getHubCache };
     const documents = createNetworkDocuments(context, handleSnapshot);
     const mirrors = createHubMirrors(context);
+    const addOnLog = createAddOnLog(context);
     const callFunction = (name, data) => cloud.callFunction(name, { ...data, networkId });
     const keyRegistration = createRetryingTask(() => callFunction('registerClientKey', { publicKey, phoneName }));
     const hasDocument = (name, id) => store.getState().documents[name]?.some((document) => document.id === id);
@@ -69,6 +71,8 @@ export async function loadNetworkSession(accountContext, initialMembership) {
             updateActivity();
         } else if (name === 'clientKeys' && !hasDocument('clientKeys', publicKey)) {
             keyRegistration.start();
+        } else if (name === 'installations') {
+            addOnLog.retainInstallations(store.getState().documents.installations);
         }
     }
 
@@ -101,7 +105,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
         await mirrors.stop();
     }
 
-    await documents.loadCache();
+    await Promise.all([documents.loadCache(), addOnLog.loadCache()]);
     await mirrors.load();
     const grantTimer = setInterval(checkTimedGrant, MINUTE_MS);
     const unsubscribers = [
@@ -114,6 +118,7 @@ export async function loadNetworkSession(accountContext, initialMembership) {
         networkId,
         store,
         items,
+        addOnLog,
         callFunction,
         registerHub,
         stop: stopSession,

@@ -6,6 +6,7 @@ import { isLoopbackHost } from '@ingle/device-kit/host/loopback';
 import { VOICE_BRIDGE_ID } from '@ingle/domain/add-ons/catalogue';
 import { indexByAlias } from '@ingle/domain/add-ons/idMapping';
 import { createPayload } from '@ingle/domain/add-ons/payload';
+import { isCapabilityGranted } from '@ingle/domain/add-ons/scopes';
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { listGrantedResources } from '@ingle/hub/add-ons/homeData';
 import { executeAddOnCommand, getInstallation, watchInstallations } from '@ingle/hub/add-ons/installations';
@@ -32,6 +33,7 @@ export function createVoiceBridgeFeature(context, { directory, host, mdnsInterfa
     // The resources to deliver next; null stands for all of them.
     let changedIds = null;
     let resourcesByAlias = new Map();
+    let deliveredScopes = [];
     let cancelTimer = null;
     let isStopped = false;
 
@@ -66,9 +68,18 @@ export function createVoiceBridgeFeature(context, { directory, host, mdnsInterfa
     }
 
     function markChanged(resources) {
-        if (bridge) {
+        if (bridge && resources.length > 0) {
             resources.forEach(({ id }) => changedIds?.add(id));
             scheduleUpdate();
+        }
+    }
+
+    function handleStateChange({ values, availability }) {
+        if (bridge) {
+            const changes = values.filter(
+                ({ isChanged, capability }) => isChanged && isCapabilityGranted(capability, deliveredScopes),
+            );
+            markChanged([...changes.map(({ resource }) => resource), ...availability]);
         }
     }
 
@@ -86,7 +97,6 @@ export function createVoiceBridgeFeature(context, { directory, host, mdnsInterfa
         }
     }
 
-    /** The log gets each complete payload, and not the state changes that follow it. */
     async function deliverPayload(installation) {
         const isComplete = changedIds === null;
         const resources = listGrantedResources(context, installation.grantedScopes).filter(
@@ -96,7 +106,10 @@ export function createVoiceBridgeFeature(context, { directory, host, mdnsInterfa
         const payload = createPayload({ resources }, installation);
         if (isComplete) {
             resourcesByAlias = indexByAlias(installation.idKey, resources);
+            deliveredScopes = installation.grantedScopes;
             events.emit('addOnPayloadDelivered', installation, { payload });
+        } else if (resources.length > 0) {
+            events.emit('addOnUpdateDelivered', installation, { payload });
         }
         const { pairingCodes, devices } = await bridge.applyPayload({ payload, isComplete });
         const resolveDevice = ({ alias, name }) => ({ resourceId: resourcesByAlias.get(alias).id, name });
@@ -134,9 +147,7 @@ export function createVoiceBridgeFeature(context, { directory, host, mdnsInterfa
             queueUpdate();
         }
     });
-    events.on('stateChanged', ({ values, availability }) =>
-        markChanged([...values.map(({ resource }) => resource), ...availability]),
-    );
+    events.on('stateChanged', handleStateChange);
     events.on('deviceSaved', markAllChanged);
     events.on('resourceRemoved', markAllChanged);
 

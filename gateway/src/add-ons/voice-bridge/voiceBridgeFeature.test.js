@@ -3,6 +3,7 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { getAlias } from '@ingle/domain/add-ons/idMapping';
 import { putInstallation, removeInstallations } from '@ingle/hub/add-ons/testing/testInstallation';
 import { createSystemClock } from '@ingle/hub/clock/systemClock';
 import { setUpDemoHub } from '../../../../dev/add-ons/setUpDemoHub.js';
@@ -115,6 +116,18 @@ testInNetworkNamespace(import.meta.filename, () => {
             await home.setSimulatedValue({ id: lampId }, 'level', 50);
 
             await waitUntil(() => lamp.state.levelControl.currentLevel === 127);
+        });
+
+        await context.test('which is in the log', async () => {
+            const [{ id: deliveryId }] = home.owner.getItem('addOnRecords', `hub1_${BRIDGE.id}`).deliveries;
+
+            const { updates } = await home.owner.sendRequest('getAddOnPayload', { deliveryId });
+
+            const { resources } = updates.at(-1).payload;
+            assert.equal(
+                resources.find(({ id }) => id === getAlias(installation.idKey, lampId)).state.level.percent,
+                50,
+            );
         });
 
         await context.test('and loses the devices of a withdrawn scope', async () => {

@@ -11,7 +11,7 @@ import { SnapshotGate } from '../../devices/SnapshotGate';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
 import { AddOnEmptyState } from '../AddOnEmptyState';
 import { AddOnHeader } from '../AddOnHeader';
-import { PayloadSheet } from '../payload/PayloadSheet';
+import { MessagePayloadSheet } from '../payload/MessagePayloadSheet';
 import { NoDevicesResult } from '../results/ResultView';
 import { ChatComposer } from './ChatComposer';
 import { ChatExchange } from './ChatExchange';
@@ -73,12 +73,7 @@ export function ChatScreen({ addOn }) {
                     </SnapshotGate>
                 }
             />
-            <PayloadSheet
-                {...payloadSheet.sheetProps}
-                title="Exactly what it got"
-                note="Names in your message became random ids, and words that it doesn’t know were dropped."
-                query={{ data: payloadSheet.value }}
-            />
+            <MessagePayloadSheet sheet={payloadSheet} />
         </>
     );
 }

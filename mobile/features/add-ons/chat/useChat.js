@@ -12,7 +12,7 @@ import { usePreferences } from '../../../hooks/usePreferences';
  * have real ids, and each command gains its `result` when the hub has answered.
  */
 export function useChat(installation) {
-    const { items: hubItems, sendRequest } = useNetworkSession();
+    const { items: hubItems, addOnLog, sendRequest } = useNetworkSession();
     const { documents: zones } = useCloudDocuments('zones');
     const { temperatureUnit } = usePreferences();
     const [exchanges, setExchanges] = useState([]);
@@ -45,6 +45,7 @@ export function useChat(installation) {
     function sendMessage(text) {
         const resources = hubItems.listItems('resources');
         const payload = createChatPayload({ text, temperatureUnit, resources, zones }, installation);
+        addOnLog.logDelivery(installation, payload);
         const resourcesByAlias = indexByAlias(installation.idKey, resources);
         const { items: aliasedItems = [], ...answer } = answerMessage(payload);
         const items = aliasedItems.map((item) => {

@@ -20,7 +20,11 @@ import { listJsonLines } from './listJsonLines';
 
 const renderLine = ({ item }) => <JsonLine line={item} />;
 
-/** Shows a payload in full. `query` is `{ data, error, refetch }`, and `children` come above the payload. */
+function describeContent({ resources, updates }) {
+    return updates ? formatCount(updates.length, 'update') : formatCount(resources.length, 'device');
+}
+
+/** Shows a payload, or a batch of them, in full. `query` is `{ data, error, refetch }`, and `children` come above it. */
 export function PayloadSheet({
     isOpen,
     onClose,
@@ -51,9 +55,7 @@ export function PayloadSheet({
             isOpen={isOpen}
             onClose={onClose}
             title={title}
-            subtitle={
-                payload && joinDetails(formatCount(payload.resources.length, 'device'), formatByteCount(json.length))
-            }
+            subtitle={payload && joinDetails(describeContent(payload), formatByteCount(json.length))}
             footer={footer}
             listProps={{
                 data: lines,

@@ -23,8 +23,8 @@ function getRuntimeRow(addOn) {
 
 export function AboutSection({ addOn }) {
     const { getPath } = useNetwork();
-    // The archive's files and the chat's messages are their own log.
-    const hasLog = addOn.installation && addOn.runtime !== 'phone' && addOn.id !== HISTORY_ARCHIVE_ID;
+    // The archive's files are its log.
+    const hasLog = addOn.installation && addOn.id !== HISTORY_ARCHIVE_ID;
     return (
         <>
             <SectionHeader title="How it works" />

@@ -14,7 +14,7 @@ const CONSEQUENCES_BY_ADD_ON_ID = {
 };
 const CONSEQUENCES_BY_RUNTIME = {
     cloud: 'Its results and its log are deleted. Ingle can’t take back what was already sent.',
-    phone: 'You can install it again at any time.',
+    phone: 'Its log is deleted. You can install it again at any time.',
 };
 
 export function UninstallButton({ addOn }) {

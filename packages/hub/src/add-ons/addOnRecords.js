@@ -1,9 +1,13 @@
+import { HOUR_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import isEqual from 'fast-deep-equal';
+import { formatLocalDateTime } from './resourceHistory.js';
 
 const RECORD_COLLECTION = 'addOnRecords';
 // An embedded hub serializes its whole store at each commit.
 const MAX_DELIVERY_COUNTS = { gateway: 50, embedded: 3 };
+const MAX_BATCH_BYTES = 32 * 1024;
+const MAX_BATCH_DURATION_MS = HOUR_MS;
 const UNCONFIRMED = 'ADD_ON_DELIVERY_UNCONFIRMED';
 const EMPTY_LOG = { deliveries: [], pendingDelivery: null };
 const NO_RUN = { result: null, resultAt: null, errorCode: null, attemptedAt: null, failureCount: 0 };
@@ -15,14 +19,15 @@ const getPayloadCollection = (deliveryId) => `addOnPayloads.${deliveryId}`;
  * What the hub keeps for each installation: the last run, its result, and the log of deliveries, newest first.
  * `pendingDelivery` is stored before a call to the cloud, so that neither a lost response nor a crash hides it.
  */
-export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, createId }) {
+export function createAddOnRecords({ hubId, hubKind, storage, sessions, settings, clock, createId }) {
     const records = new Map(storage.listDocuments(RECORD_COLLECTION).map((record) => [record.id, record]));
     // The app merges the items of all hubs by id.
     const getItemId = (addOnId) => `${hubId}_${addOnId}`;
+    const isInstalled = ({ id, installationId }) => records.get(id)?.installationId === installationId;
 
-    function saveRecord(record) {
+    function saveRecord(record, putDocument = storage.putDocument) {
         records.set(record.id, record);
-        storage.putDocument(RECORD_COLLECTION, record);
+        putDocument(RECORD_COLLECTION, record);
         sessions.markChanged(RECORD_COLLECTION, getItemId(record.id));
     }
 
@@ -42,6 +47,14 @@ export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, c
         };
     }
 
+    function getPayload(deliveryId) {
+        const [document] = storage.listDocuments(getPayloadCollection(deliveryId));
+        if (!document) {
+            throw new IngleError('NOT_FOUND', `deliveryId=${deliveryId} is not in the log`);
+        }
+        return document.payload;
+    }
+
     function deletePayloads(deliveries) {
         deliveries.filter(Boolean).forEach(({ id }) => storage.deleteDocument(getPayloadCollection(id), id));
     }
@@ -58,6 +71,28 @@ export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, c
         }
         deletePayloads(deliveries.splice(MAX_DELIVERY_COUNTS[hubKind]));
         saveRecord({ ...record, deliveries });
+    }
+
+    /**
+     * Appends `payload` to the newest entry if that is a batch with room, and otherwise starts one. A batch is stored
+     * as `{ scopes, updates: [{ sentAt, payload }] }`. Appending shares the commit of the readings.
+     */
+    function appendUpdate(record, payload) {
+        const { scopes } = payload;
+        const at = clock.getWallTimeMs();
+        const [newest, ...olderDeliveries] = record.deliveries;
+        const hasRoom =
+            newest?.updateCount > 0 && newest.byteCount < MAX_BATCH_BYTES && at - newest.at < MAX_BATCH_DURATION_MS;
+        const entry = hasRoom ? newest : { id: createId(), at, scopes, errorCode: null };
+        const update = { sentAt: formatLocalDateTime(at, settings.getTimeZone()), payload };
+        const batch = { scopes, updates: [...(hasRoom ? getPayload(entry.id).updates : []), update] };
+        storage.putDeferredDocument(getPayloadCollection(entry.id), { id: entry.id, payload: batch });
+        const delivery = { ...entry, updateCount: batch.updates.length, byteCount: JSON.stringify(batch).length };
+        if (hasRoom) {
+            saveRecord({ ...record, deliveries: [delivery, ...olderDeliveries] }, storage.putDeferredDocument);
+        } else {
+            appendDelivery(record, delivery);
+        }
     }
 
     /** With `isUnconfirmed`, the pending delivery enters the log. Otherwise it is discarded. */
@@ -106,19 +141,19 @@ export function createAddOnRecords({ hubId, hubKind, storage, sessions, clock, c
 
         /** Does nothing if `installation` has been uninstalled meanwhile. */
         logDelivery(installation, { payload, errorCode = null }) {
-            const record = records.get(installation.id);
-            if (record?.installationId === installation.installationId) {
-                appendDelivery(record, createDelivery(payload, errorCode));
+            if (isInstalled(installation)) {
+                appendDelivery(records.get(installation.id), createDelivery(payload, errorCode));
             }
         },
 
-        getPayload(deliveryId) {
-            const [document] = storage.listDocuments(getPayloadCollection(deliveryId));
-            if (!document) {
-                throw new IngleError('NOT_FOUND', `deliveryId=${deliveryId} is not in the log`);
+        /** Like `logDelivery`, for the frequent payloads that hold only the changed resources. */
+        logUpdate(installation, { payload }) {
+            if (isInstalled(installation)) {
+                appendUpdate(records.get(installation.id), payload);
             }
-            return document.payload;
         },
+
+        getPayload,
 
         collections: {
             [RECORD_COLLECTION]: {

@@ -28,6 +28,7 @@ export function createAddOnsFeature(context) {
 
     watchInstallations(context, applyInstallation);
     context.events.on('addOnPayloadDelivered', records.logDelivery);
+    context.events.on('addOnUpdateDelivered', records.logUpdate);
 
     return {
         collections: records.collections,
