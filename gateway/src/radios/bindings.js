@@ -7,8 +7,8 @@ import { MAX_RESOURCES_PER_DEVICE } from '@ingle/domain/resources';
 // - `endpoint`: its name, or undefined for the node's root.
 // - `capability`, and `attributes`, which holds the constraints of each attribute.
 // - `category`, optional: what this binding suggests that the resource is.
-// - `decode(rawValue, context)` returns `{ [attribute]: value }`.
-// - `encode(value, context)`, for a writable attribute, returns the raw value.
+// - `decodeValue(rawValue, context)` returns `{ [attribute]: value }`.
+// - `encodeValue(value, context)`, for a writable attribute, returns the raw value.
 // - `initialValues`, optional: for an attribute that the node never reports.
 
 // A resource gets the first of these that one of its bindings suggests.
@@ -50,7 +50,7 @@ export function createAlarmBinding(alarmType, isActive) {
         category: 'alarm',
         alarmType,
         attributes: { active: {}, type: { values: [alarmType] } },
-        decode: (rawValue) => ({ type: alarmType, active: isActive(rawValue) }),
+        decodeValue: (rawValue) => ({ type: alarmType, active: isActive(rawValue) }),
     };
 }
 
@@ -107,7 +107,7 @@ export function createReports({ key, capability }, valuesByAttribute = {}) {
 export function requireWritableBinding(bindings, { key, capability, attribute }) {
     const binding = bindings.find(
         (other) =>
-            other.key === key && other.capability === capability && attribute in other.attributes && other.encode,
+            other.key === key && other.capability === capability && attribute in other.attributes && other.encodeValue,
     );
     if (!binding) {
         throw new IngleError('UNSUPPORTED_ATTRIBUTE', `key=${key} has no writable ${capability}.${attribute}`);
@@ -120,8 +120,8 @@ export function createEnumFields(attribute, valuesByRawValue, rawValues) {
     const values = [...new Set(rawValues.map((rawValue) => valuesByRawValue[rawValue]).filter(Boolean))];
     return {
         attributes: { [attribute]: { values } },
-        decode: (rawValue) => ({ [attribute]: valuesByRawValue[rawValue] }),
-        encode: (value) => rawValues.find((rawValue) => valuesByRawValue[rawValue] === value),
+        decodeValue: (rawValue) => ({ [attribute]: valuesByRawValue[rawValue] }),
+        encodeValue: (value) => rawValues.find((rawValue) => valuesByRawValue[rawValue] === value),
     };
 }
 

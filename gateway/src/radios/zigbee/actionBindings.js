@@ -29,13 +29,13 @@ function listEvents(actions) {
 
 function bindKeypad(expose) {
     const isArmAction = (action) => Object.hasOwn(ARM_MODES, action);
-    const encode = (armMode) => ({ mode: Object.keys(ARM_MODES).find((action) => ARM_MODES[action] === armMode) });
+    const encodeValue = (armMode) => ({ mode: Object.keys(ARM_MODES).find((action) => ARM_MODES[action] === armMode) });
     const [keypad, button] = createKeypadBindings(
-        { endpoint: expose.endpoint, property: 'arm_mode', encode },
+        { endpoint: expose.endpoint, property: 'arm_mode', encodeValue },
         listEvents(expose.values.filter((action) => !isArmAction(action))),
     );
-    const decode = (action) => (isArmAction(action) ? {} : { event: convertActionToEvent(action) });
-    return [keypad, bindExpose(expose, { ...button, decode })];
+    const decodeValue = (action) => (isArmAction(action) ? {} : { event: convertActionToEvent(action) });
+    return [keypad, bindExpose(expose, { ...button, decodeValue })];
 }
 
 /** Returns the bindings of an `action` expose: a keypad's if the device accepts an arm mode, else a remote's. */
@@ -47,6 +47,6 @@ export function bindAction(expose, isKeypad) {
         capability: 'button',
         category: 'button',
         attributes: { event: { values: listEvents(expose.values) } },
-        decode: (action) => (action === '' ? {} : { event: convertActionToEvent(action) }),
+        decodeValue: (action) => (action === '' ? {} : { event: convertActionToEvent(action) }),
     });
 }

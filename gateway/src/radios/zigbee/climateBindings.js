@@ -25,8 +25,8 @@ function getSetpointRange({ value_min: min = 5, value_max: max = 30, value_step:
 function createSetpointFields(feature, attribute) {
     return {
         attributes: { [attribute]: getSetpointRange(feature) },
-        decode: (celsius) => ({ [attribute]: celsius }),
-        encode: (celsius) => celsius,
+        decodeValue: (celsius) => ({ [attribute]: celsius }),
+        encodeValue: (celsius) => celsius,
     };
 }
 
@@ -34,8 +34,10 @@ function createSharedSetpointFields(feature, modeProperty) {
     const constraints = { ...getSetpointRange(feature), isShared: true };
     return {
         attributes: { heatSetpointC: constraints, coolSetpointC: constraints },
-        decode: (celsius, state) => ({ [state[modeProperty] === 'cool' ? 'coolSetpointC' : 'heatSetpointC']: celsius }),
-        encode: (celsius) => celsius,
+        decodeValue: (celsius, state) => ({
+            [state[modeProperty] === 'cool' ? 'coolSetpointC' : 'heatSetpointC']: celsius,
+        }),
+        encodeValue: (celsius) => celsius,
     };
 }
 
@@ -67,7 +69,7 @@ export function bindClimate(expose, description) {
         runningState &&
             bindThermostat(runningState, {
                 attributes: { operatingState: {} },
-                decode: (rawValue) => ({ operatingState: OPERATING_STATES[rawValue] }),
+                decodeValue: (rawValue) => ({ operatingState: OPERATING_STATES[rawValue] }),
             }),
         temperature && bindSensor(temperature, 'temperature', 'celsius'),
         fanMode && bindFanMode(fanMode),

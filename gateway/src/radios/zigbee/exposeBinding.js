@@ -23,7 +23,8 @@ export function bindExpose(expose, fields) {
         isGettable: (expose.access & access.GET) !== 0,
         isReported: (expose.access & access.STATE) !== 0,
         ...fields,
-        ...(fields.encode && !isSettable(expose) && { encode: undefined, attributes: markReadOnly(fields.attributes) }),
+        ...(fields.encodeValue &&
+            !isSettable(expose) && { encodeValue: undefined, attributes: markReadOnly(fields.attributes) }),
     };
 }
 
@@ -33,13 +34,13 @@ export function decodeBinary(expose, rawValue) {
 }
 
 export function bindSensor(expose, capability, attribute, fields) {
-    const decode = (rawValue) => ({
+    const decodeValue = (rawValue) => ({
         [attribute]: expose.type === 'binary' ? decodeBinary(expose, rawValue) : rawValue,
     });
-    return bindExpose(expose, { capability, attributes: { [attribute]: {} }, decode, ...fields });
+    return bindExpose(expose, { capability, attributes: { [attribute]: {} }, decodeValue, ...fields });
 }
 
 export function bindSwitch(expose, capability, attribute, fields) {
-    const encode = (value) => (value ? expose.value_on : expose.value_off);
-    return bindSensor(expose, capability, attribute, { encode, ...fields });
+    const encodeValue = (value) => (value ? expose.value_on : expose.value_off);
+    return bindSensor(expose, capability, attribute, { encodeValue, ...fields });
 }

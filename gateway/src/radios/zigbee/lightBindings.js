@@ -13,8 +13,8 @@ export function bindLevel(feature) {
     return bindExpose(feature, {
         capability: 'level',
         attributes: { percent: maxLevel < 100 ? { step: 100 / maxLevel } : {} },
-        decode: (level) => ({ percent: Math.min(100, Math.round((100 * level) / maxLevel)) }),
-        encode: (percent) => Math.round((percent * maxLevel) / 100),
+        decodeValue: (level) => ({ percent: Math.min(100, Math.round((100 * level) / maxLevel)) }),
+        encodeValue: (percent) => Math.round((percent * maxLevel) / 100),
     });
 }
 
@@ -31,27 +31,27 @@ function bindColourTemperature(feature, isWhite) {
                 step: TEMPERATURE_STEP_K,
             },
         },
-        decode: (mireds, state) => ({
+        decodeValue: (mireds, state) => ({
             temperatureK: isWhite(state) === false ? undefined : convertToKelvin(mireds),
             hex: isWhite(state) ? WHITE_HEX : undefined,
         }),
-        encode: (kelvin) =>
+        encodeValue: (kelvin) =>
             clampNumber(Math.round(1e6 / roundToStep(kelvin, TEMPERATURE_STEP_K)), minMireds, maxMireds),
     });
 }
 
 const COLOUR_CODECS = {
     color_xy: {
-        decode: ({ x, y }) =>
+        decodeValue: ({ x, y }) =>
             x === undefined || !y ? undefined : new ColorXY(x, y).toRGB().gammaUncorrected().toHEX(),
-        encode: (hex) => ({ hex }),
+        encodeValue: (hex) => ({ hex }),
     },
     color_hs: {
-        decode: ({ hue, saturation }) =>
+        decodeValue: ({ hue, saturation }) =>
             hue === undefined || saturation === undefined
                 ? undefined
                 : colord({ h: hue, s: saturation, v: 100 }).toHex(),
-        encode(hex) {
+        encodeValue(hex) {
             const { h: hue, s: saturation } = colord(hex).toHsv();
             return { hue, saturation };
         },
@@ -59,12 +59,12 @@ const COLOUR_CODECS = {
 };
 
 function bindColour(feature, isWhite) {
-    const { decode, encode } = COLOUR_CODECS[feature.name];
+    const { decodeValue, encodeValue } = COLOUR_CODECS[feature.name];
     return bindExpose(feature, {
         capability: 'colour',
         attributes: { hex: {} },
-        decode: (colour, state) => ({ hex: isWhite(state) ? WHITE_HEX : decode(colour) }),
-        encode,
+        decodeValue: (colour, state) => ({ hex: isWhite(state) ? WHITE_HEX : decodeValue(colour) }),
+        encodeValue,
     });
 }
 

@@ -57,7 +57,7 @@ function bindLock(expose) {
     return (
         state && [
             // A jammed lock also reports UNLOCK, so the jam comes first and fails a pending unlock.
-            lockState && bindSensor(lockState, 'lock', 'jammed', { decode: decodeJam }),
+            lockState && bindSensor(lockState, 'lock', 'jammed', { decodeValue: decodeJam }),
             bindSwitch(state, 'lock', 'locked', { category: 'lock' }),
         ]
     );
@@ -81,11 +81,11 @@ function bindFanBesideLight(expose, { exposes }) {
 const SIREN_FIELDS = { category: 'siren', initialValues: { active: false } };
 
 function bindWarning(expose) {
-    const encode = (active) =>
+    const encodeValue = (active) =>
         active
             ? { mode: 'emergency', level: 'high', strobe: true, duration: SIREN_DURATION_SECONDS }
             : { mode: 'stop', level: 'low', strobe: false, duration: 0 };
-    return bindExpose(expose, { capability: 'siren', attributes: { active: {} }, encode, ...SIREN_FIELDS });
+    return bindExpose(expose, { capability: 'siren', attributes: { active: {} }, encodeValue, ...SIREN_FIELDS });
 }
 
 // By the expose's `type`, or `type:name`. Each returns a binding, several, or nothing.
@@ -101,10 +101,10 @@ const BINDERS = {
     'enum:fan_mode': (expose) => bindFanMode(expose, 'fan'),
     'enum:battery_state': (expose) =>
         expose.values.includes('low') &&
-        bindSensor(expose, 'battery', 'isLow', { decode: (state) => ({ isLow: state === 'low' }) }),
+        bindSensor(expose, 'battery', 'isLow', { decodeValue: (state) => ({ isLow: state === 'low' }) }),
     'enum:power_source': (expose) =>
         bindSensor(expose, 'battery', 'powerSource', {
-            decode: (source) => ({ powerSource: source === 'battery' ? 'battery' : 'mains' }),
+            decodeValue: (source) => ({ powerSource: source === 'battery' ? 'battery' : 'mains' }),
         }),
     // A lock's actions say how it was operated; they are not buttons.
     'enum:action': (expose, { definition, exposes }) =>

@@ -42,8 +42,8 @@ test('reports the only setpoint of a device that can cool as the one of its mode
     const [, setpoint] = bindExposes(createClimate(['off', 'heat', 'cool']));
 
     assert.equal(setpoint.attributes.coolSetpointC.isShared, true);
-    assert.deepEqual(setpoint.decode(24, { system_mode: 'cool' }), { coolSetpointC: 24 });
-    assert.deepEqual(setpoint.decode(21, { system_mode: 'heat' }), { heatSetpointC: 21 });
+    assert.deepEqual(setpoint.decodeValue(24, { system_mode: 'cool' }), { coolSetpointC: 24 });
+    assert.deepEqual(setpoint.decodeValue(21, { system_mode: 'heat' }), { heatSetpointC: 21 });
 });
 
 test('maps neither a child lock nor a setting that is shaped like a switch', () => {
@@ -60,7 +60,7 @@ test('reads back every whole percent of brightness unchanged', () => {
     const [, level] = bindExposes(presets.light_brightness());
 
     for (let percent = 0; percent <= 100; percent += 1) {
-        assert.deepEqual(level.decode(level.encode(percent)), { percent });
+        assert.deepEqual(level.decodeValue(level.encodeValue(percent)), { percent });
     }
 });
 

@@ -38,7 +38,7 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
     const isOnBattery =
         device.type !== 'Router' && (!device.powerSource?.startsWith('Mains') || hasCapability('battery'));
     const isSleepy = isOnBattery && !UNQUEUED_CAPABILITIES.some(hasCapability);
-    const isReachable = !isOnBattery || bindings.some(({ encode }) => encode);
+    const isReachable = !isOnBattery || bindings.some(({ encodeValue }) => encodeValue);
     const silenceTimeoutMs = isOnBattery ? BATTERY_TIMEOUT_MS : MAINS_TIMEOUT_MS;
     const availability = createAvailabilityMonitor({
         clock,
@@ -82,12 +82,12 @@ export function createZigbeeNode({ device, definition, coordinatorEndpoint, list
     }
 
     function listReportedBindings(payload) {
-        return bindings.filter(({ decode, property }) => decode && (payload[property] ?? null) !== null);
+        return bindings.filter(({ decodeValue, property }) => decodeValue && (payload[property] ?? null) !== null);
     }
 
     function decodePayload(payload) {
         return listReportedBindings(payload).flatMap((binding) =>
-            createReports(binding, binding.decode(payload[binding.property], state)),
+            createReports(binding, binding.decodeValue(payload[binding.property], state)),
         );
     }
 

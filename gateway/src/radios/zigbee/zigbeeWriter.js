@@ -60,7 +60,7 @@ export function createZigbeeWriter({ device, session, clock, reportValues }) {
 
         async writeValue(binding, { attribute, value, options: { timeoutSeconds } }) {
             const isTimed = value === true && timeoutSeconds !== undefined && binding.attributes.on?.supportsTimeout;
-            await setProperty(binding, binding.encode(value), isTimed ? { on_time: timeoutSeconds } : {});
+            await setProperty(binding, binding.encodeValue(value), isTimed ? { on_time: timeoutSeconds } : {});
             if (!binding.isReported) {
                 reportAcknowledgedValue(binding, attribute, value);
             }

@@ -14,8 +14,8 @@ function createSwitchFields(capability, attribute, onValue, offValue) {
     return {
         capability,
         attributes: { [attribute]: {} },
-        decode: (rawValue) => ({ [attribute]: rawValue !== offValue }),
-        encode: (value) => (value ? onValue : offValue),
+        decodeValue: (rawValue) => ({ [attribute]: rawValue !== offValue }),
+        encodeValue: (value) => (value ? onValue : offValue),
     };
 }
 
@@ -44,8 +44,8 @@ function bindMultilevelSwitch({ valueId, hasValue, deviceClassLabel }) {
             capability: 'level',
             attributes: { percent: {} },
             targetValueId,
-            decode: (level) => ({ percent: level >= MAX_LEVEL ? 100 : level }),
-            encode: (percent) => Math.min(Math.round(percent), MAX_LEVEL),
+            decodeValue: (level) => ({ percent: level >= MAX_LEVEL ? 100 : level }),
+            encodeValue: (percent) => Math.min(Math.round(percent), MAX_LEVEL),
         },
     ];
 }
@@ -60,8 +60,8 @@ function bindHexColour({ valueId }) {
         attributes: { hex: {} },
         pollValueIds: listComponentValueIds(valueId, ['Red', 'Green', 'Blue']),
         // All three components are zero while the light shows white.
-        decode: (hex) => ({ hex: hex === '000000' ? WHITE_HEX : `#${hex}` }),
-        encode: (hex) => hex.slice(1),
+        decodeValue: (hex) => ({ hex: hex === '000000' ? WHITE_HEX : `#${hex}` }),
+        encodeValue: (hex) => hex.slice(1),
     };
 }
 
@@ -76,11 +76,11 @@ function bindColourTemperature({ valueId, hasValue }) {
         attributes: { temperatureK: WHITE_RANGE_K },
         targetValueId: { ...valueId, property: 'targetColor' },
         pollValueIds: listComponentValueIds(valueId, ['Warm White', 'Cold White']),
-        decode({ warmWhite, coldWhite }) {
+        decodeValue({ warmWhite, coldWhite }) {
             const kelvin = WHITE_RANGE_K.min + (WHITE_SPAN_K * coldWhite) / (warmWhite + coldWhite);
             return Number.isNaN(kelvin) ? {} : { temperatureK: roundToStep(kelvin, WHITE_RANGE_K.step) };
         },
-        encode(kelvin) {
+        encodeValue(kelvin) {
             const coldWhite = Math.round((MAX_COMPONENT * (kelvin - WHITE_RANGE_K.min)) / WHITE_SPAN_K);
             return {
                 warmWhite: MAX_COMPONENT - coldWhite,
@@ -96,7 +96,7 @@ function bindDoorLock({ valueId }) {
         ...createSwitchFields('lock', 'locked', DoorLockMode.Secured, DoorLockMode.Unsecured),
         category: 'lock',
         targetValueId: { ...valueId, property: 'targetMode' },
-        decode: (mode) => (mode === DoorLockMode.Unknown ? {} : { locked: mode === DoorLockMode.Secured }),
+        decodeValue: (mode) => (mode === DoorLockMode.Unknown ? {} : { locked: mode === DoorLockMode.Secured }),
     };
 }
 

@@ -20,7 +20,7 @@ function createSensorBinding(capability, attribute, convertValue, category) {
         capability,
         category,
         attributes: { [attribute]: {} },
-        decode: (rawValue, metadata) => ({ [attribute]: convertValue(rawValue, metadata) }),
+        decodeValue: (rawValue, metadata) => ({ [attribute]: convertValue(rawValue, metadata) }),
     };
 }
 
@@ -105,7 +105,7 @@ function bindBattery() {
     return {
         capability: 'battery',
         attributes: { percent: {}, isLow: {} },
-        decode: (percent) => ({ percent, isLow: percent < LOW_BATTERY_PERCENT }),
+        decodeValue: (percent) => ({ percent, isLow: percent < LOW_BATTERY_PERCENT }),
     };
 }
 

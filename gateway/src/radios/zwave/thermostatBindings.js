@@ -63,8 +63,10 @@ function bindSetpoint({ valueId, metadata }) {
             attributes: {
                 [attribute]: { ...getSetpointRange(metadata), step: SETPOINT_STEPS_C[getTemperatureUnit(metadata)] },
             },
-            decode: (degrees, current) => ({ [attribute]: convertToCelsius(degrees, getTemperatureUnit(current)) }),
-            encode(celsius, current) {
+            decodeValue: (degrees, current) => ({
+                [attribute]: convertToCelsius(degrees, getTemperatureUnit(current)),
+            }),
+            encodeValue(celsius, current) {
                 const unit = getTemperatureUnit(current);
                 return roundToStep(convertFromCelsius(celsius, unit), SETPOINT_STEPS[unit]);
             },
@@ -84,7 +86,7 @@ function bindMode({ metadata, hasValue }) {
         capability: 'thermostat',
         category: 'thermostat',
         ...createEnumFields('mode', modes, listStates(metadata)),
-        decode: (mode) => ({ mode: modes[mode] ?? 'deviceProgram' }),
+        decodeValue: (mode) => ({ mode: modes[mode] ?? 'deviceProgram' }),
     };
 }
 
@@ -102,6 +104,6 @@ export const THERMOSTAT_BINDERS = {
     'Thermostat Operating State:state': () => ({
         capability: 'thermostat',
         attributes: { operatingState: {} },
-        decode: (state) => ({ operatingState: OPERATING_STATES[state] }),
+        decodeValue: (state) => ({ operatingState: OPERATING_STATES[state] }),
     }),
 };

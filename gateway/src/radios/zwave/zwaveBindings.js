@@ -49,6 +49,6 @@ export function createZwaveBindings(node) {
     const isKeypad = node.supportsCC(CommandClasses['Entry Control']);
     return assignResources([
         ...valueIds.flatMap((valueId) => bindValue(node, valueId, valueIds)).filter(hasUsableAttributes),
-        ...(isKeypad ? createKeypadBindings({ encode: String }, Object.values(KEYPAD_BUTTON_EVENTS)) : []),
+        ...(isKeypad ? createKeypadBindings({ encodeValue: String }, Object.values(KEYPAD_BUTTON_EVENTS)) : []),
     ]);
 }

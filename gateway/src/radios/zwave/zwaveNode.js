@@ -102,7 +102,7 @@ export function watchZwaveNode({ node, address, inclusionResult, listener, clock
         const rawValue = binding.valueId && node.getValue(binding.valueId);
         return (rawValue ?? null) === null
             ? binding.initialValues
-            : binding.decode(rawValue, node.getValueMetadata(binding.valueId));
+            : binding.decodeValue(rawValue, node.getValueMetadata(binding.valueId));
     }
 
     function handleValue(valueId, rawValue) {
@@ -112,7 +112,7 @@ export function watchZwaveNode({ node, address, inclusionResult, listener, clock
         const metadata = node.getValueMetadata(valueId);
         const reports = bindings
             .filter((binding) => binding.valueId && isSameValueId(binding.valueId, valueId))
-            .flatMap((binding) => createReports(binding, binding.decode(rawValue, metadata)));
+            .flatMap((binding) => createReports(binding, binding.decodeValue(rawValue, metadata)));
         listener.onValues(address, reports);
         availability?.markSeen();
     }
@@ -148,7 +148,7 @@ export function watchZwaveNode({ node, address, inclusionResult, listener, clock
         if (node.canSleep && node.status !== NodeStatus.Awake) {
             throw new IngleError('DEVICE_ASLEEP', `address=${address} is asleep`);
         }
-        const rawValue = binding.encode(write.value, node.getValueMetadata(binding.valueId));
+        const rawValue = binding.encodeValue(write.value, node.getValueMetadata(binding.valueId));
         const { status } = await node.setValue(binding.targetValueId, rawValue);
         if (!ACCEPTED_STATUSES.includes(status)) {
             throw new IngleError('DEVICE_REFUSED', `address=${address} answered status=${SetValueStatus[status]}`);
