@@ -13,7 +13,10 @@ import { LineSeries } from './LineSeries';
 const BAND_OPACITY = 0.2;
 const MIN_TICK_STEP = 1;
 
-/** Series of `{ timeMs, value }`, oldest first, over shaded `bands`. A null value is a gap in the line. */
+/**
+ * Series of `{ timeMs, value }`, oldest first, over shaded `bands`. A null value is a gap in the line.
+ * The value axis spans `axisRange`, which is `[min, max]` and defaults to the range of the values.
+ */
 export function LineChart({
     label,
     startMs,
@@ -21,6 +24,7 @@ export function LineChart({
     timeZone = getPhoneTimeZone(),
     series,
     bands = [],
+    axisRange,
     formatValue,
     formatAxisValue = formatValue,
     height = 176,
@@ -28,6 +32,7 @@ export function LineChart({
     const [selectedFraction, setSelectedFraction] = useState(null);
     const values = series.flatMap(({ points }) => points.map(({ value }) => value)).filter(Number.isFinite);
     const [minValue, maxValue] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 0];
+    const [axisMin, axisMax] = axisRange ?? [minValue, maxValue];
     const lastTimeMs = Math.max(startMs, ...series.map(({ points }) => points.at(-1)?.timeMs ?? startMs));
     const selectedMs =
         selectedFraction === null ? null : Math.min(startMs + selectedFraction * (endMs - startMs), lastTimeMs);
@@ -99,7 +104,7 @@ export function LineChart({
                 label={label}
                 summary={`Between ${formatValue(minValue)} and ${formatValue(maxValue)}`}
                 height={height}
-                valueTicks={getValueTicks(minValue, maxValue, MIN_TICK_STEP)}
+                valueTicks={getValueTicks(axisMin, axisMax, MIN_TICK_STEP)}
                 formatAxisValue={formatAxisValue}
                 xTicks={getTimeTicks(startMs, endMs, timeZone).map((tick) => ({
                     ...tick,

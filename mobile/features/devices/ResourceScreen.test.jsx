@@ -80,6 +80,14 @@ test('sounds a siren only after confirmation', async () => {
     expect(getState().siren.active).toBe(true);
 });
 
+test('opens the chart of the battery level for the last month', async () => {
+    await renderDevice('lock');
+
+    await pressControl('button', /^Battery/);
+
+    expect(await screen.findByLabelText(/^Charge left over the last month/)).toBeOnTheScreen();
+});
+
 test('loads the next page of history at the end of the list', async () => {
     const home = await createTestHome();
     const lamp = await home.addDevice('dimmer');

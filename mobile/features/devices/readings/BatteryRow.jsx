@@ -1,10 +1,15 @@
 import { getValue } from '@ingle/domain/resources';
 import { hasLowBattery } from '@ingle/domain/zoneHealth';
+import { Button } from '../../../components/Button';
 import { BatteryFull, BatteryLow, BatteryMedium, PlugZap } from '../../../components/icons';
 import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../constants/theme';
+import { useNetwork } from '../../../hooks/useNetwork';
+import { useSheet } from '../../../hooks/useSheet';
 import { describeReading } from '../describeStatus';
+import { SensorCard } from './SensorCard';
 
 const MIN_FULL_ICON_PERCENT = 65;
 
@@ -37,11 +42,29 @@ function getRowContent(resource) {
     };
 }
 
+/** Opens the chart of the battery level, if the device reports one and the viewer's grant includes history. */
 export function BatteryRow({ resource }) {
+    const { hasFullAccess } = useNetwork();
+    const chartSheet = useSheet();
+    const levelText = describeReading(resource, { capability: 'battery' });
+    const hasChart = hasFullAccess && levelText !== undefined;
+
     return (
-        <ListRow
-            {...getRowContent(resource)}
-            indicator={<Text variant="value">{describeReading(resource, { capability: 'battery' })}</Text>}
-        />
+        <>
+            <ListRow
+                {...getRowContent(resource)}
+                indicator={<Text variant="value">{levelText}</Text>}
+                hasChevron={hasChart}
+                onPress={hasChart ? chartSheet.open : undefined}
+            />
+            <Sheet {...chartSheet.sheetProps} title="Battery" subtitle={resource.name}>
+                <SensorCard
+                    resource={resource}
+                    measurement={{ capability: 'battery', label: 'Charge left', text: levelText }}
+                    initialPeriod="month"
+                />
+                <Button label="Close" variant="secondary" onPress={chartSheet.close} />
+            </Sheet>
+        </>
     );
 }

@@ -15,6 +15,7 @@ const CHART_STYLES = {
     humidity: { color: colors.statusInfo, formatValue: formatPercent },
     illuminance: { color: colors.lightingAccent, formatValue: formatIlluminance, formatAxisValue: formatNumber },
     meter: { color: colors.coolAccent, formatValue: formatPower, formatAxisValue: formatNumber },
+    battery: { color: colors.accentText, formatValue: formatPercent, axisRange: [0, 100] },
 };
 
 const POINTS_PER_HALF_HOUR = 6;
@@ -27,17 +28,17 @@ function averageHalfHours(readings) {
     }));
 }
 
-/** The current value and chart of one of `listMeasurements(resource)`. */
-export function SensorCard({ resource, measurement: { capability, label, text } }) {
+/** The current value and chart of a numeric reading of `resource`. */
+export function SensorCard({ resource, measurement: { capability, label, text }, initialPeriod = 'day' }) {
     const { temperatureUnit } = usePreferences();
-    const [period, setPeriod] = useState('day');
+    const [period, setPeriod] = useState(initialPeriod);
     const query = useHubQuery(
         resource.hubId,
         'getSeries',
         { resourceId: resource.id, capability, period },
         { refetchInterval: MINUTE_MS },
     );
-    const { color, ...formatProps } = CHART_STYLES[capability];
+    const { color, ...chartProps } = CHART_STYLES[capability];
     const convertValue = (value) => (capability === 'temperature' ? convertFromCelsius(value, temperatureUnit) : value);
     const readings = query.data?.points ?? [];
     const isSmoothed = period === 'day' && capability !== 'meter';
@@ -54,7 +55,7 @@ export function SensorCard({ resource, measurement: { capability, label, text } 
             endMs={query.data.toMs}
             series={[{ label, color, points, hasArea: true }]}
             height={CHART_HEIGHT}
-            {...formatProps}
+            {...chartProps}
         />
     );
 
