@@ -1,4 +1,5 @@
 import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { History } from '../../../components/icons';
 import { SkeletonList } from '../../../components/SkeletonList';
@@ -6,8 +7,16 @@ import { colors } from '../../../constants/theme';
 import { useLink } from '../../../hooks/useLink';
 import { useNetwork } from '../../../hooks/useNetwork';
 
+function HistoryMessage({ isFullScreen, ...content }) {
+    return isFullScreen ? (
+        <EmptyState icon={History} isInactive {...content} />
+    ) : (
+        <Banner icon={History} color={colors.mutedText} {...content} />
+    );
+}
+
 /** The loading, offline, error or empty state of a `history` that has no entries. */
-export function HistoryPlaceholder({ history, hubId }) {
+export function HistoryPlaceholder({ history, hubId, isFullScreen }) {
     const { hasFullAccess } = useNetwork();
     const link = useLink(hubId);
 
@@ -15,20 +24,24 @@ export function HistoryPlaceholder({ history, hubId }) {
         const message = hasFullAccess
             ? 'Changes appear here, with who or what made them.'
             : 'What you do with this device appears here.';
-        return <Banner icon={History} color={colors.mutedText} title="Nothing yet" message={message} />;
+        return <HistoryMessage isFullScreen={isFullScreen} title="Nothing yet" message={message} />;
     }
     if (link.state === 'offline') {
         return (
-            <Banner
-                icon={History}
-                color={colors.mutedText}
+            <HistoryMessage
+                isFullScreen={isFullScreen}
                 title="History is kept at home"
                 message="It comes back when your home can be reached."
             />
         );
     }
     return history.error ? (
-        <ErrorState isCompact title="Couldn’t load the history" error={history.error} onRetry={history.refetch} />
+        <ErrorState
+            isCompact={!isFullScreen}
+            title="Couldn’t load the history"
+            error={history.error}
+            onRetry={history.refetch}
+        />
     ) : (
         <SkeletonList />
     );

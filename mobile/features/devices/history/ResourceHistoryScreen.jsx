@@ -36,7 +36,7 @@ function HistoryList({ resource }) {
             keyExtractor={({ entry }) => getEntryKey(entry)}
             renderItem={renderRow}
             ItemSeparatorComponent={null}
-            ListEmptyComponent={<HistoryPlaceholder history={history} hubId={resource.hubId} />}
+            ListEmptyComponent={<HistoryPlaceholder history={history} hubId={resource.hubId} isFullScreen />}
             ListFooterComponent={history.entries.length > 0 ? <HistoryFooter history={history} /> : null}
             onEndReached={history.isFetchNextPageError ? undefined : history.loadMore}
         />

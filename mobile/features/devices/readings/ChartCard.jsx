@@ -12,9 +12,14 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 
 export const CHART_HEIGHT = 124;
 
-function ChartMessage({ message, onRetry }) {
+function ChartMessage({ title, message, onRetry }) {
     return (
-        <Column gap={0} style={styles.message}>
+        <Column gap={spacing.hairline} style={styles.message}>
+            {Boolean(title) && (
+                <Text variant="subtitle" isCentered>
+                    {title}
+                </Text>
+            )}
             <Text variant="caption" isCentered>
                 {message}
             </Text>
@@ -35,7 +40,11 @@ export function ChartCard({ hubId, label, value, period, onPeriodChange, query, 
             return <ChartMessage message="The chart comes back when your home can be reached." />;
         }
         return query.error ? (
-            <ChartMessage message={getErrorMessage(query.error)} onRetry={query.refetch} />
+            <ChartMessage
+                title="Couldn’t load the chart"
+                message={getErrorMessage(query.error)}
+                onRetry={query.refetch}
+            />
         ) : (
             <Skeleton height={CHART_HEIGHT} radius={radii.medium} />
         );
