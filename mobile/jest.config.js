@@ -1,16 +1,18 @@
-// Prefixes of the packages that publish ES modules or uncompiled source.
-const TRANSFORMED_PACKAGES = [
-    '@?react-native',
-    '@?expo',
+// Prefixes of the packages that publish ES modules or uncompiled source. A package in both lists uses esbuild.
+const BABEL_PACKAGES = ['@?react-native', '@?expo'];
+const ESBUILD_PACKAGES = [
     '@?firebase',
     '@gorhom',
     '@hookform',
     '@noble',
     '@scure',
+    'expo-router',
     'lucide-react-native',
+    'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
     'standard-navigation',
     'suncalc',
 ];
+const ESBUILD_PATTERN = `/node_modules/(${ESBUILD_PACKAGES.join('|')}).*\\.(m?js|tsx?)$`;
 
 function createPlatformProject(platform) {
     return {
@@ -20,9 +22,9 @@ function createPlatformProject(platform) {
         // A file named `*.ios.test.jsx` or `*.android.test.jsx` runs under that preset only.
         testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
         setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
-        transform: { '\\.mjs$': 'babel-jest' },
+        transform: { [ESBUILD_PATTERN]: ['<rootDir>/jest.transformer.js', { platform }] },
         transformIgnorePatterns: [
-            `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+            `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
             '/node_modules/@react-native/babel-preset/',
         ],
     };

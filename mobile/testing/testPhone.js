@@ -17,6 +17,9 @@ export const TEST_LOGIN = { email: 'alex@example.com', password: 'a long passwor
 /** Long enough to connect over the relay, which sends each frame from a timer. */
 export const RELAY_CONNECT_MS = RELAY_DELAY_MS + 50;
 
+// A Monday noon, so that no result depends on when the tests run.
+const START_TIME_MS = Date.parse('2027-01-11T12:00:00Z');
+
 function createSecureStoreFake() {
     const values = new Map();
     return {
@@ -33,7 +36,7 @@ export function advanceTime(durationMs = 0) {
 }
 
 export function installFakeTimers() {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
 }
 
 /** Reports an `AppState` such as 'background' to the listeners added since the last `createTestPhone`. */
