@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
+import { bundleGateway } from '../gateway/scripts/bundleGateway.js';
 import { getEmulatorEnvironment } from './emulators/emulatorClients.js';
 import { startEmulators } from './emulators/startEmulators.js';
 import { exportBundles } from './expo.js';
+import { DEV_ENTRY_POINT_PATH } from './gateway/gatewayProcess.js';
 import { getDataDirectory } from './paths.js';
 import { DEFAULT_BASE_PORT, getDevPorts, LOOPBACK_HOST } from './ports.js';
 import { assertInstalled, assertPortsFree } from './prerequisites.js';
@@ -28,6 +30,9 @@ export async function startTestStack(cleanupStack, { hasPreview = true } = {}) {
     Object.assign(process.env, getEmulatorEnvironment());
     await assertInstalled(['firebase', 'java', ...(hasPreview ? ['chromium'] : [])]);
     await assertPortsFree(LOOPBACK_HOST, getDevPorts());
+
+    // Most tests start a gateway, and a bundle starts faster than the source.
+    process.env.INGLE_GATEWAY_BUNDLE_PATH = await bundleGateway(getDataDirectory('test-gateway'), DEV_ENTRY_POINT_PATH);
 
     const emulators = await startEmulators();
     cleanupStack.add(emulators.stop);

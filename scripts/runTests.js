@@ -1,11 +1,10 @@
-import { availableParallelism } from 'node:os';
 import { globSync } from 'tinyglobby';
 import { ROOT_DIRECTORY } from '../dev/paths.js';
 import { parseNameArguments, runCommand } from '../dev/runCommand.js';
 import { startTestStack } from '../dev/testStack.js';
+import { COMPILER_ENVIRONMENT, WORKER_COUNT } from '../dev/workerSettings.js';
 import { runTool } from './runTool.js';
 
-const WORKER_COUNT = Math.min(availableParallelism(), 4);
 const EMULATOR_TEST_PATTERN = '**/*.emulator.test.js';
 
 function createNodeTestCommand(pattern, ignoredPatterns = []) {
@@ -18,15 +17,19 @@ function createNodeTestCommand(pattern, ignoredPatterns = []) {
 // The suites that need no server come first.
 const SUITES = [
     { name: 'unit', command: createNodeTestCommand('**/*.test.js', [EMULATOR_TEST_PATTERN]) },
-    { name: 'app', command: ['jest', '--config=mobile/jest.config.js', '--verbose', `--maxWorkers=${WORKER_COUNT}`] },
+    {
+        name: 'app',
+        command: ['jest', '--config=mobile/jest.config.js', '--verbose', `--maxWorkers=${WORKER_COUNT}`],
+        env: COMPILER_ENVIRONMENT,
+    },
     { name: 'emulator', needsServers: true, command: createNodeTestCommand(EMULATOR_TEST_PATTERN) },
     { name: 'e2e', needsServers: true, command: ['playwright', 'test', '--project=e2e'] },
 ];
 
-async function runSuite({ name, command }) {
+async function runSuite({ name, command, env }) {
     console.log(`\n=== ${name} tests ===\n`);
     const startMs = performance.now();
-    const hasPassed = await runTool(command);
+    const hasPassed = await runTool(command, env);
     return { name, hasPassed, durationSeconds: Math.round((performance.now() - startMs) / 1000) };
 }
 

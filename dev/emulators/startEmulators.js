@@ -5,6 +5,9 @@ import { getDataDirectory, ROOT_DIRECTORY } from '../paths.js';
 import { startServerProcess } from '../serverProcess.js';
 import { EMULATOR_PROJECT_ID } from './connectEmulators.js';
 
+// The Firestore emulator does too little work to repay the optimizing compiler and a concurrent collector.
+const JDK_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 function createEmulatorConfig(configDirectory, host) {
     const ports = getDevPorts();
     return {
@@ -36,7 +39,7 @@ export async function startEmulators({ host = LOOPBACK_HOST } = {}) {
         name: 'emulators',
         command: ['firebase', 'emulators:start', '--only=auth,firestore,functions', `--project=${EMULATOR_PROJECT_ID}`],
         cwd: directory,
-        env: { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+        env: { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '60', JDK_JAVA_OPTIONS },
         readyPattern: /All emulators ready/,
     });
 }

@@ -5,9 +5,11 @@ import path from 'node:path';
 import { waitUntil } from './waitUntil.js';
 
 export const DEV_ENTRY_POINT_PATH = path.join(import.meta.dirname, 'main.js');
+// `startTestStack` sets this variable.
+const DEFAULT_ENTRY_POINT_PATH = process.env.INGLE_GATEWAY_BUNDLE_PATH ?? DEV_ENTRY_POINT_PATH;
 
 /** Starts one process of the dev entry point with `options`, and resolves when it listens. */
-export async function startGatewayProcess({ entryPointPath = DEV_ENTRY_POINT_PATH, ...options }, onOutput) {
+export async function startGatewayProcess({ entryPointPath = DEFAULT_ENTRY_POINT_PATH, ...options }, onOutput) {
     const child = fork(entryPointPath, [JSON.stringify(options)], { execArgv: ['--expose-gc'], silent: true });
     const replyHandlers = new Map();
     let status;

@@ -1,8 +1,15 @@
+import { randomInt } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import getPort from 'get-port';
 import { getDevPorts, LOOPBACK_HOST } from '../ports.js';
 import { startGatewayProcess } from './gatewayProcess.js';
+
+/** The port is below the ephemeral range, so the system does not assign it to another socket during a restart. */
+function findFreePort(host) {
+    return getPort({ host, port: randomInt(11_000, 32_000) });
+}
 
 /**
  * Spawns a gateway that uses the emulators, and resolves when it listens. Call `dispose()` when done.
@@ -11,7 +18,7 @@ import { startGatewayProcess } from './gatewayProcess.js';
  * `environment` holds the settings of its features, such as INGLE_ZIGBEE_PORT. `hasFaultyDriver` adds faultyDriver.js.
  * `entryPointPath` selects a bundle of main.js in place of its source.
  */
-export async function spawnGateway({ dataDirectory, host = LOOPBACK_HOST, port = 0, startTimeMs, ...options } = {}) {
+export async function spawnGateway({ dataDirectory, host = LOOPBACK_HOST, port, startTimeMs, ...options } = {}) {
     const temporaryDirectory = dataDirectory ? null : await mkdtemp(path.join(tmpdir(), 'ingle-gateway-'));
     let clockOffsetMs = startTimeMs - Date.now();
     let gatewayProcess;
@@ -27,7 +34,7 @@ export async function spawnGateway({ dataDirectory, host = LOOPBACK_HOST, port =
 
     const gateway = {
         host,
-        port,
+        port: port ?? (await findFreePort(host)),
         dataDirectory: dataDirectory ?? temporaryDirectory,
 
         async start() {
