@@ -6,6 +6,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { retryClosedTransactions } from '../functions/retryClosedTransactions.js';
 import { getDevPorts, LOOPBACK_HOST } from '../ports.js';
 import { connectEmulators, EMULATOR_FIREBASE_CONFIG, EMULATOR_PROJECT_ID } from './connectEmulators.js';
 
@@ -28,9 +29,18 @@ export function getEmulatorEnvironment(ports = getDevPorts()) {
     };
 }
 
-/** Returns the Admin SDK's `{ auth, firestore }`, which bypass the security rules. */
-export function getEmulatorAdmin() {
+function createEmulatorAdmin() {
     Object.assign(process.env, getEmulatorEnvironment());
     const app = initializeAdminApp({ projectId: EMULATOR_PROJECT_ID }, 'emulatorAdmin');
-    return { auth: getAdminAuth(app), firestore: getAdminFirestore(app) };
+    const firestore = getAdminFirestore(app);
+    retryClosedTransactions(firestore);
+    return { auth: getAdminAuth(app), firestore };
+}
+
+let emulatorAdmin;
+
+/** Returns the Admin SDK's `{ auth, firestore }`, which bypass the security rules. */
+export function getEmulatorAdmin() {
+    emulatorAdmin ??= createEmulatorAdmin();
+    return emulatorAdmin;
 }
