@@ -31,10 +31,10 @@ export function startServerProcess({ name, command: [file, ...commandArguments],
         exited.then(reject);
     });
 
-    async function stop() {
+    async function stopServer() {
         subprocess.kill('SIGINT');
         await exited;
     }
 
-    return { ready, exited, stop };
+    return { ready, exited, stop: stopServer };
 }

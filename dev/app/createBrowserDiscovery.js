@@ -2,7 +2,7 @@ const POLL_INTERVAL_MS = 500;
 
 /** Stands in for mDNS by polling the list that `startDiscoveryServer` serves at `serverUrl`. */
 export function createBrowserDiscovery(serverUrl) {
-    function browse({ onService, onServiceLost, onPermissionDenied }) {
+    function browseServices({ onService, onServiceLost, onPermissionDenied }) {
         let knownRecords = new Map();
         let isStopped = false;
 
@@ -40,5 +40,5 @@ export function createBrowserDiscovery(serverUrl) {
         return stopBrowsing;
     }
 
-    return { browse };
+    return { browse: browseServices };
 }

@@ -57,12 +57,12 @@ export async function startFaultProxy(targetPort) {
     });
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
-    function stop() {
+    function stopProxy() {
         server.close();
         sockets.forEach((socket) => socket.destroy());
     }
 
-    return { port: server.address().port, setFault, stop };
+    return { port: server.address().port, setFault, stop: stopProxy };
 }
 
 /** Starts a fault proxy in front of each emulator. Give `ports` to the client whose connection should fail. */

@@ -18,7 +18,7 @@ export const NOTIFICATION_TYPES = { smoke: 1, carbonMonoxide: 2, accessControl: 
 export const CELSIUS_SCALE = 0;
 export const FAHRENHEIT_SCALE = 1;
 export const METER_SCALES = { kilowattHours: 0, watts: 2 };
-export const WAKE_UP_INTERVAL_SECONDS = 300;
+const WAKE_UP_INTERVAL_SECONDS = 300;
 
 const answerBattery = answerRequest(zwave.BatteryCCGet, zwave.BatteryCCReport, () => ({ level: 80 }));
 
