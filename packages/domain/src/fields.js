@@ -3,11 +3,11 @@ import { z } from 'zod';
 // Forms show these schemas' messages, so they are in the user's words.
 
 export const MAX_NAME_LENGTH = 40;
-export const MAX_ZONE_NAME_LENGTH = 30;
-export const MIN_PASSWORD_LENGTH = 8;
+const MAX_ZONE_NAME_LENGTH = 30;
+const MIN_PASSWORD_LENGTH = 8;
 
 /** Returns a schema for a one-line name. Runs of whitespace and control characters become one space. */
-export function createNameSchema(maxLength) {
+function createNameSchema(maxLength) {
     return z
         .string()
         .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '))

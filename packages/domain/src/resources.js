@@ -55,7 +55,7 @@ const constraintsSchema = z
     .refine((constraints) => Object.keys(constraints).length > 0, 'constraints must list a capability');
 
 /** What a driver declares about one resource. `constraints[capability]` lists the attributes that it has. */
-export const resourceDescriptorSchema = z.object({
+const resourceDescriptorSchema = z.object({
     key: z.string().min(1).max(64).default('main'),
     name: nameSchema.nullable().default(null),
     category: z.enum(RESOURCE_CATEGORIES),

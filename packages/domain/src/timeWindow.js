@@ -17,7 +17,7 @@ export const timeWindowSchema = z
     });
 
 /** Returns `{ startMs, endMs }` of the window's interval that contains `timeMs`, or else of its next one. */
-export function getWindowInterval({ startTime, endTime, days }, timeMs, timeZone) {
+function getWindowInterval({ startTime, endTime, days }, timeMs, timeZone) {
     const isOvernight = endTime < startTime;
     const yesterday = addLocalDays(getLocalTime(timeMs, timeZone).localDate, -1);
     for (let startDate = yesterday; ; startDate = addLocalDays(startDate, 1)) {

@@ -3,7 +3,7 @@ import { attributeReferenceSchema, scalarValueSchema } from '../actions.js';
 import { getAttributeDefinition, isValidValue, resolveAttribute } from '../capabilities.js';
 import { MINUTE_MS } from '../durations.js';
 
-export const MAX_ABSENT_MINUTES = 30 * 24 * 60;
+const MAX_ABSENT_MINUTES = 30 * 24 * 60;
 
 // Absorbs the binary residue of `value + deadband`, such as 0.1 + 0.2.
 const DEADBAND_TOLERANCE = 1e-9;
@@ -17,7 +17,7 @@ export function isButtonCondition({ capability }) {
 }
 
 /** Returns the operators that fit an entry of the capability table. */
-export function listOperators({ type }) {
+function listOperators({ type }) {
     if (type === 'number') {
         return ['lt', 'gt', 'eq'];
     }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The position of a reading or log entry. `sequence` orders rows of the same millisecond. */
-export const cursorSchema = z.object({ at: z.number(), sequence: z.int() });
+const cursorSchema = z.object({ at: z.number(), sequence: z.int() });
 
 export const LATEST_CURSOR = { at: Number.MAX_SAFE_INTEGER, sequence: 0 };
 
