@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { SceneZoneRecorder } from '../scenes/SceneZoneRecorder';
 import { PlainStack } from '../shell/PlainStack';
 import { NetworkProvider } from './NetworkProvider';
 
@@ -7,6 +8,7 @@ export function NetworkLayout() {
     return (
         <NetworkProvider key={networkId} networkId={networkId}>
             <PlainStack />
+            <SceneZoneRecorder />
         </NetworkProvider>
     );
 }

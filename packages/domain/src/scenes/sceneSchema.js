@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { actionSchema } from '../actions.js';
 import { getAttributeDefinition, isValidValue, resolveAttribute } from '../capabilities.js';
-import { nameSchema } from '../fields.js';
+import { idSchema, nameSchema } from '../fields.js';
 
 export const MAX_ACTION_COUNT = 50;
 
@@ -24,11 +24,17 @@ export const actionListSchema = z
     )
     .max(MAX_ACTION_COUNT, `Use ${MAX_ACTION_COUNT} actions or fewer.`);
 
-/** The stored fields of a scene. */
+const resourceZoneSchema = z.object({ id: idSchema, zoneId: idSchema.nullable() });
+
+/**
+ * The stored fields of a scene. One that spans sites has `resourceZones`, from which a hub checks a member's access to
+ * the resources of the other sites.
+ */
 export const sceneSchema = z.object({
     name: nameSchema,
     icon: z.string().max(30).nullable().default(null),
     actions: actionListSchema,
+    resourceZones: z.array(resourceZoneSchema).max(MAX_ACTION_COUNT).optional(),
 });
 
 /** A stored scene may be empty after a device was deleted, but the editor does not save an empty one. */

@@ -4,39 +4,38 @@ import { idSchema } from '@ingle/domain/fields';
 import { actionListSchema, sceneSchema } from '@ingle/domain/scenes/sceneSchema';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import { listGatewayIds } from './gateways.js';
 import { runActions } from './runActions.js';
 
 /** Runs this hub's part of a scene, and lists scenes for members whose partial grant hides them in Firestore. */
-export function createScenesFeature({ hubId, replica, registry, commands, sessions, events }) {
+export function createScenesFeature({ replica, registry, commands, sessions, events }) {
     const isLocalAction = ({ resourceId }) => registry.getResource(resourceId) !== undefined;
     const listSceneIds = () => replica.listDocuments('scenes').map(({ id }) => id);
     const markScenesChanged = (sceneIds) => sceneIds.forEach((id) => sessions.markChanged('scenes', id));
 
-    function canRunAction(action, viewer) {
+    function canRunAction({ resourceZones = [] }, action, viewer) {
         if (isLocalAction(action)) {
             return viewer.getAccess(registry.getResource(action.resourceId)) === 'control';
         }
-        // Only the hub at the other site knows its resource's zone. It withholds its part, and the app needs all parts.
-        if (viewer.membership.accessMode === 'zones') {
-            return listGatewayIds(replica).some((gatewayId) => gatewayId !== hubId);
-        }
-        return getResourceAccess(viewer.membership, { id: action.resourceId }) === 'control';
+        const { resourceId } = action;
+        const resource = resourceZones.find(({ id }) => id === resourceId) ?? { id: resourceId, zoneId: null };
+        return getResourceAccess(viewer.membership, resource) === 'control';
     }
 
     /** Returns the scene if it is valid, has a part on this hub, and `viewer` may run it in full. */
     function findRunnableScene(sceneId, viewer) {
         const scene = sceneSchema.safeParse(replica.getDocument('scenes', sceneId)).data;
         const isRunnable =
-            scene?.actions.some(isLocalAction) && scene.actions.every((action) => canRunAction(action, viewer));
+            scene?.actions.some(isLocalAction) && scene.actions.every((action) => canRunAction(scene, action, viewer));
         return isRunnable ? scene : null;
     }
 
     function getScenePart(id, viewer) {
         const scene = viewer.hasFullAccess ? null : findRunnableScene(id, viewer);
-        return (
-            scene && { ...scene, id, actions: scene.actions.filter(isLocalAction), actionCount: scene.actions.length }
-        );
+        if (!scene) {
+            return null;
+        }
+        const { name, icon, actions } = scene;
+        return { id, name, icon, actions: actions.filter(isLocalAction), actionCount: actions.length };
     }
 
     /** The owner's app may hold a newer version than the replica. Anyone else runs only actions of the stored scene. */

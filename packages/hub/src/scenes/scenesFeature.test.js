@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SECOND_MS } from '@ingle/domain/durations';
 import { createSwitchAction } from '@ingle/domain/rules/testing/ruleBuilders';
 import { startRulesHome } from '../rules/testing/rulesHome.js';
 
@@ -86,3 +87,48 @@ test('a scene that spans sites is listed with the part of this hub and the count
 
     assert.deepEqual({ actions, actionCount }, { actions: [ACTIONS[0]], actionCount: 2 });
 });
+
+/** The member controls the zones `hall` and `office`, and views `shop`. `officeLamp` is at another site. */
+async function startSiteWithZonesMember() {
+    const { testHub } = await startRulesHome();
+    testHub.putReplicaDocument('zones', { id: 'hall', name: 'Hall', order: 0 });
+    await testHub.owner.sendRequest('updateResource', { resourceId: 'heater', zoneId: 'hall' });
+    const member = await testHub.connectMember({
+        accessMode: 'zones',
+        zoneIds: ['hall', 'office', 'shop'],
+        viewOnlyIds: ['shop'],
+        canControl: true,
+    });
+
+    async function putScene(resourceZones) {
+        const actions = [ACTIONS[0], createSwitchAction('officeLamp', true)];
+        testHub.putReplicaDocument('scenes', { id: 'evening', name: 'Evening', actions, resourceZones });
+        await testHub.clock.advanceBy(SECOND_MS);
+    }
+
+    await putScene([{ id: 'officeLamp', zoneId: 'office' }]);
+    return { member, putScene };
+}
+
+test('a zones member who controls the resources at every site receives a scene and can run it', async () => {
+    const { member } = await startSiteWithZonesMember();
+
+    const results = await runScene(member, member.getItem('scenes', 'evening').actions);
+
+    assert.deepEqual(results, [{ ...ACTIONS[0], status: 'confirmed' }]);
+});
+
+for (const [title, resourceZones] of [
+    ['is outside the grant', [{ id: 'officeLamp', zoneId: 'garage' }]],
+    ['is view-only', [{ id: 'officeLamp', zoneId: 'shop' }]],
+    ['has no recorded zone', []],
+]) {
+    test(`a zones member neither receives nor runs a scene whose resource at another site ${title}`, async () => {
+        const { member, putScene } = await startSiteWithZonesMember();
+
+        await putScene(resourceZones);
+
+        assert.deepEqual(member.listItems('scenes'), []);
+        await assert.rejects(runScene(member, [ACTIONS[0]]), { code: 'PERMISSION_DENIED' });
+    });
+}
