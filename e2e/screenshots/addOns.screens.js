@@ -79,6 +79,10 @@ test('add-ons in the demo home', async ({ demoHome: home, app, page }) => {
     await captureWhenShown('Turned off', 'chat-results');
     await pressButton(/^See what it got/);
     await captureWhenShown('"tokens"', 'chat-payload');
+    await pressButton('Done');
+    await pressButton('Manage Chat control');
+    await pressButton(/^What it was sent/);
+    await captureWhenShown('kept on this phone', 'chat-log');
 });
 
 test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) => {
@@ -136,7 +140,7 @@ test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) =>
 
 // The real bridge multicasts, so it runs only in the network namespace of its own test.
 test('Voice bridge', async ({ createHome, app, page }) => {
-    const { captureWhenShown } = createSteps(page);
+    const { pressButton, captureWhenShown } = createSteps(page);
     const home = await createHome({ hasVoiceBridgeStandIn: true });
     await blockAddOnDirectory(home, 'voice-bridge');
     const thermostat = await home.addDevice('thermostat', { name: 'Thermostat' });
@@ -157,6 +161,13 @@ test('Voice bridge', async ({ createHome, app, page }) => {
     await captureWhenShown('Pair your assistant', 'voice-bridge', { ...ALL_SIZES, isFullLength: true });
     await home.sendRequest('setVoiceBridgeStatus', { state: 'running', devices, pairingCodes: null });
     await captureWhenShown('Paired with your assistant', 'voice-bridge-paired');
+
+    await waitUntil(() => getAddOnRecord(home, 'voice-bridge'));
+    await home.sendRequest('logVoiceBridgeDeliveries');
+    await app.navigateTo(home.getPath('add-on/voice-bridge/log'));
+    await captureWhenShown('2 updates', 'voice-bridge-log');
+    await pressButton(/2 updates/);
+    await captureWhenShown('"sentAt"', 'voice-bridge-updates');
 });
 
 test('add-ons at two sites, and their rare states', async ({ createHome, localNetwork, cleanupStack, app, page }) => {
