@@ -74,7 +74,7 @@ export function InputField({
                     secureTextEntry={isPassword && !isRevealed}
                     onFocus={() => setIsFocused(true)}
                     onBlur={handleBlur}
-                    style={styles.input}
+                    style={[styles.input, !isPassword && !trailing && styles.inputWithoutButton]}
                     {...(isPassword && PASSWORD_PROPS)}
                     {...inputProps}
                 />
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
+    inputWithoutButton: { marginRight: spacing.gap },
 });
