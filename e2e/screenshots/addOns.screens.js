@@ -130,7 +130,7 @@ test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) =>
     addOn.createReply = () => '<html>';
     await app.navigateTo(home.getPath('add-on', addOn.id));
     await pressButton('Update now');
-    await captureWhenShown('Try again', 'third-party-failed');
+    await captureWhenShown('Couldn’t update', 'third-party-failed');
 
     await home.gateway.stop();
     await installAddOn(home, 'anomaly-watch', ['energy']);

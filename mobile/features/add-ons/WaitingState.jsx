@@ -1,3 +1,4 @@
+import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { Hourglass, WifiOff } from '../../components/icons';
 import { Note } from '../../components/Note';
@@ -16,9 +17,9 @@ export function WaitingState({ isOffline, message }) {
         );
     }
     return (
-        <>
+        <Column>
             <Note icon={Hourglass}>{message}</Note>
             <SkeletonList rowCount={4} />
-        </>
+        </Column>
     );
 }

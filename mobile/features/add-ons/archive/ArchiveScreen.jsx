@@ -62,7 +62,7 @@ export function ArchiveScreen({ addOn }) {
             <AddOnEmptyState
                 addOn={addOn}
                 title="No days saved yet"
-                message="Each day’s readings are saved here just after midnight."
+                message="Just after midnight, the readings of the day before are saved here as one file."
             />
         );
     }
@@ -87,9 +87,11 @@ export function ArchiveScreen({ addOn }) {
                     icon={TriangleAlert}
                     color={colors.statusWarning}
                     isTinted
+                    title="Some days are missing"
                     message={getErrorMessage(data)}
-                    actionLabel="Try again"
+                    actionLabel="Retry"
                     onAction={refetch}
+                    isActionBelow
                 />
             )}
             {files.length > 0 && <ArchiveTotals files={files} />}

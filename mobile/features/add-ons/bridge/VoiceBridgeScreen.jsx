@@ -54,7 +54,7 @@ function PairingStatus({ bridge: { pairingCodes, devices }, canControl }) {
                     color={colors.statusGood}
                     isTinted
                     title="Paired with your assistant"
-                    message="To add another, turn on pairing mode in the first one’s app. To start over, reinstall this add-on."
+                    message="To add another, turn on pairing mode in the first one’s app. To start over, uninstall Voice bridge and install it again."
                 />
             )}
             {!canControl && (

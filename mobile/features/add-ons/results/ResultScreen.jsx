@@ -58,7 +58,7 @@ export function ResultScreen({ addOn }) {
                     isTinted
                     title="Couldn’t update"
                     message={`${getErrorMessage(error)} The rest of your home isn’t affected.`}
-                    actionLabel="Try again"
+                    actionLabel="Retry"
                     onAction={update.run}
                     isActionBelow
                 />

@@ -90,7 +90,7 @@ export function AddOnDetails({ addOn }) {
                     color={colors.statusInfo}
                     isTinted
                     title="Paused"
-                    message="It may see nothing, so it gets no data. Change its access to start it again."
+                    message="All access is off, so it gets no data. Change its access to start it again."
                 />
             )}
             <SectionHeader

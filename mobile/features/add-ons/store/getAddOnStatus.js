@@ -12,7 +12,7 @@ function getRecordStatus({ errorCode, result }) {
 /** Returns `{ text, isWarning }`, or undefined with nothing to report. A warning from any site comes first. */
 export function getAddOnStatus(addOn, records, gateways) {
     if (isPaused(addOn)) {
-        return { text: 'Paused: it may see nothing' };
+        return { text: 'Paused: all access is off' };
     }
     const reportingRecords = records.filter(
         (record) => record.addOnId === addOn.installation?.id && getRecordStatus(record),
