@@ -3,6 +3,7 @@ import { HOUR_MS } from '@ingle/domain/durations';
 import { getAddOnRecord, installAddOn, loadDevCatalogue } from '../dev/add-ons/devCatalogue.js';
 import { startTestAddOn } from '../dev/add-ons/testAddOn.js';
 import { getEmulatorAdmin } from '../dev/emulators/emulatorClients.js';
+import { fillField, pressButton, selectRadio } from './steps/networkSteps.js';
 import { expect, test } from './support/test.js';
 
 async function startAddOn(cleanupStack, fields) {
@@ -13,7 +14,7 @@ async function startAddOn(cleanupStack, fields) {
 
 async function readSharedFile(page, buttonName) {
     const download = page.waitForEvent('download');
-    await page.getByRole('button', { name: buttonName }).click();
+    await pressButton(page, buttonName);
     return readFile(await (await download).path(), 'utf8');
 }
 
@@ -34,12 +35,12 @@ test('acceptance 12: an analytics add-on with only the energy scope receives no 
     await home.sendRequest('updateHubSettings', { coordinates: { latitude: 51.47, longitude: -0.45 } });
     await app.signIn(owner, home.getPath('add-ons'));
 
-    await page.getByRole('radio', { name: 'Analytics' }).click();
-    await page.getByRole('button', { name: /^Usage insights/ }).click();
-    await page.getByRole('button', { name: 'Choose access and install' }).click();
+    await selectRadio(page, 'Analytics');
+    await pressButton(page, /^Usage insights/);
+    await pressButton(page, 'Choose access and install');
     await expect(page.getByRole('switch', { checked: false })).toHaveCount(3);
     await page.getByRole('switch', { name: 'Energy' }).click();
-    await page.getByRole('button', { name: 'Install with Energy only' }).click();
+    await pressButton(page, 'Install with Energy only');
     await expect(page.getByText('Nothing to report')).toBeVisible();
 
     const [{ headers, body, payload }] = addOn.requests;
@@ -54,17 +55,17 @@ test('acceptance 12: an analytics add-on with only the energy scope receives no 
     }
 
     await test.step('the log holds exactly the body that the endpoint received', async () => {
-        await page.getByRole('button', { name: 'Manage Usage insights' }).click();
-        await page.getByRole('button', { name: /^What it was sent/ }).click();
-        await page.getByRole('button', { name: /Energy 1 device/ }).click();
+        await pressButton(page, 'Manage Usage insights');
+        await pressButton(page, /^What it was sent/);
+        await pressButton(page, /Energy 1 device/);
         expect(await readSharedFile(page, 'Share')).toBe(body);
     });
 
     await test.step('uninstalling erases what the gateway kept', async () => {
-        await page.getByRole('button', { name: 'Done' }).click();
-        await page.getByRole('button', { name: 'Back' }).click();
-        await page.getByRole('button', { name: 'Uninstall' }).click();
-        await page.getByRole('dialog').getByRole('button', { name: 'Uninstall' }).click();
+        await pressButton(page, 'Done');
+        await pressButton(page, 'Back');
+        await pressButton(page, 'Uninstall');
+        await pressButton(page.getByRole('dialog'), 'Uninstall');
         await expect(page.getByRole('button', { name: /^Usage insights.*Get/ })).toBeVisible();
         await expect.poll(() => getAddOnRecord(home, addOn.id)).toBeUndefined();
     });
@@ -90,8 +91,8 @@ test('a suggested routine opens in the rule editor and is saved as a rule', asyn
     await installAddOn(home, addOn.id, ['lighting']);
     await app.signIn(home.owner, home.getPath('add-on', addOn.id));
 
-    await page.getByRole('button', { name: 'Make it a rule' }).click();
-    await page.getByRole('button', { name: /^Save/ }).click();
+    await pressButton(page, /Make it a rule/);
+    await pressButton(page, /^Save/);
 
     await expect.poll(() => home.client.getItems('ruleStatuses').length).toBe(1);
     await expect(page.getByText('You have a rule for this.')).toBeAttached();
@@ -105,7 +106,7 @@ test('History archive shares a day as a CSV file with device names', async ({ cr
     await installAddOn(home, 'history-archive', ['climate']);
     await app.signIn(home.owner, home.getPath('add-on/history-archive'));
 
-    await page.getByRole('button', { name: /2027-01-11\.csv/ }).click();
+    await pressButton(page, /2027-01-11\.csv/);
     await page.getByRole('switch', { name: 'Add device and room names' }).click();
     const text = await readSharedFile(page, 'Share file');
 
@@ -123,10 +124,10 @@ test('Chat control asks which light is meant, switches it, and does not unlock',
     await page.getByText('What would you like?').waitFor();
 
     for (const text of ['unlock the front door', ' Turn on the kitchn light! ']) {
-        await page.getByRole('textbox', { name: 'Message' }).fill(text);
-        await page.getByRole('button', { name: 'Send' }).click();
+        await fillField(page, 'Message', text);
+        await pressButton(page, 'Send');
     }
-    await page.getByRole('button', { name: /^Pendant/ }).click();
+    await pressButton(page, /^Pendant/);
 
     await expect(page.getByText('Turned on')).toBeVisible();
     await expect(page.getByText(/^I never unlock/)).toBeVisible();

@@ -1,13 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@ingle/domain/durations';
+import { getButton, pressButton, selectRadio } from './steps/networkSteps.js';
 import { expect, test } from './support/test.js';
 
 // A Monday morning, hours before the next change of the "Home all day" template in any European time zone.
 const START_MS = Date.parse('2027-01-11T10:00:00Z');
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
 async function pickDevice(page, rowName, deviceName) {
-    await getButton(page, rowName).click();
+    await pressButton(page, new RegExp(rowName));
     await page.getByRole('dialog', { name: rowName }).getByText(deviceName, { exact: true }).click();
 }
 
@@ -23,22 +22,22 @@ test('a hold on a made thermostat expires back to the schedule after a restart w
     const dial = page.getByRole('slider', { name: 'Heating target' });
 
     await pickDevice(page, 'Temperature sensors', 'Study sensor');
-    await getButton(page, 'Done').click();
+    await pressButton(page, 'Done');
     await pickDevice(page, 'Heating switch', 'Study heater');
-    await page.getByRole('radio', { name: 'Electric heater' }).click();
-    await getButton(page, 'Continue').click();
-    await getButton(page, 'Make thermostat').click();
-    await page.getByRole('radio', { name: 'Heat', exact: true }).click();
+    await selectRadio(page, /Electric heater/);
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Make thermostat');
+    await selectRadio(page, 'Heat');
 
-    await getButton(page, 'Schedule Not set up').click();
-    await getButton(page, 'Home all day').click();
+    await pressButton(page, 'Schedule Not set up');
+    await pressButton(page, /Home all day/);
     await expect(page.getByRole('switch', { name: 'Follow the schedule' })).toBeChecked();
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
 
     await getButton(page, 'Raise heating target').click({ clickCount: 2 });
-    await getButton(page, 'Holding 22°').click();
-    await page.getByRole('radio', { name: 'For 2 hours' }).click();
-    await getButton(page, 'Hold temperature').click();
+    await pressButton(page, /Holding 22°/);
+    await selectRadio(page, /^For 2 hours/);
+    await pressButton(page, 'Hold temperature');
     await expect(page.getByRole('dialog')).toBeHidden();
 
     await home.setFirebaseFault('refuse');
@@ -46,11 +45,11 @@ test('a hold on a made thermostat expires back to the schedule after a restart w
     await home.restartGateway();
     await home.gateway.advanceClock(4 * MINUTE_MS);
     await expect.poll(() => home.getResource(relay.id).state.onOff.on).toBe(true);
-    await expect(getButton(page, 'Resume').last()).toBeEnabled();
+    await expect(getButton(page, /Resume/).last()).toBeEnabled();
     await expect(dial).toHaveAttribute('aria-valuetext', '22°');
 
     await home.gateway.advanceClock(2 * HOUR_MS);
-    await expect(getButton(page, 'On schedule')).toBeVisible();
+    await expect(getButton(page, /On schedule/)).toBeVisible();
     await expect(dial).toHaveAttribute('aria-valuetext', '21°');
 });
 
