@@ -11,6 +11,7 @@ import { useResource } from '../../hooks/useResource';
 import { useSheet } from '../../hooks/useSheet';
 import { ConnectionBanner } from '../networks/ConnectionBanner';
 import { LinkChip } from '../networks/LinkChip';
+import { LinkSubtitle } from '../networks/LinkSubtitle';
 import { useZoneNames } from '../zones/useZoneNames';
 import { ColourSection } from './controls/ColourSection';
 import { FanSection } from './controls/FanSection';
@@ -45,14 +46,18 @@ function ResourceDetails({ resource }) {
     const command = useCommand(resource.id);
     const getZoneName = useZoneNames();
     const optionsSheet = useSheet();
+    const zoneName = getZoneName(resource.zoneId);
     const hasOptions = isOwner && link.state !== 'offline';
     const isSwitchable = getPowerCapability(resource) !== undefined;
     const heroCapability = isSwitchable ? undefined : getStateCapability(resource);
 
-    const header = (
-        <PageHeader title={resource.name} subtitle={getZoneName(resource.zoneId)}>
-            {hasOptions && <IconButton icon={Ellipsis} label="Device options" onPress={optionsSheet.open} />}
-            {!hasOptions && link.state !== 'local' && <LinkChip hubId={resource.hubId} />}
+    const header = hasOptions ? (
+        <PageHeader title={resource.name} subtitle={<LinkSubtitle hubId={resource.hubId} text={zoneName} />}>
+            <IconButton icon={Ellipsis} label="Device options" onPress={optionsSheet.open} />
+        </PageHeader>
+    ) : (
+        <PageHeader title={resource.name} subtitle={zoneName}>
+            {link.state !== 'local' && <LinkChip hubId={resource.hubId} />}
         </PageHeader>
     );
 

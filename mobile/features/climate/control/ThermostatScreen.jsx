@@ -14,6 +14,7 @@ import { useNetwork } from '../../../hooks/useNetwork';
 import { BatteryRow } from '../../devices/readings/BatteryRow';
 import { ResourceNotice } from '../../devices/ResourceNotice';
 import { ConnectionBanner } from '../../networks/ConnectionBanner';
+import { LinkSubtitle } from '../../networks/LinkSubtitle';
 import { useZoneNames } from '../../zones/useZoneNames';
 import { createPresetOptions } from '../climateAppearance';
 import { describeReason } from '../describeReason';
@@ -74,7 +75,10 @@ export function ThermostatScreen({ thermostat }) {
     const demandIds = configuration?.settings.demandThermostatIds ?? [];
     const openPage = (pageName) => router.push(getPath(`thermostats/${resource.id}/${pageName}`));
     const header = (
-        <PageHeader title={resource.name} subtitle={getZoneName(resource.zoneId)}>
+        <PageHeader
+            title={resource.name}
+            subtitle={<LinkSubtitle hubId={resource.hubId} text={getZoneName(resource.zoneId)} />}
+        >
             <IconButton icon={Settings2} label="Thermostat settings" onPress={() => openPage('settings')} />
         </PageHeader>
     );
