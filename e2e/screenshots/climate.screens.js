@@ -121,6 +121,11 @@ test('making a thermostat, and its states', async ({ createHome, app, page }) =>
     await captureWithText(page, 'Backup heat switch', 'make-devices', { ...ALL_SIZES, ...FULL_LENGTH });
     await pressButton(page, 'Continue');
     await captureWithText(page, 'own thermostat on', 'make-name');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Study heating');
+    await pressButton(page, 'Back');
+    await captureWithText(page, 'Keep editing', 'make-discard');
+    await pressButton(page, 'Keep editing');
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Study heating');
     await pressButton(page, 'Make thermostat');
     await pressButton(page, 'Schedule Not set up');
     await captureWithText(page, 'No schedule yet', 'schedule-empty');

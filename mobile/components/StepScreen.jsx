@@ -10,10 +10,11 @@ import { Screen } from './Screen';
 /**
  * A screen that shows one of several steps. Back calls `onPreviousStep`, or without it leaves the screen.
  * Either asks first while the step reports changes with `useUnsavedChanges`.
+ * Set `hasOuterLeaveGuard` if the caller has its own `useLeaveGuard`, so that leaving asks only once.
  */
-export function StepScreen({ title, subtitle, onPreviousStep, footer, children }) {
+export function StepScreen({ title, subtitle, onPreviousStep, hasOuterLeaveGuard, footer, children }) {
     const [isDirty, registerChanges] = useReferenceCounter();
-    const leaveGuard = useLeaveGuard(isDirty);
+    const leaveGuard = useLeaveGuard(isDirty && !hasOuterLeaveGuard);
     const discardSheet = useSheet();
     const requestPreviousStep = isDirty ? discardSheet.open : onPreviousStep;
     useAndroidBack(Boolean(onPreviousStep), requestPreviousStep);

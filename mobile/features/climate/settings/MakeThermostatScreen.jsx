@@ -8,7 +8,7 @@ import { Router } from '../../../components/icons';
 import { PageHeader } from '../../../components/PageHeader';
 import { Screen } from '../../../components/Screen';
 import { SkeletonList } from '../../../components/SkeletonList';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { StepScreen } from '../../../components/StepScreen';
 import { useHubRequest } from '../../../hooks/useHubRequest';
 import { useHubs } from '../../../hooks/useHubs';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -44,7 +44,6 @@ function ThermostatForm({ gateways }) {
     const firstResource = useResource(linkedIds[0]);
     const heater = useResource(settings.heaterId);
     const guard = useLeaveGuard(linkedIds.length > 0);
-    useAndroidBack(isNaming, () => setIsNaming(false));
 
     const errors = getErrors(type, settings);
 
@@ -73,16 +72,14 @@ function ThermostatForm({ gateways }) {
         });
     }
 
-    const header = (
-        <PageHeader
+    return (
+        <StepScreen
             title={TITLE}
             subtitle={isNaming ? 'Step 2 of 2: name it' : 'Step 1 of 2: choose its devices'}
-            onBack={isNaming ? () => setIsNaming(false) : undefined}
-        />
-    );
-
-    return (
-        <Screen header={header} footer={!isNaming && <Button label="Continue" onPress={submitChoices} />}>
+            onPreviousStep={isNaming ? () => setIsNaming(false) : undefined}
+            hasOuterLeaveGuard
+            footer={!isNaming && <Button label="Continue" onPress={submitChoices} />}
+        >
             <ConnectionBanner />
             {isNaming ? (
                 <NameAndZoneForm
@@ -104,7 +101,7 @@ function ThermostatForm({ gateways }) {
                 />
             )}
             <DiscardSheet guard={guard} message="The thermostat won’t be made." />
-        </Screen>
+        </StepScreen>
     );
 }
 
