@@ -1,4 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '../constants/theme';
+import { Card } from './Card';
+import { Column } from './Column';
 import { Grid } from './Grid';
 import { Skeleton } from './Skeleton';
 
@@ -9,9 +12,19 @@ export function SkeletonGrid({ itemHeight = 116 }) {
         <View accessible role="progressbar" aria-label="Loading">
             <Grid>
                 {Array.from({ length: ITEM_COUNT }, (_, index) => (
-                    <Skeleton key={index} height={itemHeight} />
+                    <Card key={index} style={[styles.item, { minHeight: itemHeight }]}>
+                        <Skeleton height={sizes.touchTarget} width={sizes.touchTarget} radius={radii.round} />
+                        <Column gap={spacing.small}>
+                            <Skeleton height={14} width="70%" />
+                            <Skeleton height={10} width="45%" />
+                        </Column>
+                    </Card>
                 ))}
             </Grid>
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    item: { justifyContent: 'space-between', gap: spacing.small },
+});

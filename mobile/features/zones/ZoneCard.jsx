@@ -24,13 +24,13 @@ export const ZoneCard = memo(function ZoneCard({ zone, health, temperature, stat
     return (
         <Card aria-label={label} onPress={() => router.push(getPath(`zones/${zone.id}`))} style={styles.card}>
             <RadialGlow color={tint} opacity={0.3} ellipse={CORNER_GLOW} />
-            <View style={styles.watermark}>
-                <Icon size={54} strokeWidth={1.8} color={tint} />
-            </View>
             <Row gap={spacing.tiny} justify="space-between" isWrapping>
                 {health && <Chip {...HEALTH_APPEARANCES[health]} />}
                 {temperature && <Text variant="value">{temperature}</Text>}
             </Row>
+            <View style={styles.watermark}>
+                <Icon size={54} strokeWidth={1.8} color={tint} />
+            </View>
             <Column gap={1}>
                 <Text variant="subtitle" numberOfLines={2}>
                     {zone.name}
@@ -44,6 +44,13 @@ export const ZoneCard = memo(function ZoneCard({ zone, health, temperature, stat
 });
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, minHeight: ZONE_CARD_HEIGHT, justifyContent: 'space-between', padding: 14 },
-    watermark: { position: 'absolute', top: 42, right: spacing.tiny, opacity: 0.22 },
+    card: { flexGrow: 1, minHeight: ZONE_CARD_HEIGHT, gap: 0, padding: 14 },
+    // The icon is in the layout flow, so text that wraps extends the card instead of overlapping the icon.
+    watermark: {
+        alignSelf: 'flex-end',
+        marginTop: 'auto',
+        marginRight: -10,
+        marginBottom: -14,
+        opacity: 0.22,
+    },
 });
