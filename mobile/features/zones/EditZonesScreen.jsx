@@ -11,6 +11,7 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { spacing } from '../../constants/theme';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubSelector } from '../../hooks/useHubSelector';
+import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useSheet } from '../../hooks/useSheet';
 import { describeZoneDeletion } from './describeZoneDeletion';
@@ -26,11 +27,12 @@ export function EditZonesScreen() {
     const { zones, moveZone } = useZoneOrder(savedZones);
     const { deleteZone } = useZoneActions();
     const resourceZoneIds = useHubSelector('resources', (resources) => resources.map(({ zoneId }) => zoneId));
+    const { hasSnapshot } = useLink();
     const formSheet = useSheet();
     const deleteSheet = useSheet();
     // The list's default gesture would also capture the horizontal swipe that goes back.
     const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-spacing.small, spacing.small]), []);
-    const countDevices = (zone) => resourceZoneIds.filter((zoneId) => zoneId === zone.id).length;
+    const countDevices = (zone) => (hasSnapshot ? resourceZoneIds.filter((zoneId) => zoneId === zone.id).length : null);
 
     const renderZone = ({ item: zone, index }) => (
         <ZoneEditRow
@@ -57,12 +59,7 @@ export function EditZonesScreen() {
     return (
         <>
             <ScreenFrame
-                header={
-                    <PageHeader
-                        title="Edit zones"
-                        subtitle={zones.length > 1 && 'Drag the handles to change the order'}
-                    />
-                }
+                header={<PageHeader title="Edit zones" subtitle={zones.length > 1 && 'Drag the handles to reorder'} />}
                 footer={
                     <Button
                         label="Add a zone"

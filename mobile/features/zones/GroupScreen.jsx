@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
+import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatCount, joinDetails } from '../../utils/formatText';
 import { goBack } from '../../utils/navigation';
@@ -15,6 +16,7 @@ import { findZone } from './zoneMembership';
 
 function GroupDashboard({ group, zoneId }) {
     const { documents: zones } = useCloudDocuments('zones');
+    const { hasSnapshot } = useLink();
     const isIncluded = (resource) =>
         group.includes(resource) && (!zoneId || findZone(zones, resource.zoneId).id === zoneId);
     const resourceIds = useResourceIds(isIncluded);
@@ -25,7 +27,7 @@ function GroupDashboard({ group, zoneId }) {
                 title={group.title}
                 subtitle={joinDetails(
                     zoneId && findZone(zones, zoneId).name,
-                    formatCount(resourceIds.length, 'device'),
+                    hasSnapshot && formatCount(resourceIds.length, 'device'),
                 )}
             >
                 <LinkChip />

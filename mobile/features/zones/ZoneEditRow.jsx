@@ -39,7 +39,7 @@ export function ZoneEditRow({ zone, deviceCount, isDisabled, onEdit, onDelete, o
                 aria-label={`Edit ${zone.name}`}
                 icon={getZoneIcon(zone)}
                 title={zone.name}
-                subtitle={describeDeviceCount(deviceCount)}
+                subtitle={deviceCount !== null && describeDeviceCount(deviceCount)}
                 indicator={<Pencil size={sizes.smallIcon} color={colors.mutedText} />}
                 isDisabled={isDisabled}
                 onPress={onEdit}

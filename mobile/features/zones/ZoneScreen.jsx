@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonGrid } from '../../components/SkeletonGrid';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubSelector } from '../../hooks/useHubSelector';
+import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { usePreferences } from '../../hooks/usePreferences';
 import { goBack } from '../../utils/navigation';
@@ -26,11 +27,12 @@ function getCommonHubId(resources) {
 
 function ZoneHeader({ zone, hubId, isInZone }) {
     const { temperatureUnit } = usePreferences();
+    const { hasSnapshot } = useLink();
     const climate = useHubSelector('resources', (resources) =>
         describeClimate(resources.filter(isInZone), temperatureUnit),
     );
     return (
-        <PageHeader title={zone.name} subtitle={climate}>
+        <PageHeader title={zone.name} subtitle={hasSnapshot && climate}>
             <LinkChip hubId={hubId} />
         </PageHeader>
     );
@@ -55,7 +57,7 @@ function EmptyZone({ zone }) {
             title="Nothing here yet"
             message={
                 isOwner
-                    ? 'Add a device, or move one here from its options.'
+                    ? 'Add a new device, or open one that you have and choose Move in its options.'
                     : 'The owner hasn’t put any devices in this zone.'
             }
             actionLabel={isOwner && 'Add a device'}

@@ -1,6 +1,10 @@
 import { formatList } from '../../utils/formatText';
 
+/** `deviceCount` is null until a hub has sent its resources. */
 function describeDevices(deviceCount) {
+    if (deviceCount === null) {
+        return 'Any devices in it move to Unassigned and keep working.';
+    }
     if (deviceCount === 0) {
         return 'It has no devices.';
     }
