@@ -2,14 +2,12 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { verifyDevReceipt } from '../../../dev/billing/devReceipts.js';
 import { getEmulatorAdmin } from '../../../dev/emulators/emulatorClients.js';
-import { retryClosedTransactions } from '../../../dev/functions/retryClosedTransactions.js';
 import { createFunctions } from '../createFunctions.js';
 import { hashText } from '../hashText.js';
 
 // The callables run in the test's process, on the Auth and Firestore emulators, so a test chooses the caller's token.
 
 export const { auth, firestore } = getEmulatorAdmin();
-retryClosedTransactions(firestore);
 export const functions = createFunctions({ auth, firestore, verifyReceipt: verifyDevReceipt });
 
 /** Returns `{ callFunction(name, data) }` for the caller whose `request.auth` is `requestAuth`. */
