@@ -160,7 +160,7 @@ test('a rule made without a gateway runs on the first gateway that is paired', a
     await addEditorItem(page, 'Add condition', 'Dimmer', 'On');
     await addEditorItem(page, 'Add action', 'Fan', 'Turn on');
     await pressButton(page, 'Save rule');
-    await expectText(page, 'Saved Turn on Fan');
+    await expectText(page, /^Saved Turn on Fan/);
 
     await app.navigateTo(getPath('add-device/gateway'));
     await pressButton(page, /^Ingle gateway/);
