@@ -1,3 +1,7 @@
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { DATABASE_FILE_NAME } from '../../gateway/src/storage/dataDirectory.js';
+import { expectText, pressButton } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
@@ -48,6 +52,29 @@ test('history and device options', async ({ demoHome, app, page }) => {
         await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });
         await page.getByRole('button', { name: 'Device options' }).click();
     }
+});
+
+test('battery chart', async ({ demoHome, app, page }) => {
+    await app.signIn(demoHome.owner, demoHome.getPath('resources/frontDoor'));
+    await pressButton(page, /^Battery low/);
+    await expect(page.getByRole('img', { name: 'Charge left over the last month' })).toBeVisible();
+    await captureScreen(page, 'devices-battery', { hasAllSizes: true });
+});
+
+test('chart and history errors', async ({ home, app, page }) => {
+    const socket = await home.addDevice('socket', { name: 'TV socket' });
+    // The restart commits the buffered readings. Queries then fail, because their table is missing.
+    await home.restartGateway();
+    const database = new Database(path.join(home.gateway.dataDirectory, DATABASE_FILE_NAME));
+    database.exec('DROP TABLE readings').close();
+
+    await app.signIn(home.owner, home.getPath('resources', socket.id));
+    await expectText(page, 'Couldn’t load the history');
+    await captureScreen(page, 'devices-chart-error', { isFullLength: true });
+    await app.navigateTo(home.getPath('resources', socket.id, 'history'));
+    await expect(page.getByRole('switch', { name: 'Power' })).toBeHidden();
+    await expectText(page, 'Couldn’t load the history');
+    await captureScreen(page, 'devices-history-error');
 });
 
 test('pending, failed, offline and removed devices', async ({ home, localNetwork, app, page }) => {

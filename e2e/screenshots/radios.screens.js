@@ -1,9 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MINUTE_MS } from '@ingle/domain/durations';
+import { startFaultProxy } from '../../dev/emulators/faultProxy.js';
 import { startRadioSimulators } from '../../dev/radios/startDevRadios.js';
 import { ZIGBEE_DEVICES } from '../../dev/radios/zigbee/zigbeeDevices.js';
 import { ZWAVE_DEVICES } from '../../dev/radios/zwave/zwaveDevices.js';
+import { pressButton } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
@@ -11,12 +13,8 @@ function createSilentSensor() {
     return Object.assign(ZIGBEE_DEVICES.roomSensor(), { receiveFrame() {} });
 }
 
-function pressButton(page, name) {
-    return page.getByRole('button', { name, exact: true }).click({ timeout: MINUTE_MS });
-}
-
 async function captureWithText(page, text, name, options) {
-    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: MINUTE_MS });
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
     await captureScreen(page, `radios-${name}`, options);
 }
 
@@ -84,6 +82,37 @@ test('adding a Z-Wave device', async ({ createHome, cleanupStack, app, page }) =
     await page.getByRole('textbox', { name: 'PIN' }).fill(lock.pin);
     await pressButton(page, 'Confirm PIN');
     await captureWithText(page, 'Ready to set up', 'lock-found');
+
+    await pressButton(page, /^Set up/);
+    await page.getByRole('textbox', { name: 'Name' }).fill('Back door');
+    await pressButton(page, 'Add device');
+    await pressButton(page, /^Back door/);
+    await pressButton(page, 'Device options');
+    await pressButton(page, /^Remove/);
+    await expect(page.getByRole('status')).toBeHidden();
+    await captureWithText(page, 'Remove Back door?', 'remove-device');
+});
+
+test('an adapter that is starting', async ({ createHome, cleanupStack, app, page }) => {
+    const { zigbee, environment } = await startRadioSimulators(cleanupStack);
+    const adapterUrl = new URL(zigbee.url);
+    const adapterProxy = await startFaultProxy(Number(adapterUrl.port));
+    cleanupStack.add(adapterProxy.stop);
+    adapterUrl.port = adapterProxy.port;
+    const home = await createHome({ environment: { ...environment, INGLE_ZIGBEE_PORT: adapterUrl.href } });
+    await app.signIn(home.owner, home.getPath('add-device/radio?kind=zigbee'));
+
+    await home.gateway.stop();
+    adapterProxy.setFault('stall');
+    await home.gateway.start();
+    await captureWithText(page, 'Starting Zigbee…', 'starting');
+});
+
+test('a member who opens the radio screen', async ({ home, createAccount, app, page }) => {
+    const member = await createAccount({ displayName: 'Sam' });
+    await home.addMember(member, { accessMode: 'all', canControl: true });
+    await app.signIn(member, home.getPath('add-device/radio?kind=zigbee'));
+    await captureWithText(page, 'Only the owner', 'member');
 });
 
 test('an interrupted interview and lost keys', async ({ createHome, cleanupStack, app, page }) => {

@@ -1,5 +1,7 @@
+import { formatCode } from '@ingle/domain/codes';
 import { DAY_MS } from '@ingle/domain/durations';
-import { pressButton } from '../steps/networkSteps.js';
+import { getEmulatorAdmin } from '../../dev/emulators/emulatorClients.js';
+import { expectText, fillField, pressButton } from '../steps/networkSteps.js';
 import { chooseAccessLevel } from '../steps/sharingSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
@@ -123,6 +125,29 @@ test("joining and a member's own view", async ({ home, createAccount, app, page 
     await captureScreen(page, 'members-own-access');
     await pressButton(page, 'Leave Home');
     await captureScreen(page, 'members-leave');
+});
+
+test('used, expired and revoked invites', async ({ createHome, createAccount, app, page }) => {
+    const { owner, networkId } = await createHome({ planTier: 'plus' });
+    const member = await createAccount();
+    const invalidatorsByState = {
+        used: (code) => member.callFunction('redeemInvite', { code }),
+        expired: (code) =>
+            getEmulatorAdmin()
+                .firestore.doc(`invites/${code}`)
+                .update({ expiresAt: new Date(0) }),
+        cancelled: (code) => owner.callFunction('revokeInvite', { networkId, code }),
+    };
+    await app.signIn(await createAccount(), '/join');
+
+    for (const [state, invalidateInvite] of Object.entries(invalidatorsByState)) {
+        const { code } = await owner.callFunction('createInvite', { networkId });
+        await invalidateInvite(code);
+        await fillField(page, 'Invite code', formatCode(code));
+        await pressButton(page, 'Join');
+        await expectText(page, new RegExp(state));
+        await captureScreen(page, `join-${state}-code`);
+    }
 });
 
 test('members without a gateway', async ({ emptyHome, app, page }) => {

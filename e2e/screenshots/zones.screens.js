@@ -1,10 +1,16 @@
+import { expectText, getButton, pressButton } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
 const LONG_DEVICE_NAME = 'Grandmother’s reading lamp by the window';
 
-function getButton(page, name) {
-    return page.getByRole('button', { name, exact: true });
+/** Drops the page's timers of `minDelayMs` or more, so that a loading state lasts until it is captured. */
+function disableTimeouts(page, minDelayMs) {
+    return page.addInitScript((limitMs) => {
+        const startTimer = globalThis.setTimeout;
+        globalThis.setTimeout = (callback, delayMs, ...callbackArguments) =>
+            delayMs >= limitMs ? 0 : startTimer(callback, delayMs, ...callbackArguments);
+    }, minDelayMs);
 }
 
 test('home, zone dashboard and groups', async ({ demoHome, app, page }) => {
@@ -15,11 +21,11 @@ test('home, zone dashboard and groups', async ({ demoHome, app, page }) => {
     await expect(getButton(page, /^Living room, Alert/)).toBeVisible();
     await captureScreen(page, 'zones-home', { hasAllSizes: true });
 
-    await getButton(page, /networks and settings$/).click();
+    await pressButton(page, /networks and settings$/);
     await captureScreen(page, 'zones-network-menu');
     await page.getByRole('radio', { checked: true }).click();
 
-    await getButton(page, /^Living room, Alert/).click();
+    await pressButton(page, /^Living room, Alert/);
     await expect(page.getByRole('img', { name: 'Energy used each hour' })).toBeVisible();
     await captureScreen(page, 'zones-dashboard', { hasAllSizes: true, isFullLength: true });
     for (const period of ['Week', 'Month']) {
@@ -28,7 +34,7 @@ test('home, zone dashboard and groups', async ({ demoHome, app, page }) => {
         await captureScreen(page, `zones-energy-${period.toLowerCase()}`);
     }
 
-    await getButton(page, /^Floor fan is offline/).click();
+    await pressButton(page, /^Floor fan is offline/);
     await captureScreen(page, 'zones-group-problems');
     for (const groupName of ['lights', 'power']) {
         await app.navigateTo(demoHome.getPath(`groups/${groupName}`));
@@ -48,14 +54,14 @@ test('zone editing', async ({ demoHome, app, page }) => {
     await expect(getButton(page, 'Edit Kitchen')).toContainText('6 devices');
     await captureScreen(page, 'zones-edit', { hasAllSizes: true });
 
-    await getButton(page, 'Delete Kitchen').click();
+    await pressButton(page, 'Delete Kitchen');
     await captureScreen(page, 'zones-delete');
-    await getButton(page, 'Cancel').click();
+    await pressButton(page, 'Cancel');
 
-    await getButton(page, 'Edit Kitchen').click();
+    await pressButton(page, 'Edit Kitchen');
     await captureScreen(page, 'zones-form', { hasAllSizes: true });
     await page.getByRole('textbox', { name: 'Zone name' }).fill('');
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Save');
     await captureScreen(page, 'zones-form-invalid');
 });
 
@@ -69,12 +75,43 @@ test('empty states', async ({ home, app, page }) => {
     await captureScreen(page, 'zones-home-unassigned');
 
     await home.addZone('Conservatory and garden office');
-    await getButton(page, /^Conservatory/).click();
+    await pressButton(page, /^Conservatory/);
     await captureScreen(page, 'zones-dashboard-empty');
     await app.navigateTo(home.getPath('zones/unassigned'));
     await captureScreen(page, 'zones-unassigned', { hasAllSizes: true });
     await app.navigateTo(home.getPath('zones/deleted'));
     await captureScreen(page, 'zones-missing');
+});
+
+test('loading states', async ({ home, app, page }) => {
+    const zoneId = await home.addZone('Living room');
+    await home.addDevice('dimmer', { name: 'Lamp', zoneId });
+    await home.gateway.stop();
+    await disableTimeouts(page, 4000);
+    await app.signIn(home.owner, home.getPath(''));
+    await expect(page.getByRole('tab', { name: 'Zones' })).toBeVisible();
+    await captureScreen(page, 'zones-home-loading');
+    await app.navigateTo(home.getPath('zones', zoneId));
+    await expect(page.getByRole('heading', { name: 'Living room' })).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await expect(page.getByText('No devices yet').filter({ visible: true })).toBeHidden();
+    await captureScreen(page, 'zones-dashboard-loading');
+});
+
+test('remote link', async ({ demoHome, localNetwork, app, page }) => {
+    localNetwork.setFault('refuse');
+    await app.signIn(demoHome.owner, demoHome.getPath(''));
+    await expect(getButton(page, /^Living room, (Good|Warning|Alert)/)).toBeVisible();
+    await expectText(page, 'Remote');
+    await captureScreen(page, 'zones-home-remote');
+    await app.navigateTo(demoHome.getPath('resources/ceilingLight'));
+    await expect(page.getByRole('button', { name: 'See all' })).toBeVisible();
+    await expectText(page, 'Remote');
+    await captureScreen(page, 'devices-remote-link', { hasAllSizes: true });
+    await app.navigateTo(demoHome.getPath('thermostats/thermostat'));
+    await expect(getButton(page, 'Thermostat settings')).toBeVisible();
+    await expectText(page, 'Remote');
+    await captureScreen(page, 'climate-remote-link');
 });
 
 test('offline home', async ({ demoHome, app, page }) => {
@@ -97,7 +134,7 @@ test('members with partial access', async ({ home, createAccount, app, page }) =
     await app.signIn(member, home.getPath(''));
     await expect(getButton(page, /^Front door/)).toBeVisible();
     await captureScreen(page, 'zones-home-shared');
-    await getButton(page, /^Hall light/).click();
+    await pressButton(page, /^Hall light/);
     await captureScreen(page, 'devices-view-only');
 });
 
