@@ -47,7 +47,7 @@ const MESSAGES_BY_ERROR_CODE = {
     INVALID_VALUE: 'This device doesn’t accept that setting.',
     INVITE_EXPIRED: 'This invite has expired. Each one lasts 7 days, so ask for a new one.',
     INVITE_RATE_LIMITED: 'That’s too many tries. Wait 15 minutes, then try again.',
-    INVITE_REVOKED: 'The owner cancelled this invite. Ask for a new one.',
+    INVITE_REVOKED: 'This invite has been cancelled. Ask the owner to send you a new one.',
     INVITE_UNKNOWN: 'We don’t know that code. Check it and try again.',
     INVITE_USED: 'This invite has already been used. Each one works once, so ask for a new one.',
     KIT_DEVICE_UNREACHABLE: 'Can’t reach the device. Check that it’s switched on and connected to your router.',
@@ -102,7 +102,7 @@ const MESSAGES_BY_ERROR_CODE = {
     VALUE_OUT_OF_RANGE: 'That is outside what this device accepts.',
     WEAK_PASSWORD: 'That password is too easy to guess. Choose a longer one.',
     WRONG_CREDENTIALS: 'That e-mail and password don’t match.',
-    WRONG_PAIRING_CODE: 'That code doesn’t match. Check it and try again.',
+    WRONG_PAIRING_CODE: 'That code doesn’t match. Try it again.',
     WRONG_PASSWORD: 'That isn’t your password.',
 };
 
