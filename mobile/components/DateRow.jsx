@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatLocalDate } from '../utils/formatTime';
 import { CalendarPicker } from './CalendarPicker';
-import { IconButton } from './IconButton';
-import { X } from './icons';
+import { ClearRowButton } from './ClearRowButton';
 import { ListRow } from './ListRow';
 
 /** A list row that edits a date. `value` (or null) and `minimumDate` are `YYYY-MM-DD`. */
 export function DateRow({ title, value, placeholder, minimumDate, onChange, onClear, ...rowProps }) {
     const [isPicking, setIsPicking] = useState(false);
-    const clearButton = <IconButton variant="plain" icon={X} label={`Clear ${title}`} onPress={onClear} />;
+    const clearButton = <ClearRowButton title={title} onPress={onClear} />;
 
     return (
         <View>

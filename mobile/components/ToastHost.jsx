@@ -50,8 +50,8 @@ export function ToastHost() {
 const styles = StyleSheet.create({
     host: {
         position: 'absolute',
-        left: spacing.gutter,
-        right: spacing.gutter,
+        left: spacing.gap,
+        right: spacing.gap,
         alignItems: 'center',
         pointerEvents: 'none',
     },

@@ -1,7 +1,7 @@
 import { LINK_FILTERS, listLinkedIds, listOutputIds } from '@ingle/domain/climate/settings';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { AppWindow, Fan, Flame, Heater, Snowflake, Thermometer, X, Zap } from '../../../components/icons';
+import { ClearRowButton } from '../../../components/ClearRowButton';
+import { AppWindow, Fan, Flame, Heater, Snowflake, Thermometer, Zap } from '../../../components/icons';
 import { InlineError } from '../../../components/InlineError';
 import { ListRow } from '../../../components/ListRow';
 import { colors, spacing } from '../../../constants/theme';
@@ -85,11 +85,7 @@ export function LinkRow({ settingName, settings, hubIds, thermostatId, errorMess
                 title={title}
                 subtitle={names.length > 0 ? formatList(names) : hint}
                 subtitleColor={names.length > 0 ? colors.accentText : undefined}
-                trailing={
-                    canClear && (
-                        <IconButton icon={X} variant="plain" label={`Clear ${title}`} onPress={() => setValue(null)} />
-                    )
-                }
+                trailing={canClear && <ClearRowButton title={title} onPress={() => setValue(null)} />}
                 onPress={onChange && sheet.open}
             />
             {Boolean(errorMessage) && (
