@@ -36,7 +36,7 @@ test('adding a kit device with no gateway', async ({ app, page, emptyHome, clean
     await page.getByRole('radio', { name: 'Living room' }).click();
     await captureWithText(page, 'Step 3 of 3', 'name-and-zone', { hasAllSizes: true });
     await pressButton(page, 'Add device');
-    await captureWithText(page, 'Added Example thermostat', 'added');
+    await captureWithText(page, /^Added Example thermostat/, 'added');
 });
 
 test('a full plan and a device that was reset', async ({ app, page, home, cleanupStack, localNetwork }) => {
@@ -58,7 +58,7 @@ test('a full plan and a device that was reset', async ({ app, page, home, cleanu
     await pairKitDevice(page, resetDimmer);
     await captureWithText(page, /^You’ve added this device before/, 'known-device');
     await pressButton(page, 'Add device');
-    await captureWithText(page, 'Added Bench light', 'known-device-added');
+    await captureWithText(page, /^Added Bench light/, 'known-device-added');
 });
 
 test('two sites, one of them down, and no permission', async ({

@@ -1,51 +1,51 @@
 import { registerPhone } from '../../dev/emulators/networks.js';
+import { pressButton } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
 
 test.use({ appOptions: { phoneName: 'Alex’s iPhone' } });
 
 test('settings', async ({ emptyHome, owner, app, page }) => {
-    const pressButton = (name) => page.getByRole('button', { name }).click();
     await emptyHome.updateNetwork({ deviceCount: 6 });
     await registerPhone(owner, emptyHome.networkId, 'Kitchen tablet');
     await app.signIn(owner, '/settings');
     await page.getByText('6 of 10 devices').waitFor();
     await captureScreen(page, 'settings', { isFullLength: true, hasAllSizes: true });
-    await pressButton('Sign out');
+    await pressButton(page, 'Sign out');
     await captureScreen(page, 'settings-sign-out');
-    await pressButton('Cancel');
+    await pressButton(page, 'Cancel');
 
-    await pressButton(owner.email);
+    await pressButton(page, new RegExp(owner.email));
     await captureScreen(page, 'settings-account');
-    await pressButton('Change password');
-    await pressButton('Save password');
+    await pressButton(page, 'Change password');
+    await pressButton(page, 'Save password');
     await captureScreen(page, 'settings-password');
-    await pressButton('Cancel');
-    await pressButton('Delete account');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Delete account');
     await captureScreen(page, 'settings-delete-account');
-    await pressButton('Cancel');
-    await pressButton('Back');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Back');
 
-    await pressButton('Notifications');
+    await pressButton(page, 'Notifications');
     await page.getByRole('switch', { name: 'Device offline' }).click();
     await captureScreen(page, 'settings-notifications', { isFullLength: true });
-    await pressButton('Back');
+    await pressButton(page, 'Back');
     await app.callFake('push', 'setPermission', 'denied');
-    await pressButton('Notifications');
+    await pressButton(page, 'Notifications');
     await captureScreen(page, 'settings-notifications-denied');
-    await pressButton('Back');
+    await pressButton(page, 'Back');
 
-    await pressButton(/^Phones/);
+    await pressButton(page, /^Phones/);
     await page.getByText('This phone', { exact: true }).waitFor();
     await captureScreen(page, 'settings-phones');
-    await pressButton('Remove Kitchen tablet');
+    await pressButton(page, 'Remove Kitchen tablet');
     await captureScreen(page, 'settings-remove-phone');
-    await pressButton('Cancel');
-    await pressButton('Back');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Back');
 
-    await pressButton('What is stored where');
+    await pressButton(page, 'What is stored where');
     await captureScreen(page, 'settings-privacy', { isFullLength: true });
-    await pressButton('Back');
+    await pressButton(page, 'Back');
 
     await app.setFirebaseFault('refuse');
     await page.reload();

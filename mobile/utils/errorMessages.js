@@ -48,7 +48,7 @@ const MESSAGES_BY_ERROR_CODE = {
     INVITE_EXPIRED: 'This invite has expired. Each one lasts 7 days, so ask for a new one.',
     INVITE_RATE_LIMITED: 'That’s too many tries. Wait 15 minutes, then try again.',
     INVITE_REVOKED: 'This invite has been cancelled. Ask the owner to send you a new one.',
-    INVITE_UNKNOWN: 'We don’t know that code. Check it and try again.',
+    INVITE_UNKNOWN: 'We don’t know that code. Check it again.',
     INVITE_USED: 'This invite has already been used. Each one works once, so ask for a new one.',
     KIT_DEVICE_UNREACHABLE: 'Can’t reach the device. Check that it’s switched on and connected to your router.',
     KIT_PAIRING_LOST: 'The device was reset or paired somewhere else. Go back and enter its code again.',

@@ -21,7 +21,7 @@ export function DiscoveryList({ serviceRole, icon, title, defaultPort, onSelect 
     useEffect(() => connectivity.retainDiscovery(), [connectivity]);
 
     if (isPermissionDenied) {
-        return <LocalNetworkBanner consequence="Ingle can’t look for anything on your Wi-Fi." />;
+        return <LocalNetworkBanner consequence="Ingle can’t look for gateways or devices on your Wi-Fi." />;
     }
     const services = discoveredServices.filter(({ role, isPaired }) => role === serviceRole && !isPaired);
     return (

@@ -30,7 +30,7 @@ function FindStep({ onSelect }) {
     const isFirstSite = gateways.length === 0;
     const instruction = isLimitReached
         ? 'If you’ve reset one of this network’s gateways, you can still pair it again here.'
-        : 'Switch the new gateway on and connect it to the router.';
+        : 'Connect the new gateway to your router, switch it on, and it will appear below.';
 
     function selectGateway(address) {
         const siteName = isFirstSite ? network.name : gateways.find(({ id }) => id === address.id)?.siteName;
@@ -87,7 +87,7 @@ function CodeStep({ candidate, onPaired }) {
                 />
             </ListGroup>
             <PairingCodeForm
-                hint="The gateway prints its code, and a QR code, when it starts."
+                hint="The gateway prints its code when it starts."
                 submitLabel="Pair gateway"
                 onSubmit={async ({ pairingCode }) => onPaired(await pairGateway({ ...candidate, pairingCode }))}
             />

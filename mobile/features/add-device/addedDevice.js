@@ -5,7 +5,7 @@ import { UNASSIGNED_ZONE } from '../zones/zoneMembership';
 
 export function announceAddedDevice(name) {
     playHaptic('success');
-    showToast(`Added ${name}`, { tone: 'success' });
+    showToast(`Added ${name}.`, { tone: 'success' });
 }
 
 /** Replaces the add-device screens with the device's zone, from which Back leads to the network's home. */

@@ -81,7 +81,9 @@ export function WholeHomePresets() {
                     />
                 ))}
             </ButtonRow>
-            {hasProgram && <Note>Schedules take over at their next change. For a trip, use Vacation.</Note>}
+            {hasProgram && (
+                <Note>Schedules take over again at their next change. For a longer trip, use Vacation.</Note>
+            )}
         </>
     );
 }

@@ -5,6 +5,7 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { goBack } from '../../utils/navigation';
 import { RADIO_APPEARANCES } from './radioAppearance';
 
 function describeAdapterProblem({ kind, status, errorCode }) {
@@ -41,6 +42,8 @@ export function RadioNotReady({ kind, radio, target }) {
                 isInactive
                 title="Only the owner can add devices"
                 message="Ask them to add it for you."
+                actionLabel="Go back"
+                onAction={goBack}
             />
         );
     }

@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { useHubItems } from '../../hooks/useHubItems';
 import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
-import { formatCount } from '../../utils/formatText';
+import { describeDeviceCount } from '../zones/describeHome';
 import { RADIO_APPEARANCES } from './radioAppearance';
 
 const STATUS_CHIPS = {
@@ -23,7 +23,7 @@ function describeRadio({ status, errorCode, deviceCount, nodes }) {
     if (status === 'unavailable') {
         return errorCode === 'RADIO_KEYS_MISSING' ? 'Its keys are missing' : 'Check its adapter';
     }
-    return nodes.length > 0 ? `${nodes.length} not set up` : formatCount(deviceCount, 'device');
+    return nodes.length > 0 ? `${nodes.length} not set up` : describeDeviceCount(deviceCount);
 }
 
 /** The state of a gateway's radios. Only the owner receives it. */

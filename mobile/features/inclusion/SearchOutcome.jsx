@@ -17,7 +17,7 @@ function getOutcome(statuses) {
         return {
             icon: Hourglass,
             title: 'Getting to know it',
-            message: 'This can take a minute. If it runs on a battery, press its button now and then to keep it awake.',
+            message: 'This can take a minute. If it has a battery, keep it awake by pressing its button.',
         };
     }
     return {

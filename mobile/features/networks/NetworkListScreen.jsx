@@ -6,9 +6,8 @@ import { IconButton } from '../../components/IconButton';
 import { House, Plus, ScanLine, Settings } from '../../components/icons';
 import { RenameSheet } from '../../components/RenameSheet';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { SkeletonList } from '../../components/SkeletonList';
 import { TabHeader } from '../../components/TabHeader';
-import { radii } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useCloudStatus } from '../../hooks/useCloudStatus';
 import { useNetworks } from '../../hooks/useNetworks';
@@ -19,8 +18,6 @@ import { getGreeting } from './getGreeting';
 import { NetworkCard } from './NetworkCard';
 import { StaleBanner } from './StaleBanner';
 import { useNetworkProbes } from './useNetworkProbes';
-
-const CARD_HEIGHT = 130;
 
 export function NetworkListScreen() {
     const { connectivity, createNetwork, getNetworkSession } = useAccount();
@@ -66,7 +63,7 @@ export function NetworkListScreen() {
                     <NetworkCard />
                 </NetworkSessionContext>
             ))}
-            {isLoading && !isStale && <Skeleton height={CARD_HEIGHT} radius={radii.card} />}
+            {isLoading && !isStale && <SkeletonList rowCount={2} />}
             {!isLoading && networks.length === 0 && (
                 <EmptyState
                     icon={House}

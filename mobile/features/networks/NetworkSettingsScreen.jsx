@@ -48,7 +48,7 @@ export function NetworkSettingsScreen() {
 
     async function deleteNetwork() {
         await callFunction('deleteNetwork');
-        showToast(`Deleted ${network.name}`, { tone: 'success' });
+        showToast(`Deleted ${network.name}.`, { tone: 'success' });
         router.dismissTo('/');
     }
 

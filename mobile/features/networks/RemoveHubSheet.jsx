@@ -30,7 +30,7 @@ export function RemoveHubSheet({ hub: { id: hubId, kind, siteName }, isOpen, onC
 
     async function removeHub() {
         await callFunction('removeHub', { hubId });
-        showToast(isGateway ? 'Gateway removed' : 'Devices removed', { tone: 'success' });
+        showToast(isGateway ? 'Gateway removed.' : 'Devices removed.', { tone: 'success' });
         goBack();
         await cleanup.commitCleanup().catch(showErrorToast);
     }

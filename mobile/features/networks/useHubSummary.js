@@ -2,8 +2,8 @@ import { Router, Smartphone } from '../../components/icons';
 import { useAccount } from '../../hooks/useAccount';
 import { useHubSelector } from '../../hooks/useHubSelector';
 import { useNow } from '../../hooks/useNow';
-import { formatCount } from '../../utils/formatText';
 import { formatDayAndTime } from '../../utils/formatTime';
+import { describeDeviceCount } from '../zones/describeHome';
 
 function describeStatus({ state, errorCode, lastSeenAt, hasSnapshot }, deviceCount, nowMs) {
     if (errorCode === 'HUB_ON_OTHER_PHONE') {
@@ -12,9 +12,7 @@ function describeStatus({ state, errorCode, lastSeenAt, hasSnapshot }, deviceCou
     if (!hasSnapshot) {
         return 'Not reached yet';
     }
-    return state === 'offline'
-        ? `Last seen ${formatDayAndTime(lastSeenAt, nowMs)}`
-        : formatCount(deviceCount, 'device');
+    return state === 'offline' ? `Last seen ${formatDayAndTime(lastSeenAt, nowMs)}` : describeDeviceCount(deviceCount);
 }
 
 /** Returns the `{ icon, title, statusText }` that present one of the hubs from `useHubs`. */

@@ -6,7 +6,7 @@ export const NOUNS_BY_COLLECTION = { scenes: 'scene', rules: 'rule' };
 
 const CONSEQUENCES_BY_COLLECTION = {
     scenes: 'It disappears for everyone. Your devices stay as they are, and so do rules that copied its actions.',
-    rules: 'It stops running, a waiting run is cancelled, and its activity is erased. Your devices stay as they are.',
+    rules: 'It stops running, a waiting run is cancelled, and its activity is erased. No device changes.',
 };
 
 export function DeleteAutomationSheet({ collection, document, onDeleted, ...sheetProps }) {
@@ -14,7 +14,7 @@ export function DeleteAutomationSheet({ collection, document, onDeleted, ...shee
 
     async function deleteDocument() {
         await deleteAutomation(collection, document.id);
-        showToast(`Deleted ${document.name}`);
+        showToast(`Deleted ${document.name}.`, { tone: 'success' });
         onDeleted?.();
     }
 

@@ -16,7 +16,7 @@ export function useAutomationForm({ collection, id, schema, defaultValues }) {
     async function saveDraft(fields) {
         await saveAutomations({ [collection]: [{ ...fields, id }] });
         playHaptic('success');
-        showToast(`Saved ${fields.name}`, { tone: 'success' });
+        showToast(`Saved ${fields.name}.`, { tone: 'success' });
         guard.leave();
     }
 

@@ -36,7 +36,7 @@ function NoScenes({ onCreate }) {
         <EmptyState
             icon={Sparkles}
             title="Set the mood with one tap"
-            message="A scene changes several devices at once: dim the lights, lock the door, turn the heating down."
+            message="A scene changes several devices at once: dim the lights and lock the door together."
             actionLabel="Create a scene"
             disabledReason={editDisabledReason}
             onAction={onCreate}

@@ -30,7 +30,7 @@ function compareWithUsual(runtimeMs, usualRuntimeMs) {
     }
     const differenceMs = Math.abs(runtimeMs - usualRuntimeMs);
     const comparison = `${formatRuntime(differenceMs)} ${runtimeMs < usualRuntimeMs ? 'less' : 'more'} than usual`;
-    return differenceMs < MIN_NOTABLE_DIFFERENCE_MS ? 'about the same as usual' : comparison;
+    return differenceMs < MIN_NOTABLE_DIFFERENCE_MS ? 'about as usual' : comparison;
 }
 
 function getRuntimeStatistic(runtime, period) {

@@ -91,7 +91,7 @@ export function EquipmentSettings({ thermostat }) {
             <OptionSheet
                 {...equipmentSheet.sheetProps}
                 title="Type of heating"
-                subtitle="Ingle adapts how it heats, so there is nothing to tune."
+                subtitle="Ingle adapts to it, with nothing to tune."
                 options={EQUIPMENT_OPTIONS}
                 value={settings.equipmentType}
                 onChange={(equipmentType) => saveSettings({ equipmentType })}

@@ -31,7 +31,7 @@ export function HistoryPlaceholder({ history, hubId, isFullScreen }) {
             <HistoryMessage
                 isFullScreen={isFullScreen}
                 title="History is kept at home"
-                message="It comes back when your home can be reached."
+                message="It comes back once you’re connected."
             />
         );
     }

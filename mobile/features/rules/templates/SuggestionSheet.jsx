@@ -35,7 +35,7 @@ export function SuggestionSheet({ suggestion: { template, matches }, isOpen, onC
 
     async function addRules() {
         await saveAutomations({ rules: drafts.map((draft) => createRuleFormSchema(home).parse(draft)) });
-        showToast(`Added ${formatCount(drafts.length, 'rule')}`, { tone: 'success' });
+        showToast(`Added ${formatCount(drafts.length, 'rule')}.`, { tone: 'success' });
     }
 
     const footer = (
