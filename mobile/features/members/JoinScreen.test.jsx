@@ -11,7 +11,7 @@ function pressButton(name) {
 test.each([
     ['INVITE_USED', /already been used/],
     ['INVITE_EXPIRED', /has expired/],
-    ['INVITE_REVOKED', /owner cancelled/],
+    ['INVITE_REVOKED', /has been cancelled/],
     ['INVITE_UNKNOWN', /don’t know that code/],
     ['INVITE_RATE_LIMITED', /too many tries/],
 ])('explains %s in its own words', async (errorCode, expectedMessage) => {
