@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
-import { joinDetails } from '../../../utils/formatText';
+import { capitalizeFirst, joinDetails } from '../../../utils/formatText';
 import { formatDuration, formatLocalDate, formatWallTime, formatWeekdays } from '../../../utils/formatTime';
 
 export const isEveryDay = ({ days }) => days.length === 7;
@@ -26,11 +26,12 @@ export function describeSchedule(schedule) {
 
 /** Returns "Every 2 weeks · from Mon 11 Jan · until Fri 26 Feb". A start date that has passed is left out. */
 export function describeRecurrence({ intervalWeeks, startDate, endDate }, today) {
-    return joinDetails(
-        describeInterval(intervalWeeks),
+    const details = joinDetails(
+        intervalWeeks > 1 && describeInterval(intervalWeeks),
         startDate > today && `from ${formatLocalDate(startDate)}`,
         endDate && `until ${formatLocalDate(endDate)}`,
     );
+    return capitalizeFirst(details || 'no end date');
 }
 
 /** Returns "between 22:00 and 06:00 on weekdays". */
