@@ -5,7 +5,6 @@ import { BarChart } from '../../../components/charts/BarChart';
 import { Chip } from '../../../components/Chip';
 import { Column } from '../../../components/Column';
 import { Equal, Flame, Radar, TrendingDown, TrendingUp } from '../../../components/icons';
-import { Grid } from '../../../components/Grid';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -66,14 +65,14 @@ export function EnergyReportResult({ result }) {
     return (
         <>
             <WeekCard result={result} />
-            <Grid>
+            <Row align="stretch" isWrapping>
                 <StatCard label="Standby load" value={formatPower(standbyW)} caption="Drawn day and night" />
                 <StatCard
                     label="Standby in a year"
                     value={formatEnergy(Math.round(standbyW * YEARLY_KWH_PER_WATT))}
                     caption="If nothing changes"
                 />
-            </Grid>
+            </Row>
             {consumers.length > 0 && <SectionHeader title="Top consumers" />}
             <ListGroup>
                 {consumers.map(({ resourceId, kwh }, index) => (
