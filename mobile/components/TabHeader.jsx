@@ -13,7 +13,7 @@ export function TabHeader({ eyebrow, title, titleLabel, onTitlePress, children }
         <Row gap={spacing.small}>
             <Column gap={0} isFlexible>
                 {Boolean(eyebrow) && (
-                    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                    <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                         {eyebrow}
                     </Text>
                 )}

@@ -19,6 +19,9 @@ import { describeHome } from '../zones/describeHome';
 import { LinkChip } from './LinkChip';
 import { getNetworkIcon } from './networkIcons';
 
+// In the title size, a longer word would break in the middle on a 320-point screen.
+const MAX_TITLE_NAME_LENGTH = 12;
+
 function useSummaryLine() {
     const { isOwner } = useNetwork();
     const { temperatureUnit } = usePreferences();
@@ -48,7 +51,9 @@ export function NetworkCard() {
                 <GradientIcon icon={getNetworkIcon(network)} gradient={gradients.accent} />
                 <Row gap={spacing.small} justify="space-between" isWrapping style={styles.heading}>
                     <Column gap={spacing.hairline} style={styles.names}>
-                        <Text variant="title">{network.name}</Text>
+                        <Text variant={network.name.length > MAX_TITLE_NAME_LENGTH ? 'subtitle' : 'title'}>
+                            {network.name}
+                        </Text>
                         <Text variant="caption">
                             {joinDetails(isOwner ? 'Owner' : 'Member', siteCount > 1 && formatCount(siteCount, 'site'))}
                         </Text>
