@@ -17,13 +17,21 @@ export const MAX_LOST_READINGS_MS = 2 * SECOND_MS;
 const SEED = 1;
 const FIRST_OCCURRENCE_MS = Date.parse('2027-01-11T12:00:00Z');
 const REPORT_INTERVAL_MS = 5;
+// Keeps a fast machine within the gateway's limit of 100 requests a second.
+const CHANGE_INTERVAL_MS = 10;
 
 // A change or a scheduled run commits the readings with it, so each kind of round leaves out what would hide its loss.
 // `occurrenceAfterKillMs` is the time from the kill to the occurrence of the daily rule.
 // With `endsWithChange`, the kill follows an acknowledgement at once, when a late commit is most likely to be lost.
+// With `awaitsRun`, the kill waits for the scheduled run, so that a slow machine also has a run that could repeat.
 const ROUND_KINDS = [
     { loadMs: { min: 2100, max: 3100 }, occurrenceAfterKillMs: { min: 30_000, max: 30_000 } },
-    { hasChanges: true, loadMs: { min: 100, max: 1100 }, occurrenceAfterKillMs: { min: -100, max: 0 } },
+    {
+        hasChanges: true,
+        awaitsRun: true,
+        loadMs: { min: 100, max: 1100 },
+        occurrenceAfterKillMs: { min: -100, max: 0 },
+    },
     { loadMs: { min: 100, max: 300 }, occurrenceAfterKillMs: { min: -25, max: 0 } },
     { endsWithChange: true, loadMs: { min: 100, max: 300 }, occurrenceAfterKillMs: { min: 0, max: 25 } },
 ];
@@ -64,6 +72,7 @@ async function sendChangesUntilDisconnected(scenario) {
     try {
         for (;;) {
             await sendChange(scenario);
+            await waitForTimeout(CHANGE_INTERVAL_MS);
         }
     } catch (error) {
         if (!['CONNECTION_LOST', 'HUB_UNREACHABLE'].includes(error.code)) {
@@ -72,7 +81,7 @@ async function sendChangesUntilDisconnected(scenario) {
     }
 }
 
-async function killUnderLoad(scenario, { hasChanges, endsWithChange, loadMs }) {
+async function killUnderLoad(scenario, { hasChanges, awaitsRun, endsWithChange, loadMs }) {
     const { home, sensor, counters } = scenario;
     const reportTimer = setInterval(() => {
         counters.reportCount += 1;
@@ -80,6 +89,7 @@ async function killUnderLoad(scenario, { hasChanges, endsWithChange, loadMs }) {
     }, REPORT_INTERVAL_MS);
     const changes = hasChanges && sendChangesUntilDisconnected(scenario);
     const kill = waitForTimeout(loadMs)
+        .then(() => awaitsRun && waitUntil(() => counters.runCount > 0))
         .then(() => endsWithChange && sendChange(scenario))
         .then(home.gateway.kill);
     await Promise.all([changes, kill, home.client.closed]).finally(() => clearInterval(reportTimer));
