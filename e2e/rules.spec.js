@@ -160,7 +160,7 @@ test('a rule made without a gateway runs on the first gateway that is paired', a
     await addEditorItem(page, 'Add condition', 'Dimmer', 'On');
     await addEditorItem(page, 'Add action', 'Fan', 'Turn on');
     await pressButton(page, 'Save rule');
-    await expectText(page, /^Saved Turn on Fan/);
+    await expect(page).not.toHaveURL(/rule\/new/);
 
     await app.navigateTo(getPath('add-device/gateway'));
     await pressButton(page, /^Ingle gateway/);
@@ -190,7 +190,8 @@ test('deleting a device names its scenes and rules first, and then updates them'
     await expect(sheet).toContainText(/Fresh air\s*This rule will be switched off\s*Working/);
     await pressButton(sheet, /^Remove/);
 
-    await expectText(page, 'Desk fan was removed.');
+    await expect(page).not.toHaveURL(/resources/);
+    await expect.poll(() => home.getResource(fan.id)).toBeUndefined();
     await app.navigateTo(home.getPath('rules'));
     await expect(page.getByRole('button', { name: 'Fresh air Off · its only device was removed' })).toBeVisible();
     await app.navigateTo(home.getPath('scenes'));

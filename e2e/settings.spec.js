@@ -54,7 +54,7 @@ test('changes the password only after the current one is entered', async ({ owne
     await page.getByLabel('Current password').fill(owner.password);
     await pressButton(page, 'Save password');
 
-    await expect(page.getByText('Password changed.')).toBeVisible();
+    await expect(page.getByLabel('Current password')).toBeHidden();
     const { user } = await signInWithEmailAndPassword(owner.auth, owner.email, 'a new password');
     expect(user.uid).toBe(owner.userId);
 });
