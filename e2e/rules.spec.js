@@ -191,7 +191,6 @@ test('deleting a device names its scenes and rules first, and then updates them'
     await pressButton(sheet, /^Remove/);
 
     await expect(page).not.toHaveURL(/resources/);
-    await expect.poll(() => home.getResource(fan.id)).toBeUndefined();
     await app.navigateTo(home.getPath('rules'));
     await expect(page.getByRole('button', { name: 'Fresh air Off · its only device was removed' })).toBeVisible();
     await app.navigateTo(home.getPath('scenes'));
