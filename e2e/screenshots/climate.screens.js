@@ -8,6 +8,7 @@ const FULL_LENGTH = { isFullLength: true };
 
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 const chooseOption = (page, name) => page.getByRole('radio', { name }).first().click();
+const pressBackdrop = (page) => page.mouse.click(195, 20);
 
 async function captureWithText(page, text, name, options) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -15,7 +16,7 @@ async function captureWithText(page, text, name, options) {
 }
 
 async function closeSheet(page) {
-    await page.mouse.click(195, 20);
+    await pressBackdrop(page);
     await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -38,8 +39,10 @@ test('thermostat', async ({ demoHome: home, app, page }) => {
     await captureWithText(page, 'Hold 21.5°', 'hold-sheet');
     await chooseOption(page, 'Until a date');
     await captureWithText(page, 'Time', 'hold-sheet-date');
-    await chooseOption(page, 'Until the next change');
-    await closeSheet(page);
+    await pressBackdrop(page);
+    await captureWithText(page, 'Discard changes?', 'hold-discard');
+    await pressButton(page, 'Discard');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await captureSheet(page, /^Fan/, 'fan-sheet');
     await captureSheet(page, 'Turn off later', 'off-timer-sheet');
 

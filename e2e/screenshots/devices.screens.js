@@ -34,7 +34,7 @@ test('the detail screen of each kind of device', async ({ demoHome, app, page })
             isFullLength: true,
             hasAllSizes: MAIN_SCREEN_NAMES.includes(screenName),
         });
-        await page.getByRole('button', { name: 'Back' }).click();
+        await page.getByRole('button', { name: 'Back', exact: true }).click();
     }
 });
 
