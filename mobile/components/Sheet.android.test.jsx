@@ -46,3 +46,14 @@ test('an edited sheet closes after "Discard"', async () => {
 
     expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+test('a sheet that is edited during its closing animation asks before it closes', async () => {
+    const onClose = await renderSheet();
+    const finishClosingAnimation = screen.UNSAFE_getByProps({ enablePanDownToClose: true }).props.onClose;
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Desk lamp');
+    await runInAct(finishClosingAnimation);
+
+    expect(onClose).not.toHaveBeenCalled();
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import BottomSheet, {
     BottomSheetFooter,
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { colors, durations, radii, sizes, spacing } from '../constants/theme';
@@ -62,6 +62,7 @@ export function SheetPanel({
     children,
 }) {
     const sheetRef = useRef(null);
+    const onCloseRef = useRef(null);
     const insets = useScreenInsets();
     const { width, height } = useWindowDimensions();
     const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
@@ -69,6 +70,11 @@ export function SheetPanel({
     const isActive = isOpen && !isCovered;
     const bottomSpacer = <View style={{ height: footer ? footerHeight : insets.bottom }} />;
     const context = { hasOpened, footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
+
+    // BottomSheet calls the `onClose` from the start of its closing animation, which predates any later edit.
+    useLayoutEffect(() => {
+        onCloseRef.current = isOpen ? onDismiss : null;
+    });
 
     useEffect(() => {
         if (!isOpen) {
@@ -117,7 +123,7 @@ export function SheetPanel({
                     handleComponent={Handle}
                     footerComponent={footer ? Footer : undefined}
                     onChange={() => setHasOpened(true)}
-                    onClose={isOpen ? onDismiss : undefined}
+                    onClose={() => onCloseRef.current?.()}
                     style={{ marginHorizontal: Math.max(0, (width - sizes.contentWidth) / 2) }}
                 >
                     {listProps ? (
