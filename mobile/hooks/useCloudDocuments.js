@@ -1,13 +1,12 @@
 import { useStore } from 'zustand';
-import { useCloudStatus } from './useCloudStatus';
 import { useNetworkSession } from './useNetworkSession';
 
 const NO_DOCUMENTS = [];
 
-/** Returns one of the network's cached Firestore collections. It is empty where the grant does not cover it. */
+/**
+ * Returns one of the network's cached Firestore collections. It is empty where the grant does not cover it, or where
+ * `NetworkProvider` has stopped waiting for it.
+ */
 export function useCloudDocuments(name) {
-    const documents = useStore(useNetworkSession().store, (state) => state.documents[name]);
-    const { isStale } = useCloudStatus();
-
-    return { documents: documents ?? NO_DOCUMENTS, isLoading: !documents && !isStale };
+    return useStore(useNetworkSession().store, (state) => state.documents[name] ?? NO_DOCUMENTS);
 }

@@ -70,6 +70,19 @@ test.each([true, false])('unlocks only after a required biometric check, with is
     expect(home.getResource(lock.id).state.lock.locked).toBe(!isPassed);
 });
 
+test('asks for the biometric check while the profile has not arrived', async () => {
+    const home = await createTestHome();
+    const lock = await home.addDevice('lock');
+    await home.restartWithoutSnapshots(/users/);
+    await runInAct(() => home.cloud.setReachable(false));
+    home.services.biometrics.setResult(false);
+    await renderScreen(home, <CommandButton resourceId={lock.id} capability="lock" value={false} />);
+
+    await pressSend(LOCK_MOVEMENT_MS);
+
+    expect(home.getResource(lock.id).state.lock.locked).toBe(true);
+});
+
 test('a report renders only the control of its own resource', async () => {
     const home = await createTestHome();
     const resourceIds = [(await home.addDevice('switch')).id, (await home.addDevice('switch')).id];

@@ -6,7 +6,7 @@ import { useNetworkSession } from './useNetworkSession';
 
 /** Returns the network's `hubs` documents, oldest first, each with the status of its `link`. */
 export function useHubs() {
-    const { documents, isLoading } = useCloudDocuments('hubs');
+    const documents = useCloudDocuments('hubs');
     const links = useStore(useNetworkSession().store, (state) => state.links);
 
     return useMemo(() => {
@@ -15,7 +15,6 @@ export function useHubs() {
             hubs,
             gateways: hubs.filter(({ kind }) => kind === 'gateway'),
             embeddedHub: hubs.find(({ kind }) => kind === 'embedded'),
-            isLoading,
         };
-    }, [documents, links, isLoading]);
+    }, [documents, links]);
 }

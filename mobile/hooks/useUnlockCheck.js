@@ -8,7 +8,9 @@ export function useUnlockCheck() {
     const { store } = useAccount();
 
     return async function confirmUnlock(promptMessage) {
-        const { requiresBiometricUnlock } = getPreferences(store.getState().profile);
-        return !requiresBiometricUnlock || biometrics.authenticate(promptMessage);
+        const { profile } = store.getState();
+        // A profile that has not arrived may require the check.
+        const isRequired = profile ? getPreferences(profile).requiresBiometricUnlock : await biometrics.isAvailable();
+        return !isRequired || biometrics.authenticate(promptMessage);
     };
 }

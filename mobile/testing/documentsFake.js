@@ -24,6 +24,10 @@ export function createDocumentsFake() {
     const documentsByPath = new Map();
     const subscriptions = new Set();
     let isReachable = true;
+    let withheldPathPattern = null;
+
+    const isWithheld = ({ documentPath, collectionPath, collectionGroupId }) =>
+        withheldPathPattern?.test(documentPath ?? collectionPath ?? collectionGroupId);
 
     function queryDocuments(source) {
         return [...documentsByPath]
@@ -35,7 +39,7 @@ export function createDocumentsFake() {
         await Promise.resolve();
         const documents = isReachable ? queryDocuments(subscription.source) : null;
         const json = JSON.stringify(documents);
-        if (!subscriptions.has(subscription) || json === subscription.lastJson) {
+        if (!subscriptions.has(subscription) || json === subscription.lastJson || isWithheld(subscription.source)) {
             return;
         }
         subscription.lastJson = json;
@@ -65,6 +69,12 @@ export function createDocumentsFake() {
 
         setReachable(nextIsReachable) {
             isReachable = nextIsReachable;
+            subscriptions.forEach(emitSnapshot);
+        },
+
+        /** Withholds the snapshots of each source whose path matches `pathPattern`, until a call with null. */
+        withholdSnapshots(pathPattern) {
+            withheldPathPattern = pathPattern;
             subscriptions.forEach(emitSnapshot);
         },
 

@@ -48,6 +48,12 @@ export async function createTestHome({ isDeveloper = true } = {}) {
             return runInAct(() => phone.cloud.updateDocument(membershipPath, { ...changes, accessVersion }));
         },
 
+        /** Restarts the app with an empty cache, and withholds the snapshots whose path matches `pathPattern`. */
+        restartWithoutSnapshots(pathPattern) {
+            phone.cloud.withholdSnapshots(pathPattern);
+            return runInAct(() => phone.restartApp(phone.getAccount().cache.erase));
+        },
+
         /** Adds a device of the simulated catalogue, and returns its resource. */
         async addDevice(model, fields) {
             await runInAct(getSession().ensureEmbeddedHub);

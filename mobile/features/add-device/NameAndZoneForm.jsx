@@ -21,7 +21,7 @@ export function NameAndZoneForm({
     onSubmit,
     children,
 }) {
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const { control, submitForm, isSubmitting, submitError } = useSubmitForm({
         schema,
         defaultValues: { name: initialName, zoneId: zones.find(({ id }) => id === initialZoneId)?.id ?? null },

@@ -12,7 +12,7 @@ import { usePlanUsage } from '../plans/usePlanUsage';
 export function useNewDeviceHub(initialHubId) {
     const { ensureEmbeddedHub } = useNetworkSession();
     const { editDisabledReason } = useNetwork();
-    const { gateways, embeddedHub, isLoading } = useHubs();
+    const { gateways, embeddedHub } = useHubs();
     const { isReached: isLimitReached } = usePlanUsage().devices;
     const [selectedHubId, selectHub] = useState(initialHubId);
 
@@ -29,7 +29,7 @@ export function useNewDeviceHub(initialHubId) {
         if (hub?.link.state === 'offline') {
             return getErrorMessage({ code: hub.link.errorCode ?? 'HUB_UNREACHABLE' });
         }
-        return isLoading ? 'Loading this network…' : undefined;
+        return undefined;
     }
 
     return {

@@ -3,33 +3,27 @@ import { EmptyState } from '../../components/EmptyState';
 import { Blocks } from '../../components/icons';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
-import { SkeletonList } from '../../components/SkeletonList';
 import { goBack } from '../../utils/navigation';
 import { useAddOns } from './useAddOns';
 
-/** Renders `screen` with the add-on that the route names, once it is known to exist. */
+/** Renders `screen` with the add-on that the route names, if it exists. */
 export function AddOnRoute({ screen: AddOnScreen }) {
     const { addOnId } = useLocalSearchParams();
-    const { addOns, isLoading } = useAddOns();
-    const addOn = addOns.find(({ id }) => id === addOnId);
+    const addOn = useAddOns().find(({ id }) => id === addOnId);
 
-    if (addOn && !isLoading) {
+    if (addOn) {
         return <AddOnScreen addOn={addOn} />;
     }
     return (
         <Screen header={<PageHeader title="Add-on" />}>
-            {isLoading ? (
-                <SkeletonList rowCount={4} />
-            ) : (
-                <EmptyState
-                    icon={Blocks}
-                    isInactive
-                    title="Add-on not found"
-                    message="It isn’t in the store any more."
-                    actionLabel="Go back"
-                    onAction={goBack}
-                />
-            )}
+            <EmptyState
+                icon={Blocks}
+                isInactive
+                title="Add-on not found"
+                message="It isn’t in the store any more."
+                actionLabel="Go back"
+                onAction={goBack}
+            />
         </Screen>
     );
 }

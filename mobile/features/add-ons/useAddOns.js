@@ -38,9 +38,5 @@ function mergeAddOns(catalogueDocuments, installationDocuments) {
 export function useAddOns() {
     const catalogue = useCloudDocuments('addOns');
     const installations = useCloudDocuments('installations');
-    const addOns = useMemo(
-        () => mergeAddOns(catalogue.documents, installations.documents),
-        [catalogue.documents, installations.documents],
-    );
-    return { addOns, isLoading: catalogue.isLoading || installations.isLoading };
+    return useMemo(() => mergeAddOns(catalogue, installations), [catalogue, installations]);
 }

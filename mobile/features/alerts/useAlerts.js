@@ -15,7 +15,7 @@ export function useAlertMonitor() {
 /** Returns the alerts of the open network's hubs and those that the app raised about them, the newest first. */
 export function useAlerts() {
     const hubAlerts = useHubItems('alerts');
-    const { documents: hubs } = useCloudDocuments('hubs');
+    const hubs = useCloudDocuments('hubs');
     const recordsByHubId = useStore(useAlertMonitor().store, (state) => state.recordsByHubId);
 
     return useMemo(() => {

@@ -46,7 +46,7 @@ export function ResourceOptionsSheet({ isOpen, onClose, resourceId }) {
     const resource = useResource(resourceId);
     const device = useHubItem('devices', resource?.deviceId);
     const link = useLink(resource?.hubId);
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const { getPath } = useNetwork();
     const sendRequest = useHubRequest();
     const renameSheet = useSheet();

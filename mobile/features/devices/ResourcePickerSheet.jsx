@@ -47,7 +47,7 @@ export function ResourcePickerSheet({
     onSelect,
 }) {
     const resources = useHubItems('resources');
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const { temperatureUnit } = usePreferences();
     const nowMs = useNow();
     const [query, setQuery] = useState('');

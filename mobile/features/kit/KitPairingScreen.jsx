@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { SkeletonList } from '../../components/SkeletonList';
 import { StepScreen } from '../../components/StepScreen';
-import { useHubs } from '../../hooks/useHubs';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNewDeviceHub } from '../add-device/useNewDeviceHub';
 import { ConnectionBanner } from '../networks/ConnectionBanner';
@@ -21,7 +19,6 @@ function getStepNumber(address, pairing) {
 
 export function KitPairingScreen() {
     const { editDisabledReason } = useNetwork();
-    const { isLoading } = useHubs();
     const { isReached: isLimitReached } = usePlanUsage().devices;
     const target = useNewDeviceHub();
     const [address, setAddress] = useState(null);
@@ -44,8 +41,7 @@ export function KitPairingScreen() {
         >
             {!hasDiscoveryList && <ConnectionBanner hubId={stepNumber === 3 ? pairing.hubId : target.hubId} />}
             {!isKnownDevice && <PlanLimitNotice limitName="devices" />}
-            {stepNumber === 1 && isLoading && <SkeletonList rowCount={2} />}
-            {stepNumber === 1 && !isLoading && (
+            {stepNumber === 1 && (
                 <KitFindStep
                     target={target}
                     isLimitReached={isLimitReached}

@@ -14,7 +14,7 @@ import { InviteCodeSheet } from './InviteCodeSheet';
 
 /** Calls `onEnded` when the invite leaves the list of open invites, for example because someone scanned it. */
 function useInviteEnd(code, onEnded) {
-    const isListed = useCloudDocuments('invites').documents.some((invite) => invite.code === code);
+    const isListed = useCloudDocuments('invites').some((invite) => invite.code === code);
     const wasListedRef = useRef(false);
 
     useEffect(() => {

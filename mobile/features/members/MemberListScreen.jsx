@@ -7,7 +7,6 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/SkeletonList';
 import { TabHeader } from '../../components/TabHeader';
 import { colors } from '../../constants/theme';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
@@ -30,9 +29,9 @@ import { useGrantContext } from './useGrantContext';
 /** The Members tab for the owner. */
 export function MemberListScreen() {
     const { network, editDisabledReason, getPath } = useNetwork();
-    const { documents: memberships, isLoading } = useCloudDocuments('memberships');
-    const { documents: invites } = useCloudDocuments('invites');
-    const { documents: hubs } = useCloudDocuments('hubs');
+    const memberships = useCloudDocuments('memberships');
+    const invites = useCloudDocuments('invites');
+    const hubs = useCloudDocuments('hubs');
     const { members: usage } = usePlanUsage();
     const home = useGrantContext();
     const memberSheet = useSheet();
@@ -49,7 +48,7 @@ export function MemberListScreen() {
     const limitReason = usage.isReached ? getErrorMessage({ code: 'MEMBER_LIMIT_REACHED' }) : undefined;
 
     const header = (
-        <TabHeader eyebrow={joinDetails(network.name, !isLoading && describeUsage('members', usage))} title="Members">
+        <TabHeader eyebrow={joinDetails(network.name, describeUsage('members', usage))} title="Members">
             {hasGateway && (
                 <IconButton
                     icon={Plus}
@@ -68,7 +67,6 @@ export function MemberListScreen() {
             {memberships.map((membership) => (
                 <MemberSyncBanner key={membership.id} membership={membership} />
             ))}
-            {isLoading && <SkeletonList rowCount={3} />}
             <ListGroup>
                 {members.map((member) => (
                     <MemberRow

@@ -13,7 +13,7 @@ function selectTimeZone(hubStatuses) {
 
 /** Returns what describing a grant needs. It holds no device state, so a report does not render the caller again. */
 export function useGrantContext() {
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const resources = useHubSelector('resources', selectResourceNames);
     const hubTimeZone = useHubSelector('hubStatus', selectTimeZone);
     const nowMs = useNow();

@@ -4,6 +4,7 @@ import { useCloudStatus } from '../../hooks/useCloudStatus';
 import { useHubs } from '../../hooks/useHubs';
 import { useNetwork } from '../../hooks/useNetwork';
 import { formatList } from '../../utils/formatText';
+import { IncompleteBanner } from './IncompleteBanner';
 import { LocalNetworkBanner } from './LocalNetworkBanner';
 import { OfflineBanner } from './OfflineBanner';
 import { StaleBanner } from './StaleBanner';
@@ -24,6 +25,7 @@ export function ConnectionBanner({ hubId }) {
         <>
             {offlineHubs.length > 0 && <OfflineBanner hub={offlineHubs[0]} name={offlineName} />}
             {(offlineHubs.length === 0 || isSignInRequired) && <StaleBanner />}
+            <IncompleteBanner />
             {isPermissionDenied && shownHubs.some(({ kind }) => kind === 'gateway') && (
                 <LocalNetworkBanner consequence="Ingle can reach your home only over the internet." />
             )}

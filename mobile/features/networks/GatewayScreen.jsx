@@ -10,7 +10,6 @@ import { PageHeader } from '../../components/PageHeader';
 import { RenameSheet } from '../../components/RenameSheet';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/SkeletonList';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../constants/theme';
 import { useCloud } from '../../hooks/useCloud';
@@ -99,7 +98,7 @@ function HubDetails({ hub }) {
 
 export function GatewayScreen() {
     const { hubId } = useLocalSearchParams();
-    const { hubs, isLoading } = useHubs();
+    const { hubs } = useHubs();
     const hub = hubs.find(({ id }) => id === hubId);
 
     if (hub) {
@@ -107,18 +106,14 @@ export function GatewayScreen() {
     }
     return (
         <Screen header={<PageHeader title="Gateway" />}>
-            {isLoading ? (
-                <SkeletonList rowCount={3} />
-            ) : (
-                <EmptyState
-                    isInactive
-                    icon={Router}
-                    title="This gateway was removed"
-                    message="It’s no longer part of the network."
-                    actionLabel="Go back"
-                    onAction={goBack}
-                />
-            )}
+            <EmptyState
+                isInactive
+                icon={Router}
+                title="This gateway was removed"
+                message="It’s no longer part of the network."
+                actionLabel="Go back"
+                onAction={goBack}
+            />
         </Screen>
     );
 }

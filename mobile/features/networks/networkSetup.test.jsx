@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderApp } from '../../testing/renderApp';
+import { addTestGateway } from '../../testing/testGateway';
 import { createTestHome, runInAct } from '../../testing/testHome';
 import { createTestPhone, TEST_LOGIN } from '../../testing/testPhone';
 
@@ -113,4 +115,30 @@ test('removing a hub takes its devices out of scenes', async () => {
     await pressButton('Remove');
 
     expect(home.getSession().store.getState().documents).toMatchObject({ hubs: [], scenes: [{ actions: [] }] });
+});
+
+test('a second gateway is asked for its site name when the hubs arrive after its discovery', async () => {
+    const home = await createTestHome();
+    await addTestGateway(home);
+    await home.restartWithoutSnapshots(/hubs/);
+    home.services.discovery.addService({ id: 'hub2', role: 'gateway', isPaired: false, host: 'gateway', port: 7420 });
+    await renderApp(home, home.getPath('add-device/gateway'));
+    expect(screen.queryByText('Ingle gateway')).toBeNull();
+
+    await runInAct(() => home.cloud.withholdSnapshots(null));
+    await pressButton(/^Ingle gateway/);
+
+    expect(await screen.findByLabelText('Site name')).toBeOnTheScreen();
+});
+
+test('a link that is opened while its network is loading leads to its screen', async () => {
+    const home = await createTestHome();
+    await home.restartWithoutSnapshots(/zones/);
+    await renderApp(home);
+    await pressButton(/Home/);
+
+    await runInAct(() => router.push(home.getPath('alerts')));
+    await runInAct(() => home.cloud.withholdSnapshots(null));
+
+    expect(await screen.findByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
 });

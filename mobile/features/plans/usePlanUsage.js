@@ -7,9 +7,9 @@ import { getPlanUsage } from './getPlanUsage';
 export function usePlanUsage() {
     return getPlanUsage({
         network: useNetwork().network,
-        memberships: useCloudDocuments('memberships').documents,
-        invites: useCloudDocuments('invites').documents,
-        installations: useCloudDocuments('installations').documents,
+        memberships: useCloudDocuments('memberships'),
+        invites: useCloudDocuments('invites'),
+        installations: useCloudDocuments('installations'),
         nowMs: useNow(),
     });
 }

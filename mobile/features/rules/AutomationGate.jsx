@@ -12,7 +12,7 @@ import { SnapshotGate } from '../devices/SnapshotGate';
  * Calls `renderScreen(document)` once a scene or rule and the devices are loaded. With `keepsDeleted`, a document
  * that is deleted meanwhile stays on screen, so that an editor does not lose its draft.
  */
-export function AutomationGate({ noun, document, isLoading, keepsDeleted, renderScreen }) {
+export function AutomationGate({ noun, document, keepsDeleted, renderScreen }) {
     const { hasSnapshot } = useLink();
     const [firstDocument, setFirstDocument] = useState(document);
     if (document && !firstDocument) {
@@ -26,18 +26,14 @@ export function AutomationGate({ noun, document, isLoading, keepsDeleted, render
     return (
         <Screen header={<PageHeader />}>
             <SnapshotGate skeleton={<SkeletonList />}>
-                {isLoading ? (
-                    <SkeletonList />
-                ) : (
-                    <EmptyState
-                        icon={SearchX}
-                        isInactive
-                        title={`This ${noun} isn’t here`}
-                        message="It may have been deleted, or it isn’t shared with you."
-                        actionLabel="Go back"
-                        onAction={goBack}
-                    />
-                )}
+                <EmptyState
+                    icon={SearchX}
+                    isInactive
+                    title={`This ${noun} isn’t here`}
+                    message="It may have been deleted, or it isn’t shared with you."
+                    actionLabel="Go back"
+                    onAction={goBack}
+                />
             </SnapshotGate>
         </Screen>
     );

@@ -7,7 +7,7 @@ import { compareNames } from '../../utils/compareNames';
  * `documents` have every default filled in; `invalidDocuments` have only `id` and `name`. Both are sorted by name.
  */
 export function useValidDocuments(collection, schema) {
-    const { documents: storedDocuments, isLoading } = useCloudDocuments(collection);
+    const storedDocuments = useCloudDocuments(collection);
 
     return useMemo(() => {
         const results = storedDocuments
@@ -16,7 +16,6 @@ export function useValidDocuments(collection, schema) {
         return {
             documents: results.filter(({ data }) => data).map(({ id, data }) => ({ ...data, id })),
             invalidDocuments: results.filter(({ data }) => !data).map(({ id, name }) => ({ id, name })),
-            isLoading,
         };
-    }, [storedDocuments, schema, isLoading]);
+    }, [storedDocuments, schema]);
 }

@@ -61,7 +61,7 @@ function SceneEditor({ scene }) {
 /** Edits the scene `sceneId`, or a new one, which `copyOf` fills from another. */
 export function SceneEditorScreen() {
     const { sceneId, copyOf } = useLocalSearchParams();
-    const { scenes, isLoading } = useScenes();
+    const { scenes } = useScenes();
     const sourceId = sceneId ?? copyOf;
     const source = sourceId ? scenes.find(({ id }) => id === sourceId) : EMPTY_SCENE;
 
@@ -69,7 +69,5 @@ export function SceneEditorScreen() {
         return <SceneEditor scene={copyOf ? { ...scene, id: undefined, name: getCopyName(scene.name) } : scene} />;
     }
 
-    return (
-        <AutomationGate noun="scene" document={source} isLoading={isLoading} keepsDeleted renderScreen={renderEditor} />
-    );
+    return <AutomationGate noun="scene" document={source} keepsDeleted renderScreen={renderEditor} />;
 }

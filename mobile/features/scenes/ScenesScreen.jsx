@@ -4,7 +4,6 @@ import { GridRow } from '../../components/GridRow';
 import { IconButton } from '../../components/IconButton';
 import { Plus, Sparkles } from '../../components/icons';
 import { ListScreen } from '../../components/ListScreen';
-import { SkeletonGrid } from '../../components/SkeletonGrid';
 import { TabHeader } from '../../components/TabHeader';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useLink } from '../../hooks/useLink';
@@ -46,7 +45,7 @@ function NoScenes({ onCreate }) {
 
 export function ScenesScreen() {
     const { network, isOwner, editDisabledReason, getPath } = useNetwork();
-    const { scenes, invalidScenes, isLoading } = useScenes();
+    const { scenes, invalidScenes } = useScenes();
     const { hasSnapshot } = useLink();
     const runner = useSceneRunner();
     const optionsSheet = useSheet();
@@ -95,7 +94,9 @@ export function ScenesScreen() {
                 keyExtractor={([firstScene]) => firstScene.id}
                 renderItem={renderRow}
                 ListEmptyComponent={
-                    <SnapshotGate>{isLoading ? <SkeletonGrid /> : <NoScenes onCreate={createScene} />}</SnapshotGate>
+                    <SnapshotGate>
+                        <NoScenes onCreate={createScene} />
+                    </SnapshotGate>
                 }
                 ListFooterComponent={<InvalidAutomationList collection="scenes" documents={invalidScenes} />}
             />

@@ -7,12 +7,8 @@ import { mergeSceneParts } from './sceneParts';
 /** Returns the scenes by name: all of them with full access, and otherwise those that the hubs let the member run. */
 export function useScenes() {
     const { hasFullAccess } = useNetwork();
-    const { documents, invalidDocuments, isLoading } = useValidDocuments('scenes', sceneSchema);
+    const { documents, invalidDocuments } = useValidDocuments('scenes', sceneSchema);
     const grantedScenes = useHubSelector('scenes', mergeSceneParts);
 
-    return {
-        scenes: hasFullAccess ? documents : grantedScenes,
-        invalidScenes: invalidDocuments,
-        isLoading: hasFullAccess && isLoading,
-    };
+    return { scenes: hasFullAccess ? documents : grantedScenes, invalidScenes: invalidDocuments };
 }

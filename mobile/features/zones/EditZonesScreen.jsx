@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { LayoutGrid, Plus } from '../../components/icons';
 import { PageHeader } from '../../components/PageHeader';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { SkeletonList } from '../../components/SkeletonList';
 import { spacing } from '../../constants/theme';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubSelector } from '../../hooks/useHubSelector';
@@ -22,8 +21,8 @@ import { ZoneFormSheet } from './ZoneFormSheet';
 
 export function EditZonesScreen() {
     const { canEdit, editDisabledReason } = useNetwork();
-    const { documents: savedZones, isLoading } = useCloudDocuments('zones');
-    const { documents: memberships } = useCloudDocuments('memberships');
+    const savedZones = useCloudDocuments('zones');
+    const memberships = useCloudDocuments('memberships');
     const { zones, moveZone } = useZoneOrder(savedZones);
     const { deleteZone } = useZoneActions();
     const resourceZoneIds = useHubSelector('resources', (resources) => resources.map(({ zoneId }) => zoneId));
@@ -46,9 +45,7 @@ export function EditZonesScreen() {
             onMove={(offset) => moveZone(index, index + offset)}
         />
     );
-    const emptyState = isLoading ? (
-        <SkeletonList />
-    ) : (
+    const emptyState = (
         <EmptyState
             icon={LayoutGrid}
             title="No zones yet"

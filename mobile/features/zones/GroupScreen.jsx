@@ -15,7 +15,7 @@ import { RESOURCE_GROUPS } from './resourceGroups';
 import { findZone } from './zoneMembership';
 
 function GroupDashboard({ group, zoneId }) {
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const { hasSnapshot } = useLink();
     const isIncluded = (resource) =>
         group.includes(resource) && (!zoneId || findZone(zones, resource.zoneId).id === zoneId);

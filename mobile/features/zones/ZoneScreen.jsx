@@ -3,7 +3,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { LayoutGrid } from '../../components/icons';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
-import { SkeletonGrid } from '../../components/SkeletonGrid';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubSelector } from '../../hooks/useHubSelector';
 import { useLink } from '../../hooks/useLink';
@@ -67,27 +66,23 @@ function EmptyZone({ zone }) {
 }
 
 export function ZoneScreen({ zoneId }) {
-    const { documents: zones, isLoading } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const zone = findZone(zones, zoneId);
     const isInZone = (resource) => findZone(zones, resource.zoneId) === zone;
     const resourceIds = useResourceIds(isInZone);
     const hubId = useHubSelector('resources', (resources) => getCommonHubId(resources.filter(isInZone)));
 
-    if (isLoading || zone.id !== zoneId) {
+    if (zone.id !== zoneId) {
         return (
             <Screen isWide header={<PageHeader title="Zone" />}>
-                {isLoading ? (
-                    <SkeletonGrid />
-                ) : (
-                    <EmptyState
-                        icon={LayoutGrid}
-                        isInactive
-                        title="This zone isn’t here"
-                        message="It was deleted, or it isn’t shared with you."
-                        actionLabel="Go back"
-                        onAction={goBack}
-                    />
-                )}
+                <EmptyState
+                    icon={LayoutGrid}
+                    isInactive
+                    title="This zone isn’t here"
+                    message="It was deleted, or it isn’t shared with you."
+                    actionLabel="Go back"
+                    onAction={goBack}
+                />
             </Screen>
         );
     }

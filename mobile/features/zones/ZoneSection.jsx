@@ -5,7 +5,6 @@ import { Grid } from '../../components/Grid';
 import { IconCircle } from '../../components/IconCircle';
 import { Plus } from '../../components/icons';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonGrid } from '../../components/SkeletonGrid';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/theme';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
@@ -19,14 +18,11 @@ import { summarizeZones } from './zoneSummaries';
 
 export function ZoneSection() {
     const { isOwner, canEdit, getPath } = useNetwork();
-    const { documents: zones, isLoading } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const { temperatureUnit } = usePreferences();
     const summaries = useHubSelector('resources', (resources) => summarizeZones(resources, zones, temperatureUnit));
     const formSheet = useSheet();
 
-    if (isLoading) {
-        return <SkeletonGrid itemHeight={ZONE_CARD_HEIGHT} />;
-    }
     if (summaries.length === 0 && !canEdit) {
         return null;
     }

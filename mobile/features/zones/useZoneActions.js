@@ -6,7 +6,7 @@ import { getZoneAppearance } from './zoneIcons';
 export function useZoneActions() {
     const { networkId } = useNetwork();
     const { createDocumentId, writeDocuments } = useCloud();
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
 
     function createWrite(zone) {
         const data = { networkId, name: zone.name, order: zone.order, icon: getZoneAppearance(zone).value };

@@ -24,6 +24,11 @@ export const COLLECTION_NAMES = Object.keys(SCHEMAS_BY_COLLECTION);
 /** What the network list and the links need, also for a network that is not open. */
 export const SUMMARY_COLLECTION_NAMES = ['network', 'hubs', 'clientKeys'];
 
+/** Whether the cache or the server has supplied each collection in `names` to a network session's state. */
+export function hasCollections({ documents }, names = COLLECTION_NAMES) {
+    return names.every((name) => documents[name] !== undefined);
+}
+
 /** Returns, for each collection name, the Firestore queries that the security rules allow `membership` to run. */
 export function getDocumentSources(membership) {
     const { networkId, id: userId, accessMode, zoneIds, accessExpiresAt } = membership;
@@ -31,7 +36,7 @@ export function getDocumentSources(membership) {
     const networkPath = `networks/${networkId}`;
     const createSource = (name, filters) => ({ collectionPath: `${networkPath}/${name}`, filters });
     const createZoneSource = (id) => ({ documentPath: `${networkPath}/zones/${id}`, documentId: id });
-    const grantedZoneSources = accessMode === 'zones' ? zoneIds.map(createZoneSource) : [];
+    const grantedZoneSources = accessMode === 'zones' ? [...new Set(zoneIds)].map(createZoneSource) : [];
     const restrictSource = (isAllowed, source) => (isAllowed(membership) ? [source] : []);
 
     return {

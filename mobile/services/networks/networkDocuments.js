@@ -15,6 +15,7 @@ import {
  */
 export function createNetworkDocuments({ networkId, networkStore, cloud, cache }, onSnapshot) {
     const unsubscribersByKey = new Map();
+    const firstSnapshotsBySource = new Map();
 
     const getDocuments = (name) => networkStore.getState().documents[name];
     const getSources = (name) => getDocumentSources(networkStore.getState().membership)[name];
@@ -37,11 +38,24 @@ export function createNetworkDocuments({ networkId, networkStore, cloud, cache }
         }
     }
 
+    /** Defines a collection once each of its sources has sent a snapshot. One with no source is empty. */
+    function saveFirstSnapshots(name) {
+        const snapshots = getSources(name).map((source) => firstSnapshotsBySource.get(JSON.stringify(source)));
+        if (snapshots.every(Boolean)) {
+            saveDocuments(name, snapshots.flat());
+        }
+    }
+
     function subscribeToSource({ name, source }) {
         return cloud.subscribeToDocuments(source, {
             onDocuments(documents) {
-                const others = (getDocuments(name) ?? []).filter((document) => !isCoveredBySource(source, document));
-                saveDocuments(name, [...others, ...documents]);
+                if (getDocuments(name)) {
+                    const others = getDocuments(name).filter((document) => !isCoveredBySource(source, document));
+                    saveDocuments(name, [...others, ...documents]);
+                } else {
+                    firstSnapshotsBySource.set(JSON.stringify(source), documents);
+                    saveFirstSnapshots(name);
+                }
                 onSnapshot(name);
             },
         });
@@ -49,8 +63,10 @@ export function createNetworkDocuments({ networkId, networkStore, cloud, cache }
 
     async function loadCollection(name) {
         const documents = await cache.readEntry(name, z.array(SCHEMAS_BY_COLLECTION[name]));
-        if (documents || getSources(name).length === 0) {
-            publishDocuments(name, documents ?? []);
+        if (documents) {
+            publishDocuments(name, documents);
+        } else {
+            saveFirstSnapshots(name);
         }
     }
 
@@ -70,9 +86,10 @@ export function createNetworkDocuments({ networkId, networkStore, cloud, cache }
             subscriptionsByKey.forEach((entry, key) => unsubscribersByKey.set(key, subscribeToSource(entry)));
         },
 
-        /** Drops the documents that the current grant no longer covers. */
+        /** Drops the documents that the current grant no longer covers, and stops waiting for their sources. */
         applyGrant() {
             COLLECTION_NAMES.filter(getDocuments).forEach((name) => saveDocuments(name, getDocuments(name)));
+            COLLECTION_NAMES.filter((name) => !getDocuments(name)).forEach(saveFirstSnapshots);
         },
 
         /** A listener reports a transaction only later, so committed writes are applied here for the next screen. */

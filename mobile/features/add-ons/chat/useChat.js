@@ -13,7 +13,7 @@ import { usePreferences } from '../../../hooks/usePreferences';
  */
 export function useChat(installation) {
     const { items: hubItems, addOnLog, sendRequest } = useNetworkSession();
-    const { documents: zones } = useCloudDocuments('zones');
+    const zones = useCloudDocuments('zones');
     const { temperatureUnit } = usePreferences();
     const [exchanges, setExchanges] = useState([]);
     const lastExchangeId = useRef(0);

@@ -7,7 +7,6 @@ import { ListGroup } from '../../../components/ListGroup';
 import { PillGroup } from '../../../components/PillGroup';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SkeletonList } from '../../../components/SkeletonList';
 import { TabHeader } from '../../../components/TabHeader';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { joinDetails } from '../../../utils/formatText';
@@ -68,7 +67,7 @@ function AddOnList({ addOns }) {
 /** The Add-ons tab. A member can browse it, but cannot read what is installed. */
 export function StoreScreen() {
     const { network, isOwner } = useNetwork();
-    const { addOns, isLoading } = useAddOns();
+    const addOns = useAddOns();
     const [category, setCategory] = useState(null);
     const installedCount = addOns.filter(({ installation }) => installation).length;
     const eyebrow = joinDetails(network.name, installedCount > 0 && `${installedCount} installed`);
@@ -90,11 +89,7 @@ export function StoreScreen() {
                     message="They choose what each one may see. No add-on learns who you are."
                 />
             )}
-            {isLoading ? (
-                <SkeletonList rowCount={6} />
-            ) : (
-                <AddOnList addOns={addOns.filter((addOn) => category === null || addOn.category === category)} />
-            )}
+            <AddOnList addOns={addOns.filter((addOn) => category === null || addOn.category === category)} />
         </Screen>
     );
 }

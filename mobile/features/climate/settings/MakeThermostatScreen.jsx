@@ -7,7 +7,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Router } from '../../../components/icons';
 import { PageHeader } from '../../../components/PageHeader';
 import { Screen } from '../../../components/Screen';
-import { SkeletonList } from '../../../components/SkeletonList';
 import { StepScreen } from '../../../components/StepScreen';
 import { useHubRequest } from '../../../hooks/useHubRequest';
 import { useHubs } from '../../../hooks/useHubs';
@@ -106,7 +105,7 @@ function ThermostatForm({ gateways }) {
 }
 
 export function MakeThermostatScreen() {
-    const { gateways, isLoading } = useHubs();
+    const { gateways } = useHubs();
     const { getPath } = useNetwork();
 
     if (gateways.length > 0) {
@@ -114,17 +113,13 @@ export function MakeThermostatScreen() {
     }
     return (
         <Screen header={<PageHeader title={TITLE} />}>
-            {isLoading ? (
-                <SkeletonList />
-            ) : (
-                <EmptyState
-                    icon={Router}
-                    title="This needs a gateway"
-                    message="A thermostat has to keep running while your phone is away or asleep."
-                    actionLabel="Add a gateway"
-                    onAction={() => router.replace(getPath('add-device/gateway'))}
-                />
-            )}
+            <EmptyState
+                icon={Router}
+                title="This needs a gateway"
+                message="A thermostat has to keep running while your phone is away or asleep."
+                actionLabel="Add a gateway"
+                onAction={() => router.replace(getPath('add-device/gateway'))}
+            />
         </Screen>
     );
 }

@@ -7,7 +7,7 @@ import { EnergyCard } from './EnergyCard';
 /** Charts the metering resources that satisfy `predicate`. Each site has its own chart, in its own time zone. */
 export function EnergySection({ predicate }) {
     const { hasFullAccess } = useNetwork();
-    const { documents: hubs } = useCloudDocuments('hubs');
+    const hubs = useCloudDocuments('hubs');
     const meters = useHubSelector('resources', (resources) =>
         resources
             .filter((resource) => hasCapability(resource, 'meter') && predicate(resource))

@@ -91,15 +91,8 @@ function RuleDetail({ rule }) {
 
 export function RuleScreen() {
     const { ruleId } = useLocalSearchParams();
-    const { rules, isLoading } = useRules();
+    const { rules } = useRules();
     const rule = rules.find(({ id }) => id === ruleId);
 
-    return (
-        <AutomationGate
-            noun="rule"
-            document={rule}
-            isLoading={isLoading}
-            renderScreen={() => <RuleDetail rule={rule} />}
-        />
-    );
+    return <AutomationGate noun="rule" document={rule} renderScreen={() => <RuleDetail rule={rule} />} />;
 }

@@ -15,10 +15,8 @@ function renderEditor(rule) {
 /** Edits the rule `ruleId`, or a new one, which the `draft` parameter can suggest (see `getDraftSubpath`). */
 export function RuleEditorScreen() {
     const { ruleId, draft } = useLocalSearchParams();
-    const { rules, isLoading } = useRules();
+    const { rules } = useRules();
     const rule = ruleId ? rules.find(({ id }) => id === ruleId) : parseDraftParameter(draft);
 
-    return (
-        <AutomationGate noun="rule" document={rule} isLoading={isLoading} keepsDeleted renderScreen={renderEditor} />
-    );
+    return <AutomationGate noun="rule" document={rule} keepsDeleted renderScreen={renderEditor} />;
 }

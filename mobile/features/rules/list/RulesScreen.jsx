@@ -20,7 +20,7 @@ import { UpcomingList } from './UpcomingList';
 export function RulesScreen() {
     const { hasFullAccess, getPath } = useNetwork();
     const { hasSnapshot } = useLink();
-    const { rules, invalidRules, isLoading } = useRules();
+    const { rules, invalidRules } = useRules();
     const hasThermostats = useHubSelector('thermostats', (thermostats) => thermostats.length > 0);
     const [{ view, query }, setFilter] = useState({ view: 'rules', query: '' });
     const newRuleSheet = useSheet();
@@ -56,11 +56,7 @@ export function RulesScreen() {
         return (
             <Screen header={header} hasTabBar isWide>
                 <SnapshotGate skeleton={<SkeletonList />}>
-                    {isLoading ? (
-                        <SkeletonList />
-                    ) : (
-                        <NoRules onCreate={createRule} onSelectSuggestion={selectSuggestion} />
-                    )}
+                    <NoRules onCreate={createRule} onSelectSuggestion={selectSuggestion} />
                 </SnapshotGate>
             </Screen>
         );
