@@ -121,7 +121,6 @@ test('Chat control asks which light is meant, switches it, and does not unlock',
     await loadDevCatalogue();
     await installAddOn(home, 'chat-control', ['lighting', 'security', 'control']);
     await app.signIn(home.owner, home.getPath('add-on/chat-control'));
-    await page.getByText('What would you like?').waitFor();
 
     for (const text of ['unlock the front door', ' Turn on the kitchn light! ']) {
         await fillField(page, 'Message', text);

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { selectLinkStatus } from '../services/links/linkStatus';
 import { useNetworkSession } from './useNetworkSession';
 
-/** Returns `{ state, errorCode, lastSeenAt, hasSnapshot, hasHub, retry }` for one hub, or for the best link. */
+/** Returns `{ state, errorCode, lastSeenAt, hasSnapshot, isLoading, hasHub, retry }` for one hub, or the best link. */
 export function useLink(hubId) {
     const { store, retryLinks } = useNetworkSession();
     return useStore(

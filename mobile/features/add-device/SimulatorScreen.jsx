@@ -15,6 +15,7 @@ import { useLink } from '../../hooks/useLink';
 import { useResource } from '../../hooks/useResource';
 import { goBack } from '../../utils/navigation';
 import { showErrorToast } from '../../utils/toast';
+import { SnapshotGate } from '../devices/SnapshotGate';
 import { ConnectionBanner } from '../networks/ConnectionBanner';
 import { LinkChip } from '../networks/LinkChip';
 import { listSimulatedAttributes, SimulatorControl } from './SimulatorControl';
@@ -83,19 +84,17 @@ function SimulatorPanel({ resource }) {
 }
 
 function MissingDevice() {
-    const { state, hasSnapshot } = useLink();
-    if (state === 'connecting' && !hasSnapshot) {
-        return <SkeletonList rowCount={3} />;
-    }
     return (
-        <EmptyState
-            isInactive
-            icon={FlaskConical}
-            title="Nothing to simulate"
-            message="This device was removed, or it isn’t a simulated device of yours."
-            actionLabel="Go back"
-            onAction={goBack}
-        />
+        <SnapshotGate skeleton={<SkeletonList rowCount={3} />}>
+            <EmptyState
+                isInactive
+                icon={FlaskConical}
+                title="Nothing to simulate"
+                message="This device was removed, or it isn’t a simulated device of yours."
+                actionLabel="Go back"
+                onAction={goBack}
+            />
+        </SnapshotGate>
     );
 }
 

@@ -20,12 +20,12 @@ import { useAlerts } from './useAlerts';
 import { useMarkAlertsRead } from './useMarkAlertsRead';
 
 function AlertsPlaceholder() {
-    const { state, hasSnapshot } = useLink();
+    const { state, isLoading } = useLink();
     if (state === 'offline') {
         const message = 'Anything new will show here once your home can be reached.';
         return <EmptyState icon={CloudOff} isInactive title="Can’t check for alerts" message={message} />;
     }
-    if (!hasSnapshot) {
+    if (isLoading) {
         return <SkeletonList rowCount={4} />;
     }
     const message = 'Alarms, low batteries and devices that go offline will show here.';

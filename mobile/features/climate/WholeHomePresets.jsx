@@ -56,7 +56,7 @@ export function WholeHomePresets() {
     if (thermostats.length === 0) {
         return null;
     }
-    const isDisabled = link.state === 'offline' || pendingPreset !== null;
+    const isDisabled = link.state === 'offline' || link.isLoading || pendingPreset !== null;
 
     return (
         <>

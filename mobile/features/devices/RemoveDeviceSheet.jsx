@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHubRequest } from '../../hooks/useHubRequest';
 import { useHubSelector } from '../../hooks/useHubSelector';
+import { useNetwork } from '../../hooks/useNetwork';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatList } from '../../utils/formatText';
 import { goBack } from '../../utils/navigation';
@@ -20,6 +21,7 @@ const FORCIBLE_ERROR_CODES = ['REMOVAL_UNCONFIRMED', 'RADIO_UNAVAILABLE', 'OUTPU
 /** Removes the device of `resource`, after removing its resources from scenes and rules, and leaves its screen. */
 export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
     const { hubId, deviceId, kind } = resource;
+    const { isIncomplete, editDisabledReason } = useNetwork();
     const navigation = useNavigation();
     const sendRequest = useHubRequest();
     const deviceResources = useHubSelector('resources', (resources) =>
@@ -55,6 +57,7 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
                 label={canForce ? 'Remove anyway' : 'Remove'}
                 variant="destructive"
                 isLoading={removal.isRunning}
+                disabledReason={isIncomplete ? editDisabledReason : undefined}
                 onPress={() => removal.run(canForce)}
             />
             <Button label="Cancel" variant="secondary" onPress={cancelRemoval} />

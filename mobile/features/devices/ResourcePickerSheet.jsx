@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/Sheet';
+import { SkeletonList } from '../../components/SkeletonList';
 import { spacing } from '../../constants/theme';
 import { useCloudDocuments } from '../../hooks/useCloudDocuments';
 import { useHubItems } from '../../hooks/useHubItems';
@@ -18,6 +19,7 @@ import { matchesSearch } from '../../utils/search';
 import { groupByZone } from '../zones/zoneMembership';
 import { describeStatus } from './describeStatus';
 import { getCategoryAppearance, getResourceAppearance } from './resourceAppearance';
+import { SnapshotGate } from './SnapshotGate';
 import { compareResources } from './useResourceIds';
 
 function createRows(resources, zones, query) {
@@ -92,11 +94,13 @@ export function ResourcePickerSheet({
         keyExtractor: ({ resource }) => resource.id,
         renderItem: renderRow,
         ListEmptyComponent: (
-            <Banner
-                icon={Search}
-                title={candidates.length === 0 ? emptyMessage : 'No device matches your search.'}
-                style={styles.section}
-            />
+            <SnapshotGate skeleton={<SkeletonList />}>
+                <Banner
+                    icon={Search}
+                    title={candidates.length === 0 ? emptyMessage : 'No device matches your search.'}
+                    style={styles.section}
+                />
+            </SnapshotGate>
         ),
     };
 

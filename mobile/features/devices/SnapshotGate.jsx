@@ -3,14 +3,14 @@ import { WifiOff } from '../../components/icons';
 import { SkeletonGrid } from '../../components/SkeletonGrid';
 import { useLink } from '../../hooks/useLink';
 
-/** Renders `children` once a hub has sent its resources. Until then, a missing resource may still exist. */
+/** Renders `children`, an empty state, once each hub that can be reached has sent its resources. */
 export function SnapshotGate({ skeleton = <SkeletonGrid />, children }) {
-    const { state, hasSnapshot, retry } = useLink();
+    const { isLoading, hasSnapshot, retry } = useLink();
+    if (isLoading) {
+        return skeleton;
+    }
     if (hasSnapshot) {
         return children;
-    }
-    if (state !== 'offline') {
-        return skeleton;
     }
     return (
         <EmptyState

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { AccessTimesEditor } from './AccessTimesEditor';
@@ -30,6 +31,7 @@ const MODE_OPTIONS = [
 export function AccessSheet({ isDirty, savedGrant, saveLabel, onSave, secondaryAction, children, ...sheetProps }) {
     const { canEdit, editDisabledReason } = useNetwork();
     const home = useGrantContext();
+    const { isLoading: isTimeZoneLoading } = useLink();
     const { grant, initialGrant, isDirty: isGrantDirty, setGrant, setAccessMode } = useGrantDraft(savedGrant);
     const { listProps, isSearchable, setSearchText } = useAccessList({
         grant,
@@ -76,7 +78,12 @@ export function AccessSheet({ isDirty, savedGrant, saveLabel, onSave, secondaryA
                 onChange={changeAccessMode}
                 isDisabled={!canEdit}
             />
-            <AccessTimesEditor grant={grant} home={home} isDisabled={!canEdit} onChange={setGrant} />
+            <AccessTimesEditor
+                grant={grant}
+                home={home}
+                isDisabled={!canEdit || isTimeZoneLoading}
+                onChange={setGrant}
+            />
             {grant.accessMode === 'all' && (
                 <ListGroup role="radiogroup" aria-label="Access to everything">
                     <RadioRow

@@ -11,10 +11,17 @@ function countItems({ accessMode }, items) {
     return formatCount(items.length, accessMode === 'zones' ? 'zone' : 'device');
 }
 
-/** Returns the names of the items at `level`, their count where they are many, or '' where there is none. */
+/** Without a snapshot from the gateway, resources have only their `id`, and the grant must not read as empty. */
+function listGrantedItems(grant, home) {
+    const hasUnknownNames = grant.accessMode === 'resources' && home.resources.length === 0;
+    return hasUnknownNames ? grant.resourceIds.map((id) => ({ id })) : selectGrantedItems(grant, home);
+}
+
+/** Returns the names of the items at `level`, their count where they are many or unnamed, or '' for none. */
 function listItemsAtLevel(grant, home, level) {
-    const items = selectGrantedItems(grant, home).filter(({ id }) => getAccessLevel(grant, id) === level);
-    return items.length > MAX_LISTED_NAMES ? countItems(grant, items) : formatList(items.map(({ name }) => name));
+    const items = listGrantedItems(grant, home).filter(({ id }) => getAccessLevel(grant, id) === level);
+    const names = items.map(({ name }) => name);
+    return names.length > MAX_LISTED_NAMES || names.includes(undefined) ? countItems(grant, items) : formatList(names);
 }
 
 /** Returns "Everything", "Front door", "2 zones" or "Nothing shared". */
@@ -22,13 +29,11 @@ export function describeGrantScope(grant, home) {
     if (grant.accessMode === 'all') {
         return 'Everything';
     }
-    const items = selectGrantedItems(grant, home);
-    if (items.length === 1) {
+    const items = listGrantedItems(grant, home);
+    if (items.length === 1 && items[0].name) {
         return items[0].name;
     }
-    // Without a snapshot from the gateway the names are unknown, and the grant must not read as empty.
-    const countedItems = grant.accessMode === 'resources' && home.resources.length === 0 ? grant.resourceIds : items;
-    return countedItems.length === 0 ? 'Nothing shared' : countItems(grant, countedItems);
+    return items.length === 0 ? 'Nothing shared' : countItems(grant, items);
 }
 
 export function describeGrantRights({ canControl, viewOnlyIds }) {

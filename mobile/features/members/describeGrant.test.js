@@ -30,6 +30,7 @@ test("counts granted resources before the gateway's snapshot has arrived", () =>
     const grant = grantSchema.parse({ resourceIds: ['door'] });
 
     expect(describeGrantScope(grant, { ...home, resources: [] })).toBe('1 device');
+    expect(summarizeGrant(grant, { ...home, resources: [] })).toBe('Can view 1 device.');
 });
 
 test.each([

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { Note } from '../../components/Note';
+import { SkeletonList } from '../../components/SkeletonList';
 import { colors, spacing } from '../../constants/theme';
 import { compareNames } from '../../utils/compareNames';
 import { formatCount } from '../../utils/formatText';
 import { matchesSearch } from '../../utils/search';
+import { SnapshotGate } from '../devices/SnapshotGate';
 import { useZoneNames } from '../zones/useZoneNames';
 import { getZoneIcon } from '../zones/zoneIcons';
 import { AccessLevelRow } from './AccessLevelRow';
@@ -76,6 +78,8 @@ export function useAccessList({ grant, initialGrant, home, isDisabled, onChange 
         items.length > 0
             ? 'No device has that name.'
             : `There are no ${isZoneList ? 'zones' : 'devices'} to choose from yet.`;
+    const emptyNote = <Note isCentered>{emptyMessage}</Note>;
+    const emptyState = isZoneList ? emptyNote : <SnapshotGate skeleton={<SkeletonList />}>{emptyNote}</SnapshotGate>;
 
     return {
         isSearchable: !isZoneList && items.length >= MIN_SEARCHABLE_COUNT,
@@ -84,7 +88,7 @@ export function useAccessList({ grant, initialGrant, home, isDisabled, onChange 
             data,
             renderItem,
             ListHeaderComponentStyle: { marginBottom: spacing.small },
-            ListEmptyComponent: hasLevels ? <Note isCentered>{emptyMessage}</Note> : null,
+            ListEmptyComponent: hasLevels ? emptyState : null,
         },
     };
 }

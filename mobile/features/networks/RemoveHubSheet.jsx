@@ -3,6 +3,7 @@ import { Text } from '../../components/Text';
 import { useCloud } from '../../hooks/useCloud';
 import { useHubs } from '../../hooks/useHubs';
 import { useHubSelector } from '../../hooks/useHubSelector';
+import { useLink } from '../../hooks/useLink';
 import { formatCount, formatList } from '../../utils/formatText';
 import { goBack } from '../../utils/navigation';
 import { showErrorToast, showToast } from '../../utils/toast';
@@ -20,6 +21,7 @@ function describeConsequences({ scenes, rules }) {
 export function RemoveHubSheet({ hub: { id: hubId, kind, siteName }, isOpen, onClose }) {
     const { callFunction } = useCloud();
     const { embeddedHub, gateways } = useHubs();
+    const { isLoading, hasSnapshot } = useLink(hubId);
     const resourceIds = useHubSelector('resources', (resources) =>
         resources.filter((resource) => resource.hubId === hubId).map(({ id }) => id),
     );
@@ -43,8 +45,15 @@ export function RemoveHubSheet({ hub: { id: hubId, kind, siteName }, isOpen, onC
             title={isGateway ? `Remove the gateway at ${siteName}?` : 'Remove this phone and its devices?'}
             message={describeConsequences(cleanup)}
             confirmLabel="Remove"
+            disabledReason={isLoading ? 'Checking which scenes and rules use its devices…' : undefined}
             onConfirm={removeHub}
         >
+            {!isLoading && !hasSnapshot && (
+                <Text>
+                    This phone has never reached it, so you will need to take its devices out of scenes and rules
+                    yourself.
+                </Text>
+            )}
             {isGateway && <Text>To pair the gateway again, reset it first.</Text>}
         </ConfirmSheet>
     );

@@ -9,18 +9,18 @@ import { goBack } from '../../utils/navigation';
 import { SnapshotGate } from '../devices/SnapshotGate';
 
 /**
- * Calls `renderScreen(document)` once a scene or rule and the devices are loaded. With `keepsDeleted`, a document
- * that is deleted meanwhile stays on screen, so that an editor does not lose its draft.
+ * Calls `renderScreen(document)` from when the devices of a scene or rule have first loaded. With `keepsDeleted`, a
+ * document that is deleted meanwhile stays on screen, so that an editor does not lose its draft.
  */
 export function AutomationGate({ noun, document, keepsDeleted, renderScreen }) {
-    const { hasSnapshot } = useLink();
-    const [firstDocument, setFirstDocument] = useState(document);
-    if (document && !firstDocument) {
+    const { hasSnapshot, isLoading } = useLink();
+    const [firstDocument, setFirstDocument] = useState(null);
+    if (!firstDocument && document && hasSnapshot && !isLoading) {
         setFirstDocument(document);
     }
 
     const shownDocument = document ?? (keepsDeleted && firstDocument);
-    if (shownDocument && hasSnapshot) {
+    if (firstDocument && shownDocument) {
         return renderScreen(shownDocument);
     }
     return (

@@ -57,8 +57,8 @@ function LocationForm({ hubId, initialText, onSaved }) {
 
 /** Shows and edits the coordinates from which a hub computes sunrise and sunset. */
 export function GatewayLocationRow({ hubId }) {
-    const coordinates = useHubItem('hubStatus', hubId)?.coordinates;
-    const text = coordinates ? formatCoordinates(coordinates) : '';
+    const hubStatus = useHubItem('hubStatus', hubId);
+    const text = hubStatus?.coordinates ? formatCoordinates(hubStatus.coordinates) : '';
     const sheet = useSheet();
     // Two modal sheets would hide each other from a screen reader, so inside one the form opens in place.
     const isInSheet = useContext(SheetContext) !== null;
@@ -70,7 +70,7 @@ export function GatewayLocationRow({ hubId }) {
                 icon={MapPin}
                 title="Location"
                 subtitle="For sunrise and sunset"
-                value={text || 'Not set'}
+                value={hubStatus ? text || 'Not set' : 'Unknown'}
                 onPress={sheet.isOpen ? sheet.close : sheet.open}
             />
             {isInSheet ? (

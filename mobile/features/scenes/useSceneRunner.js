@@ -33,6 +33,9 @@ export function useSceneRunner() {
         if (actions.some(({ resourceId }) => accessById[resourceId]?.canControl === false)) {
             return { label: 'View only', message: 'This scene uses a device that you can’t control.' };
         }
+        if (link.isLoading && actions.some(({ resourceId }) => !accessById[resourceId])) {
+            return { label: 'Connecting…', message: 'Some of its devices are still loading. Try again in a moment.' };
+        }
         return link.state === 'offline'
             ? { label: 'Offline', message: 'Scenes come back when your home can be reached.' }
             : undefined;

@@ -22,12 +22,12 @@ import { showToast } from '../../utils/toast';
 import { StaleBanner } from '../networks/StaleBanner';
 import { PasswordSheet } from './PasswordSheet';
 
-function describeDeletion(networks) {
+function describeDeletion({ networks, isLoading }) {
     const ownedNames = networks.filter(({ membership }) => isOwner(membership)).map(({ network }) => network.name);
-    const consequence =
-        ownedNames.length > 0
-            ? `This also deletes ${formatList(ownedNames)} for every member, with all zones, scenes and rules.`
-            : 'You leave every network that you have joined.';
+    const ownedText = isLoading ? 'any network that you own' : formatList(ownedNames);
+    const consequence = ownedText
+        ? `This also deletes ${ownedText} for every member, with all zones, scenes and rules.`
+        : 'You leave every network that you have joined.';
     return `${consequence} It can’t be undone.`;
 }
 
@@ -35,7 +35,7 @@ export function AccountScreen() {
     const { cloud, firebase } = useServices();
     const { email, profile, signOut, updateDisplayName } = useSession();
     const { isStale } = useCloudStatus();
-    const { networks } = useNetworks();
+    const networkList = useNetworks();
     const nameSheet = useSheet();
     const passwordSheet = useSheet();
     const deleteSheet = useSheet();
@@ -103,7 +103,7 @@ export function AccountScreen() {
             <PasswordSheet
                 {...deleteSheet.sheetProps}
                 title="Delete your account?"
-                message={describeDeletion(networks)}
+                message={describeDeletion(networkList)}
                 confirmLabel="Delete account"
                 isDestructive
                 onConfirm={deleteAccount}

@@ -1,6 +1,7 @@
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useHubSelector } from '../../hooks/useHubSelector';
+import { useLink } from '../../hooks/useLink';
 import { useNetwork } from '../../hooks/useNetwork';
 import { ThermostatCard } from '../climate/ThermostatCard';
 import { SnapshotGate } from '../devices/SnapshotGate';
@@ -17,18 +18,25 @@ import { ZoneSection } from './ZoneSection';
 
 function ZonesHome() {
     const { isOwner } = useNetwork();
+    const { hasSnapshot } = useLink();
     const hasResources = useHubSelector('resources', (resources) => resources.length > 0);
 
     return (
         <Screen header={<HomeHeader />} hasTabBar isWide>
             <SummaryChips />
             <ConnectionBanner />
-            <SnapshotGate>
-                {!hasResources && <EmptyHome />}
-                <ThermostatCard />
-                <ScenePills />
-                {(hasResources || isOwner) && <ZoneSection />}
-            </SnapshotGate>
+            {!hasResources && (
+                <SnapshotGate>
+                    <EmptyHome />
+                </SnapshotGate>
+            )}
+            {hasSnapshot && (
+                <>
+                    <ThermostatCard />
+                    <ScenePills />
+                    {(hasResources || isOwner) && <ZoneSection />}
+                </>
+            )}
             {isOwner && <PlanUsageBar />}
         </Screen>
     );

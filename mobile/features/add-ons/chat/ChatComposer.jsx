@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { ArrowUp } from '../../../components/icons';
 import { InputField } from '../../../components/InputField';
+import { useLink } from '../../../hooks/useLink';
 
 export function ChatComposer({ onSend }) {
+    const { isLoading: areDevicesLoading } = useLink();
     const [text, setText] = useState('');
     const message = text.trim();
     // A truncated message could mean something else, so the field has no `maxLength`.
     const isTooLong = message.length > MAX_MESSAGE_LENGTH;
-    const canSend = message !== '' && !isTooLong;
+    const canSend = message !== '' && !isTooLong && !areDevicesLoading;
 
     function submitMessage() {
         if (canSend) {
