@@ -4,7 +4,8 @@ import { useEffect, useRef } from 'react';
 export const PUBLIC_ROUTE_NAMES = ['sign-in', 'reset-password', '+not-found'];
 
 function resetStack(href) {
-    if (router.canDismiss()) {
+    // `canDismiss` would also count the stack of a network, which a sign-out has already unmounted.
+    if (router.canGoBack()) {
         router.dismissAll();
     }
     router.replace(href);
