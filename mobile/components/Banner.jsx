@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
+import { useIsTextExtraLarge } from '../hooks/useIsTextExtraLarge';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { Card } from './Card';
 import { Column } from './Column';
@@ -20,6 +21,7 @@ export function Banner({
     style,
 }) {
     const isTextLarge = useIsTextLarge();
+    const isTextExtraLarge = useIsTextExtraLarge();
     const isStacked = isActionBelow || isTextLarge;
     const action = Boolean(actionLabel) && <TextLink label={actionLabel} onPress={onAction} />;
     const hasTwoLines = Boolean(title && message);
@@ -30,7 +32,7 @@ export function Banner({
             onPress={onPress}
             style={[styles.banner, isStacked && styles.topAligned, style]}
         >
-            <Icon size={sizes.icon} color={color} />
+            {!isTextExtraLarge && <Icon size={sizes.icon} color={color} />}
             <Column gap={spacing.hairline} isFlexible>
                 <Text
                     variant={hasTwoLines ? 'subtitle' : 'link'}

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, opacities, radii, sizes, spacing } from '../constants/theme';
+import { useIsTextExtraLarge } from '../hooks/useIsTextExtraLarge';
 import { Column } from './Column';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function Button({
     ...pressableProps
 }) {
     const { backgroundColor, color } = VARIANTS[variant];
+    const isTextExtraLarge = useIsTextExtraLarge();
     const isSmall = isCompact || !backgroundColor;
     const isUnavailable = Boolean(isDisabled || disabledReason);
 
@@ -37,7 +39,9 @@ export function Button({
                 {...pressableProps}
             >
                 {isLoading && <ActivityIndicator aria-hidden color={color} />}
-                {Icon && !isLoading && <Icon size={isSmall ? sizes.smallIcon : sizes.icon} color={color} />}
+                {Icon && !isLoading && !isTextExtraLarge && (
+                    <Icon size={isSmall ? sizes.smallIcon : sizes.icon} color={color} />
+                )}
                 <Text variant={isSmall ? 'link' : 'subtitle'} color={color} isCentered>
                     {label}
                 </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, sizes, spacing } from '../constants/theme';
+import { useIsTextExtraLarge } from '../hooks/useIsTextExtraLarge';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { IconCircle } from './IconCircle';
 import { ChevronRight } from './icons';
@@ -9,8 +10,9 @@ import { Text } from './Text';
 import { TextLink } from './TextLink';
 
 /**
- * `indicator` is drawn inside the row's touch target. `trailing` and the action are outside it, so that they can be
- * controls of their own. With large text the icon is plain, and what does not fit moves below the title.
+ * `detail` (a text or a chip) and `indicator` (an icon or a toggle) are drawn inside the row's touch target.
+ * `trailing` and the action are outside it, so that they can be controls of their own. With large text the icon is
+ * plain or omitted, and what does not fit moves below the title.
  */
 export function ListRow({
     icon: Icon,
@@ -22,18 +24,20 @@ export function ListRow({
     subtitle,
     subtitleColor,
     value,
+    detail,
     indicator,
     trailing,
     actionLabel,
     onAction,
     onPress,
-    hasChevron = Boolean(onPress) && !trailing && !indicator && !actionLabel,
+    hasChevron = Boolean(onPress) && !trailing && !detail && !indicator && !actionLabel,
     isDisabled,
     style,
     ...containerProps
 }) {
     const Container = onPress ? PressableScale : View;
     const isTextLarge = useIsTextLarge();
+    const isTextExtraLarge = useIsTextExtraLarge();
     const valueText = Boolean(value) && (
         <Text
             variant={subtitle && !onPress ? 'caption' : 'body'}
@@ -52,8 +56,8 @@ export function ListRow({
                 {...(onPress && { onPress, isDisabled })}
                 {...containerProps}
             >
-                {leading}
-                {Icon && (
+                {!isTextExtraLarge && leading}
+                {Icon && !isTextExtraLarge && (
                     <View>
                         {isIconPlain || isTextLarge ? (
                             <Icon size={sizes.icon} color={color} />
@@ -72,8 +76,10 @@ export function ListRow({
                         </Text>
                     )}
                     {isTextLarge && valueText}
+                    {isTextLarge && Boolean(detail) && <Row style={styles.detailBelow}>{detail}</Row>}
                 </View>
                 {!isTextLarge && valueText}
+                {!isTextLarge && detail}
                 {indicator}
                 {hasChevron && <ChevronRight size={sizes.icon} color={colors.mutedText} />}
             </Container>
@@ -98,5 +104,6 @@ const styles = StyleSheet.create({
     wideContent: { flexBasis: '60%' },
     texts: { flex: 1, gap: 1 },
     value: { maxWidth: '50%', textAlign: 'right' },
+    detailBelow: { marginTop: spacing.tiny },
     disabled: { opacity: opacities.disabled },
 });

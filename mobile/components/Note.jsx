@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { Row } from './Row';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -16,8 +17,16 @@ export function Note({
     children,
     ...viewProps
 }) {
+    const isActionBelow = useIsTextLarge() && Boolean(actionLabel);
+
     return (
-        <Row gap={spacing.small} justify="center" style={[styles.note, style]} {...viewProps}>
+        <Row
+            gap={spacing.small}
+            justify="center"
+            isWrapping={isActionBelow}
+            style={[styles.note, style]}
+            {...viewProps}
+        >
             {Icon && (
                 <View>
                     <Icon size={sizes.smallIcon} color={color} />
@@ -27,7 +36,7 @@ export function Note({
                 variant="caption"
                 color={textColor}
                 isCentered={isCentered && !Icon}
-                style={!isCentered && styles.text}
+                style={[!isCentered && styles.text, isActionBelow && styles.wideText]}
             >
                 {children}
             </Text>
@@ -39,4 +48,5 @@ export function Note({
 const styles = StyleSheet.create({
     note: { paddingHorizontal: spacing.tiny },
     text: { flex: 1 },
+    wideText: { minWidth: '80%' },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, opacities, radii, sizes, spacing, withAlpha } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ export function Pill({
     style,
     ...pressableProps
 }) {
+    const isTextLarge = useIsTextLarge();
     const isEmphasized = isSelected || isLarge;
     const selectedStyle = isSelected && { backgroundColor: withAlpha(color, 0.18), borderColor: color };
 
@@ -39,7 +41,7 @@ export function Pill({
                 variant={isLarge ? 'body' : 'link'}
                 weight="medium"
                 color={isEmphasized ? colors.primaryText : colors.secondaryText}
-                numberOfLines={isLarge ? 2 : 1}
+                numberOfLines={isLarge || isTextLarge ? 2 : 1}
             >
                 {label}
             </Text>

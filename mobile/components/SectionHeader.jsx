@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { Row } from './Row';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
 export function SectionHeader({ title, actionLabel, onAction, isActionDisabled, style }) {
+    const isTextLarge = useIsTextLarge();
+
     return (
-        <Row justify="space-between" style={[styles.header, style]}>
+        <Row justify="space-between" isWrapping={isTextLarge} style={[styles.header, style]}>
             <Text role="heading" aria-level={2} variant="overline">
                 {title}
             </Text>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, getContentColor, opacities, radii, sizes, spacing } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 function Segment({ option, isSelected, isCompact, isInline, isDisabled, onPress }) {
     const { label, icon: Icon, color = colors.accentFill } = option;
+    const isTextLarge = useIsTextLarge();
     const contentColor = isSelected ? getContentColor(color) : colors.secondaryText;
 
     return (
@@ -18,7 +20,7 @@ function Segment({ option, isSelected, isCompact, isInline, isDisabled, onPress 
             style={[styles.touchTarget, !isInline && styles.stretched]}
         >
             <View style={[styles.segment, isSelected && { backgroundColor: color }]}>
-                {Icon && <Icon size={sizes.smallIcon} color={contentColor} />}
+                {Icon && !isTextLarge && <Icon size={sizes.smallIcon} color={contentColor} />}
                 <Text
                     variant={isCompact ? 'chip' : 'link'}
                     weight={isSelected ? 'semiBold' : 'medium'}

@@ -7,12 +7,12 @@ import { Skeleton } from './Skeleton';
 
 const ITEM_COUNT = 4;
 
-export function SkeletonGrid({ itemHeight = 116 }) {
+export function SkeletonGrid() {
     return (
         <View accessible role="progressbar" aria-label="Loading">
             <Grid>
                 {Array.from({ length: ITEM_COUNT }, (_, index) => (
-                    <Card key={index} style={[styles.item, { minHeight: itemHeight }]}>
+                    <Card key={index} style={styles.item}>
                         <Skeleton height={sizes.touchTarget} width={sizes.touchTarget} radius={radii.round} />
                         <Column gap={spacing.small}>
                             <Skeleton height={14} width="70%" />
@@ -26,5 +26,5 @@ export function SkeletonGrid({ itemHeight = 116 }) {
 }
 
 const styles = StyleSheet.create({
-    item: { justifyContent: 'space-between', gap: spacing.small },
+    item: { minHeight: 116, justifyContent: 'space-between', gap: spacing.small },
 });

@@ -1,13 +1,19 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { fontFamilies, typography } from '../constants/theme';
 
-const LARGE_FONT_SIZE = 26;
+/** As in the system's own text styles, larger type grows less. */
+function getMaxFontScale(fontSize) {
+    if (fontSize >= typography.headline.fontSize) {
+        return 1.25;
+    }
+    return fontSize >= typography.title.fontSize ? 1.6 : 2;
+}
 
 export function Text({ variant = 'body', color, weight, isCentered, style, ...textProps }) {
     const variantStyle = typography[variant];
     return (
         <NativeText
-            maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.25 : 2}
+            maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
             style={[
                 styles.text,
                 variantStyle,

@@ -26,7 +26,7 @@ export function AlertRow({ alert, isNew, nowMs }) {
             color={alert.resolvedAt === null ? color : colors.mutedText}
             title={title}
             subtitle={body}
-            indicator={
+            detail={
                 <Column gap={spacing.tiny} align="flex-end">
                     <Text variant="caption">{formatTimestamp(alert.at, nowMs)}</Text>
                     {isNew && <Chip label="New" />}

@@ -37,7 +37,9 @@ export function SignInScreen() {
                                 Ingle
                             </Text>
                         </SlantedView>
-                        <Text color={colors.mutedText}>Your home runs at home.</Text>
+                        <Text color={colors.mutedText} isCentered>
+                            Your home runs at home.
+                        </Text>
                     </Column>
                 )}
                 <SignInForm mode={mode} onModeChange={setMode} />

@@ -45,7 +45,7 @@ export function RadioStatusRows({ hubId }) {
                 color={radio.status === 'notConfigured' ? colors.mutedText : color}
                 title={name}
                 subtitle={describeRadio(radio)}
-                indicator={chipProps && <Chip {...chipProps} />}
+                detail={chipProps && <Chip {...chipProps} />}
                 hasChevron
                 onPress={() => router.push(getPath(`add-device/radio?kind=${radio.kind}&hubId=${hubId}`))}
             />

@@ -11,7 +11,7 @@ export function MemberRow({ membership, home, onPress }) {
     const scope = describeGrantScope(membership, home);
 
     if (isOwner(membership)) {
-        return <ListRow leading={avatar} title="You" subtitle={scope} trailing={<Chip label="Owner" />} />;
+        return <ListRow leading={avatar} title="You" subtitle={scope} detail={<Chip label="Owner" />} />;
     }
     return (
         <ListRow

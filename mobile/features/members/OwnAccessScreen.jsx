@@ -45,7 +45,7 @@ export function OwnAccessScreen() {
                     leading={<Avatar name={membership.displayName} />}
                     title="You"
                     subtitle={membership.displayName}
-                    trailing={<Chip label="Member" />}
+                    detail={<Chip label="Member" />}
                 />
             </ListGroup>
             <SectionHeader title="Your access" />

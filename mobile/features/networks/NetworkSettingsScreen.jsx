@@ -33,7 +33,7 @@ function HubRow({ hub }) {
             color={colors.coolAccent}
             title={title}
             subtitle={statusText}
-            indicator={<LinkChip hubId={hub.id} />}
+            detail={<LinkChip hubId={hub.id} />}
             onPress={() => router.push(getPath(`gateways/${hub.id}`))}
         />
     );

@@ -9,6 +9,7 @@ import { Building2, Check, House, Sprout } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { colors, sizes, spacing } from '../../constants/theme';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { capitalizeFirst, formatCount } from '../../utils/formatText';
 import { LIMITS } from './planLabels';
 
@@ -20,12 +21,13 @@ const PLAN_APPEARANCES = {
 
 export function PlanCard({ planTier, isCurrent, children }) {
     const { icon, tagline } = PLAN_APPEARANCES[planTier];
+    const isTextLarge = useIsTextLarge();
     const PlanIcon = isCurrent ? GradientIcon : IconCircle;
 
     return (
         <Card tint={isCurrent ? colors.accentFill : undefined}>
             <Row>
-                <PlanIcon icon={icon} size={sizes.touchTarget} />
+                {!isTextLarge && <PlanIcon icon={icon} size={sizes.touchTarget} />}
                 <Column gap={0} isFlexible>
                     <Text role="heading" aria-level={3} variant="title">
                         {capitalizeFirst(planTier)}

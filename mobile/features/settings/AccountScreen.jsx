@@ -56,7 +56,9 @@ export function AccountScreen() {
             <StaleBanner />
             <Column align="center" gap={spacing.small} style={{ paddingVertical: spacing.card }}>
                 <Avatar name={profile.displayName} size={80} />
-                <Text isCentered>{email}</Text>
+                <Text isCentered style={{ alignSelf: 'stretch' }}>
+                    {email}
+                </Text>
                 {profile.isDeveloper && <Chip icon={Code} label="Developer account" />}
             </Column>
             <ListGroup>

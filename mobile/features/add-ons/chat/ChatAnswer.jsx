@@ -50,7 +50,7 @@ function AnswerRow({ type, item, onPress }) {
         choice: () => ({ subtitle: joinDetails(zoneName, describeAction(item, options)), onPress }),
         readings: () => ({
             subtitle: joinDetails(zoneName, !isCurrent && 'Offline, last known'),
-            indicator: <Text variant="value">{describeValue(item, options)}</Text>,
+            detail: <Text variant="value">{describeValue(item, options)}</Text>,
         }),
     }[type];
     return <DeviceRow resourceId={item.resourceId} {...getRowProps()} />;

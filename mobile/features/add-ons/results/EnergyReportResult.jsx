@@ -77,7 +77,7 @@ export function EnergyReportResult({ result }) {
             <ListGroup>
                 {consumers.map(({ resourceId, kwh }, index) => (
                     <View key={index}>
-                        <DeviceRow resourceId={resourceId} indicator={renderValue(formatEnergy(kwh))} />
+                        <DeviceRow resourceId={resourceId} detail={renderValue(formatEnergy(kwh))} />
                         <ProgressBar label="Share of the week" fraction={kwh / weekKwh} style={styles.share} />
                     </View>
                 ))}
@@ -85,7 +85,7 @@ export function EnergyReportResult({ result }) {
             {standbyLoads.length > 0 && <SectionHeader title="Never switches off" />}
             <ListGroup>
                 {standbyLoads.map(({ resourceId, powerW }, index) => (
-                    <DeviceRow key={index} resourceId={resourceId} indicator={renderValue(formatPower(powerW))} />
+                    <DeviceRow key={index} resourceId={resourceId} detail={renderValue(formatPower(powerW))} />
                 ))}
             </ListGroup>
             {(heatingHours ?? unoccupiedKwh) !== null && <SectionHeader title="Also in these 7 days" />}

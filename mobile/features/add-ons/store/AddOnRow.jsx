@@ -17,7 +17,7 @@ export function AddOnRow({ addOn }) {
             title={addOn.name}
             subtitle={status?.text ?? addOn.tagline}
             subtitleColor={status?.isWarning ? colors.statusWarning : undefined}
-            indicator={isOwner && !addOn.installation && <Chip label="Get" />}
+            detail={isOwner && !addOn.installation && <Chip label="Get" />}
             onPress={() => router.push(getPath(`add-on/${addOn.id}`))}
         />
     );

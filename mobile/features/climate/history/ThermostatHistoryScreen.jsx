@@ -70,7 +70,7 @@ export function ThermostatHistoryScreen({ thermostat }) {
                 {day === time ? time : `${day}\n${time}`}
             </Text>
         );
-        return <ListRow {...describeLogEntry(entry, thermostat, userId)} indicator={timestamp} />;
+        return <ListRow {...describeLogEntry(entry, thermostat, userId)} detail={timestamp} />;
     }
 
     const listHeader = (

@@ -10,7 +10,7 @@ export function HistoryRow({ entry, resource, time }) {
     return (
         <ListRow
             {...describeHistoryEntry(entry, { resource, userId, temperatureUnit })}
-            indicator={<Text variant="caption">{time}</Text>}
+            detail={<Text variant="caption">{time}</Text>}
         />
     );
 }

@@ -53,7 +53,7 @@ export function BatteryRow({ resource }) {
         <>
             <ListRow
                 {...getRowContent(resource)}
-                indicator={<Text variant="value">{levelText}</Text>}
+                detail={<Text variant="value">{levelText}</Text>}
                 hasChevron={hasChart}
                 onPress={hasChart ? chartSheet.open : undefined}
             />

@@ -18,7 +18,5 @@ export function LogEntryRow({ entry, home, onPress }) {
     const { kind, title, detail } = describeLogEntry(entry, home);
     const time = <Text variant="caption">{formatTimestamp(entry.at, home.nowMs, home.timeZone)}</Text>;
 
-    return (
-        <ListRow {...APPEARANCES_BY_KIND[kind]} title={title} subtitle={detail} indicator={time} onPress={onPress} />
-    );
+    return <ListRow {...APPEARANCES_BY_KIND[kind]} title={title} subtitle={detail} detail={time} onPress={onPress} />;
 }

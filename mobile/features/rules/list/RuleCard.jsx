@@ -8,6 +8,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { colors, spacing } from '../../../constants/theme';
+import { useIsTextExtraLarge } from '../../../hooks/useIsTextExtraLarge';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { RuleToggle } from '../RuleToggle';
 import { useRuleHome } from '../useRuleHome';
@@ -20,6 +21,7 @@ const TOGGLE_CLEARANCE = 54;
 /** The toggle overlays the card as a sibling, so that each is a separate control. */
 export const RuleCard = memo(function RuleCard({ rule }) {
     const { isOwner, getPath } = useNetwork();
+    const isTextExtraLarge = useIsTextExtraLarge();
     const home = useRuleHome(rule);
     const { icon, color, title, summary = title, progress } = useRuleStatus(rule, home);
 
@@ -27,7 +29,7 @@ export const RuleCard = memo(function RuleCard({ rule }) {
         <View style={styles.container}>
             <Card onPress={() => router.push(getPath(`rule/${rule.id}`))} style={styles.card}>
                 <Row style={isOwner && styles.besideToggle}>
-                    <IconCircle icon={icon} color={color} />
+                    {!isTextExtraLarge && <IconCircle icon={icon} color={color} />}
                     <Column gap={1} isFlexible>
                         <Text variant="subtitle">{rule.name}</Text>
                         <Text variant="caption" color={color}>

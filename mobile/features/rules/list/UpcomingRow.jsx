@@ -18,7 +18,7 @@ const CHANGE_REASONS = { vacationStart: 'Vacation starts', vacationEnd: 'Vacatio
 function EventRow({ event, subpath, ...rowProps }) {
     const { getPath } = useNetwork();
     const time = <Text variant="value">{formatTime(event.at, event.timeZone)}</Text>;
-    return <ListRow indicator={time} onPress={() => router.push(getPath(subpath))} {...rowProps} />;
+    return <ListRow detail={time} onPress={() => router.push(getPath(subpath))} {...rowProps} />;
 }
 
 export function UpcomingRunRow({ event, rule, home }) {
