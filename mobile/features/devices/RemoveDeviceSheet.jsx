@@ -13,6 +13,7 @@ import { formatList } from '../../utils/formatText';
 import { goBack } from '../../utils/navigation';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { RADIO_APPEARANCES } from '../inclusion/radioAppearance';
+import { RemovalInstruction } from '../inclusion/RemovalInstruction';
 import { AutomationCleanupList } from '../rules/AutomationCleanupList';
 import { useAutomationCleanup } from '../rules/useAutomationCleanup';
 
@@ -39,13 +40,13 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
         }
     });
 
-    const radioInstruction = RADIO_APPEARANCES[kind]?.removalInstruction;
-    const isPaired = Boolean(radioInstruction) || kind === 'native';
+    const isRadioDevice = kind in RADIO_APPEARANCES;
+    const isPaired = isRadioDevice || kind === 'native';
     const canForce = (isPaired && !resource.online) || FORCIBLE_ERROR_CODES.includes(removal.error?.code);
     const siblingNames = deviceResources.filter(({ id }) => id !== resource.id).map(({ name }) => name);
 
     function cancelRemoval() {
-        if (removal.isRunning && radioInstruction) {
+        if (removal.isRunning && isRadioDevice) {
             sendRequest(hubId, 'stopInclusion', { kind }).catch(showErrorToast);
         }
         onClose();
@@ -71,7 +72,7 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
                 {siblingNames.length > 0 && ` This also removes ${formatList(siblingNames)}, on the same device.`}
                 {scenes.length + rules.length > 0 && ' It is taken out of everything that uses it:'}
             </Text>
-            {radioInstruction && !canForce && <Text>{radioInstruction}</Text>}
+            {isRadioDevice && !canForce && <RemovalInstruction kind={kind} isRemoving={removal.isRunning} />}
             <AutomationCleanupList scenes={scenes} rules={rules} />
             <InlineError message={removal.error && getErrorMessage(removal.error)} />
             {isPaired && canForce && (

@@ -1,11 +1,10 @@
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showErrorToast } from '../../utils/toast';
-import { RADIO_APPEARANCES } from './radioAppearance';
+import { RemovalInstruction } from './RemovalInstruction';
 import { useRadioRequest } from './useRadioRequest';
 
 /** Takes a node that was never set up out of its radio's network. */
@@ -27,7 +26,7 @@ export function RemoveNodeSheet({ isOpen, onClose, radio, node, onRemoved }) {
 
     return (
         <Sheet isOpen={isOpen} onClose={cancelRemoval} title="Remove this device?">
-            <Text>{RADIO_APPEARANCES[radio.kind].removalInstruction}</Text>
+            <RemovalInstruction kind={radio.kind} isRemoving={isRunning} />
             <InlineError message={error && getErrorMessage(error)} />
             <Button
                 label={error ? 'Try again' : 'Remove'}

@@ -12,6 +12,7 @@ export const RADIO_APPEARANCES = {
         pairingInstruction: 'Hold the device’s pairing button until its light blinks.',
         removalInstruction:
             'It will leave your Zigbee network. If it runs on a battery, press its button first to wake it.',
+        removalPrompt: 'If it runs on a battery, press its button now.',
         preparationSteps: [
             POWER_STEP,
             RESET_STEP,
@@ -24,6 +25,7 @@ export const RADIO_APPEARANCES = {
         color: colors.statusInfo,
         pairingInstruction: 'Press the device’s pairing button, often three times quickly.',
         removalInstruction: 'After you tap Remove, press the device’s pairing button within 60 seconds.',
+        removalPrompt: 'Press its pairing button now.',
         preparationSteps: [
             POWER_STEP,
             RESET_STEP,
