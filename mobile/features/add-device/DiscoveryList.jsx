@@ -12,11 +12,9 @@ import { LocalNetworkBanner } from '../networks/LocalNetworkBanner';
 import { AddressSheet } from './AddressSheet';
 import { formatAddress } from './parseAddress';
 
-/** Lists the unpaired services of `serviceRole` and offers manual entry. `onSelect` receives `{ host, port, id? }`. */
-export function DiscoveryList({ serviceRole, icon, title, defaultPort, onSelect }) {
+function ServiceList({ serviceRole, icon, title, onSelect, onEnterAddress }) {
     const { connectivity } = useAccount();
     const { discoveredServices, isPermissionDenied } = useStore(connectivity.store);
-    const addressSheet = useSheet();
 
     useEffect(() => connectivity.retainDiscovery(), [connectivity]);
 
@@ -44,7 +42,21 @@ export function DiscoveryList({ serviceRole, icon, title, defaultPort, onSelect 
                     subtitle="Keep this phone on the same Wi-Fi"
                 />
             </ListGroup>
-            <Button variant="text" label="Enter an address instead" onPress={addressSheet.open} />
+            <Button variant="text" label="Enter an address instead" onPress={onEnterAddress} />
+        </>
+    );
+}
+
+/**
+ * Lists the unpaired services of `serviceRole` and offers manual entry. `onSelect` receives `{ host, port, id? }`.
+ * `isHidden` hides the list, but keeps an address that is being typed.
+ */
+export function DiscoveryList({ isHidden, defaultPort, onSelect, ...listProps }) {
+    const addressSheet = useSheet();
+
+    return (
+        <>
+            {!isHidden && <ServiceList {...listProps} onSelect={onSelect} onEnterAddress={addressSheet.open} />}
             <AddressSheet {...addressSheet.sheetProps} defaultPort={defaultPort} onSubmit={onSelect} />
         </>
     );

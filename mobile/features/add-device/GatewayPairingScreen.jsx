@@ -50,15 +50,14 @@ function FindStep({ onSelect }) {
                 message={editDisabledReason ?? instruction}
             />
             <PlanLimitNotice limitName="sites" />
-            {canEdit && (
-                <DiscoveryList
-                    serviceRole="gateway"
-                    icon={Router}
-                    title="Ingle gateway"
-                    defaultPort={DEFAULT_GATEWAY_PORT}
-                    onSelect={selectGateway}
-                />
-            )}
+            <DiscoveryList
+                isHidden={!canEdit}
+                serviceRole="gateway"
+                icon={Router}
+                title="Ingle gateway"
+                defaultPort={DEFAULT_GATEWAY_PORT}
+                onSelect={selectGateway}
+            />
             <RenameSheet
                 {...siteSheet.sheetProps}
                 title="Name this site"

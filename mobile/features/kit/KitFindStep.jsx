@@ -19,15 +19,14 @@ export function KitFindStep({ target, isLimitReached, disabledReason, onSelect }
                 message={disabledReason ?? instruction}
             />
             <SitePicker target={target} />
-            {!disabledReason && (
-                <DiscoveryList
-                    serviceRole="device"
-                    icon={Cpu}
-                    title="New kit device"
-                    defaultPort={DEFAULT_DEVICE_PORT}
-                    onSelect={onSelect}
-                />
-            )}
+            <DiscoveryList
+                isHidden={Boolean(disabledReason)}
+                serviceRole="device"
+                icon={Cpu}
+                title="New kit device"
+                defaultPort={DEFAULT_DEVICE_PORT}
+                onSelect={onSelect}
+            />
             {!disabledReason && target.gateways.length === 0 && <NoGatewayNote />}
         </>
     );

@@ -142,3 +142,14 @@ test('a link that is opened while its network is loading leads to its screen', a
 
     expect(await screen.findByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
 });
+
+test('a typed gateway address survives the loss of the internet', async () => {
+    const home = await createTestHome();
+    await renderApp(home, home.getPath('add-device/gateway'));
+    await pressButton('Enter an address instead');
+    fireEvent.changeText(screen.getByLabelText('Address'), '192.0.2');
+
+    await runInAct(() => home.cloud.setReachable(false));
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('192.0.2');
+});
