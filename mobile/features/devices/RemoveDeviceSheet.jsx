@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Note } from '../../components/Note';
@@ -29,8 +30,10 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
         resources.filter((candidate) => candidate.deviceId === deviceId).map(({ id, name }) => ({ id, name })),
     );
     const { scenes, rules, commitCleanup } = useAutomationCleanup(deviceResources.map(({ id }) => id));
+    const [wasForced, setWasForced] = useState(false);
 
     const removal = useAsyncAction(async (isForced) => {
+        setWasForced(isForced);
         await commitCleanup();
         await sendRequest(hubId, 'removeDevice', { deviceId, isForced });
         showToast(`${resource.name} was removed.`, { tone: 'success' });
@@ -42,7 +45,8 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
 
     const isRadioDevice = kind in RADIO_APPEARANCES;
     const isPaired = isRadioDevice || kind === 'native';
-    const canForce = (isPaired && !resource.online) || FORCIBLE_ERROR_CODES.includes(removal.error?.code);
+    const hasForcibleError = FORCIBLE_ERROR_CODES.includes(removal.error?.code);
+    const canForce = removal.isRunning ? wasForced : (isPaired && !resource.online) || hasForcibleError;
     const siblingNames = deviceResources.filter(({ id }) => id !== resource.id).map(({ name }) => name);
 
     function cancelRemoval() {
@@ -61,6 +65,7 @@ export function RemoveDeviceSheet({ isOpen, onClose, resource }) {
                 disabledReason={isIncomplete ? editDisabledReason : undefined}
                 onPress={() => removal.run(canForce)}
             />
+            {hasForcibleError && <Button label="Try again" variant="secondary" onPress={() => removal.run(false)} />}
             <Button label="Cancel" variant="secondary" onPress={cancelRemoval} />
         </>
     );

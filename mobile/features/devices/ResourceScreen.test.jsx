@@ -1,3 +1,4 @@
+import { IngleError } from '@ingle/domain/errors';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/renderScreen';
 import { createTestHome, runInAct } from '../../testing/testHome';
@@ -129,5 +130,19 @@ test('offers forced removal for an offline radio device', async () => {
 
     await pressControl('button', 'Remove anyway');
 
+    expect(home.getResource(lamp.id)).toBeUndefined();
+});
+
+test('repeats an unconfirmed removal without forcing it', async () => {
+    const home = await createTestHome();
+    const lamp = await home.addDevice('dimmer');
+    const sendRequest = jest.spyOn(home.getSession(), 'sendRequest');
+    await renderScreen(home, <RemoveDeviceSheet isOpen onClose={jest.fn()} resource={{ ...lamp, kind: 'zwave' }} />);
+    sendRequest.mockRejectedValueOnce(new IngleError('REMOVAL_UNCONFIRMED', 'rejected'));
+    await pressControl('button', 'Remove');
+
+    await pressControl('button', 'Try again');
+
+    expect(sendRequest.mock.lastCall[2]).toEqual({ deviceId: lamp.deviceId, isForced: false });
     expect(home.getResource(lamp.id)).toBeUndefined();
 });

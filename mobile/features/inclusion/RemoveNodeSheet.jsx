@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
@@ -10,7 +11,9 @@ import { useRadioRequest } from './useRadioRequest';
 /** Takes a node that was never set up out of its radio's network. */
 export function RemoveNodeSheet({ isOpen, onClose, radio, node, onRemoved }) {
     const sendRadioRequest = useRadioRequest(radio);
+    const [wasForced, setWasForced] = useState(false);
     const { run, isRunning, error } = useAsyncAction(async (isForced) => {
+        setWasForced(isForced);
         await sendRadioRequest('removeNode', { address: node.address, isForced });
         onClose();
         onRemoved();
@@ -26,7 +29,7 @@ export function RemoveNodeSheet({ isOpen, onClose, radio, node, onRemoved }) {
 
     return (
         <Sheet isOpen={isOpen} onClose={cancelRemoval} title="Remove this device?">
-            <RemovalInstruction kind={radio.kind} isRemoving={isRunning} />
+            <RemovalInstruction kind={radio.kind} isRemoving={isRunning && !wasForced} />
             <InlineError message={error && getErrorMessage(error)} />
             <Button
                 label={error ? 'Try again' : 'Remove'}
