@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
-import { KeyRound, Wrench } from '../../components/icons';
+import { Wrench } from '../../components/icons';
 import { Card } from '../../components/Card';
-import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import { FONT_ASSETS } from '../../constants/fonts';
 import { colors } from '../../constants/theme';
 
@@ -30,9 +30,9 @@ export function MissingSettingsScreen({ missingNames }) {
                     <SectionHeader title="Missing" />
                     <Card>
                         {missingNames.map((name) => (
-                            <Note key={name} icon={KeyRound} color={colors.statusWarning}>
+                            <Text key={name} selectable variant="caption" color={colors.statusWarning}>
                                 {name}
-                            </Note>
+                            </Text>
                         ))}
                     </Card>
                 </Screen>
