@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import { registerApp } from '@ingle/mobile/registerApp';
+import { registerApp, registerMissingSettingsScreen } from '@ingle/mobile/registerApp';
 import { Platform } from 'react-native';
 import { DemoSignIn } from './app/DemoSignIn';
 import { devBilling } from './billing/devBilling';
@@ -10,4 +10,10 @@ const createServices = Platform.select({
     native: () => require('./app/createPhoneServices').createPhoneServices(),
 });
 
-registerApp({ ...createServices(), billing: devBilling, SignInShortcuts: DemoSignIn });
+const missingSettingNames = globalThis.inglePreviewOptions?.missingSettingNames;
+
+if (missingSettingNames) {
+    registerMissingSettingsScreen(missingSettingNames);
+} else {
+    registerApp({ billing: devBilling, SignInShortcuts: DemoSignIn, ...createServices() });
+}

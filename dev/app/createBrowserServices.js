@@ -1,3 +1,4 @@
+import { unavailableBilling } from '@ingle/mobile/features/plans/unavailableBilling';
 import { createFirebaseClients } from '@ingle/mobile/services/native/firebaseClients';
 import { getRandomBytes } from '@ingle/mobile/services/native/randomBytes';
 import { router } from 'expo-router';
@@ -8,6 +9,7 @@ import { getDevPorts } from '../ports';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserSecureStore } from './browserSecureStore';
 import { browserSharing } from './browserSharing';
+import { CrashingComponent } from './CrashingComponent';
 import { createBackgroundTasksFake } from './createBackgroundTasksFake';
 import { createBiometricsFake } from './createBiometricsFake';
 import { createBrowserDiscovery } from './createBrowserDiscovery';
@@ -27,7 +29,12 @@ export function createBrowserServices() {
         phoneName = 'Browser preview',
         pushPermission,
         cameraPermission,
+        hasProductionBilling,
+        hasRenderFailure,
     } = globalThis.inglePreviewOptions ?? {};
+
+    // Stands in for `lineBreakStrategyIOS="push-out"`, which avoids a single word on a paragraph's last line.
+    globalThis.document.body.style.textWrapStyle = 'pretty';
 
     const firebase = createFirebaseClients(EMULATOR_FIREBASE_CONFIG, browserLocalPersistence);
     connectEmulators(firebase, hostname, emulatorPorts);
@@ -56,5 +63,7 @@ export function createBrowserServices() {
         sharing: browserSharing,
         DateTimePicker: BrowserDateTimePicker,
         SheetTextInput: TextInput,
+        ...(hasProductionBilling && { billing: unavailableBilling }),
+        ...(hasRenderFailure && { SignInShortcuts: CrashingComponent }),
     };
 }

@@ -1,3 +1,5 @@
+import { startFirebaseProxy } from '../../dev/emulators/faultProxy.js';
+import { spawnGateway } from '../../dev/gateway/spawnGateway.js';
 import { expectText, fillField, pressButton, spawnUnpairedGateway, submitPairingCode } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
@@ -29,6 +31,10 @@ test('the first device and the first gateway', async ({
     await pressButton(page, /^This phone/);
     await expect(page.getByText('Added Dimmer')).toBeHidden();
     await captureScreen(page, 'add-device-embedded-hub');
+    await pressButton(page, 'Remove phone and its devices');
+    await expectText(page, 'Remove this phone and its devices?');
+    await captureScreen(page, 'add-device-remove-embedded-hub');
+    await pressButton(page, 'Cancel');
 
     const otherApp = await createApp({ phoneName: 'Tablet' });
     await otherApp.signIn(emptyHome.owner, emptyHome.getPath());
@@ -57,6 +63,43 @@ test('the first device and the first gateway', async ({
     await submitPairingCode(page, gateway.pairingCode);
     await expectText(page, 'Your gateway is ready');
     await captureScreen(page, 'add-device-gateway-ready');
+});
+
+test('a gateway that is still connecting, and an unfinished move of devices', async ({
+    app,
+    page,
+    emptyHome,
+    localNetwork,
+    cleanupStack,
+}) => {
+    await app.signIn(emptyHome.owner, emptyHome.getPath('add-device/simulated'));
+    await pressButton(page, /^Dimmer/);
+    await pressButton(page, 'Add device');
+    await expect(page.getByRole('switch', { name: 'Dimmer' })).toBeVisible();
+
+    const firebaseProxy = await startFirebaseProxy();
+    cleanupStack.add(firebaseProxy.stop);
+    firebaseProxy.setFault('refuse');
+    const gateway = await spawnGateway({ emulatorPorts: firebaseProxy.ports });
+    cleanupStack.add(() => gateway.dispose());
+    await localNetwork.addGateway(gateway);
+    await app.navigateTo(emptyHome.getPath('add-device/gateway'));
+    await pressButton(page, /^Ingle gateway/);
+    await submitPairingCode(page, gateway.pairingCode);
+    await expectText(page, 'Setting up your gateway');
+    await expect(page.getByRole('status')).toBeHidden();
+    await captureScreen(page, 'add-device-gateway-connecting');
+
+    await pressButton(page, 'Finish later');
+    await app.navigateTo(emptyHome.getPath('settings'));
+    firebaseProxy.setFault(null);
+    await expectText(page, 'Move them to the gateway');
+    await captureScreen(page, 'add-device-move-unfinished', { hasAllSizes: true });
+
+    await page.route('**/removeHub', (route) => route.abort());
+    await pressButton(page, 'Move them to the gateway');
+    await expectText(page, /^Can’t reach Ingle/);
+    await captureScreen(page, 'add-device-move-failed');
 });
 
 test('limits and further sites', async ({ app, page, home, localNetwork }) => {
@@ -95,4 +138,8 @@ test('the simulator', async ({ app, page, home }) => {
     await page.getByRole('switch', { name: /Online/ }).click();
     await expectText(page, 'It reports nothing while offline');
     await captureScreen(page, 'add-device-simulator-offline');
+
+    await app.navigateTo(home.getPath('simulator/removed'));
+    await expectText(page, 'Nothing to simulate');
+    await captureScreen(page, 'add-device-simulator-missing');
 });

@@ -5,10 +5,12 @@ import { startTestAddOn } from '../../dev/add-ons/testAddOn.js';
 import { getEmulatorAdmin } from '../../dev/emulators/emulatorClients.js';
 import { waitUntil } from '../../dev/gateway/waitUntil.js';
 import { addSite } from '../steps/siteSteps.js';
-import { captureScreen } from '../support/captureScreen.js';
-import { test } from '../support/test.js';
+import { createTopicCapture } from '../support/captureScreen.js';
+import { expect, test } from '../support/test.js';
 
 const ALL_SIZES = { hasAllSizes: true };
+
+const captureWithText = createTopicCapture('add-ons');
 
 /** Puts a file where a gateway add-on's directory belongs, so that the add-on cannot start. */
 async function blockAddOnDirectory({ gateway }, addOnId) {
@@ -20,11 +22,7 @@ function createSteps(page) {
     const pressButton = (name) => page.getByRole('button', { name, exact: true }).last().click();
     return {
         pressButton,
-        /** Captures `add-ons-<name>` once `text` is visible. */
-        async captureWhenShown(text, name, options) {
-            await page.getByText(text).filter({ visible: true }).first().waitFor();
-            await captureScreen(page, `add-ons-${name}`, options);
-        },
+        captureWhenShown: (...captureArguments) => captureWithText(page, ...captureArguments),
         async sendMessage(text) {
             await page.getByRole('textbox', { name: 'Message' }).fill(text);
             await pressButton('Send');
@@ -48,6 +46,7 @@ test('add-ons in the demo home', async ({ demoHome: home, app, page }) => {
     await captureWhenShown('Save access', 'change-scopes');
     await pressButton('Save access');
     await pressButton('Uninstall');
+    await expect(page.getByRole('status')).toBeHidden();
     await captureWhenShown('Uninstall Energy report?', 'uninstall');
     await pressButton('Cancel');
     await pressButton(/^What it was sent/);
@@ -105,6 +104,8 @@ test('add-ons in a new home', async ({ createHome, cleanupStack, app, page }) =>
     await captureWhenShown('"version"', 'preview');
     await pressButton('Done');
     await pressButton('Install with Energy only');
+    await expect(page.getByText('Still collecting history')).toBeVisible();
+    await expect(page.getByRole('status')).toBeHidden();
     await captureWhenShown('Still collecting history', 'too-little-history');
 
     await installAddOn(home, 'history-archive', ['energy']);
@@ -196,6 +197,9 @@ test('add-ons at two sites, and their rare states', async ({ createHome, localNe
     addOn.createReply = () => ({ result: { kind: 'routines', routines: [] } });
     await pressButton('Update now');
     await captureWhenShown('When you do the same thing', 'no-routines');
+    addOn.createReply = () => ({ result: { kind: 'notes', notes: [] } });
+    await pressButton('Update now');
+    await captureWhenShown('Nothing to report', 'no-notes');
 
     await home.setFirebaseFault('refuse');
     await home.sendRequest('runAddOn', { addOnId: addOn.id });
@@ -236,5 +240,8 @@ test('add-ons without a gateway', async ({ emptyHome: home, createAccount, creat
     await home.addMember(member, { accessMode: 'all' });
     const memberApp = await createApp();
     await memberApp.signIn(member, home.getPath('add-ons'));
-    await createSteps(memberApp.page).captureWhenShown('Energy report', 'member');
+    const memberSteps = createSteps(memberApp.page);
+    await memberSteps.captureWhenShown('Energy report', 'member');
+    await memberSteps.pressButton(/^Energy report/);
+    await memberSteps.captureWhenShown('Only the owner can install add-ons.', 'member-details');
 });

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@ingle/domain/durations';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, createTopicCapture } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
 const ALL_SIZES = { hasAllSizes: true };
@@ -10,10 +10,7 @@ const pressButton = (page, name) => page.getByRole('button', { name }).first().c
 const chooseOption = (page, name) => page.getByRole('radio', { name }).first().click();
 const pressBackdrop = (page) => page.mouse.click(195, 20);
 
-async function captureWithText(page, text, name, options) {
-    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-    await captureScreen(page, `climate-${name}`, options);
-}
+const captureWithText = createTopicCapture('climate');
 
 async function closeSheet(page) {
     await pressBackdrop(page);
@@ -45,6 +42,10 @@ test('thermostat', async ({ demoHome: home, app, page }) => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await captureSheet(page, /^Fan/, 'fan-sheet');
     await captureSheet(page, 'Turn off later', 'off-timer-sheet');
+    await home.sendRequest('setThermostatOffTimer', { resourceIds: ['thermostat'], minutes: 60 });
+    await captureWithText(page, /^Turns off /, 'off-timer-set', FULL_LENGTH);
+    await captureSheet(page, 'Turn off later', 'off-timer-cancel-sheet');
+    await home.sendRequest('setThermostatOffTimer', { resourceIds: ['thermostat'], minutes: null });
 
     await chooseOption(page, 'Auto');
     await captureWithText(page, 'Holding 21.5°–', 'auto', ALL_SIZES);
@@ -76,11 +77,15 @@ test('schedule, history and all thermostats', async ({ demoHome: home, app, page
     await captureSheet(page, 'Copy to…', 'copy-sheet');
     await captureSheet(page, /^Vacation/, 'vacation-sheet');
     await captureSheet(page, /^Sleep/, 'preset-sheet');
+    await captureSheet(page, 'Add a change', 'add-change-sheet');
     await pressButton(page, '06:30');
     await captureWithText(page, 'Edit change', 'change-sheet', ALL_SIZES);
     await pressButton(page, 'Delete change');
     await captureWithText(page, 'Delete the change', 'delete-change-sheet');
     await closeSheet(page);
+    await page.getByRole('switch', { name: 'Follow the schedule' }).click();
+    await captureWithText(page, 'The schedule is off', 'schedule-off', FULL_LENGTH);
+    await page.getByRole('switch', { name: 'Follow the schedule' }).click();
 
     await app.navigateTo(home.getPath('thermostats/thermostat/history'));
     await captureWithText(page, 'On target', 'history-day', ALL_SIZES);
@@ -147,6 +152,7 @@ test('making a thermostat, and its states', async ({ createHome, app, page }) =>
     await home.sendRequest('setThermostatVacation', { resourceIds: [resourceId], vacation });
     await home.setOnline(sensor.deviceId, false);
     await captureWithText(page, 'no temperature reading', 'sensor-lost-on-vacation');
+    await captureSheet(page, /^Vacation at/, 'vacation-end-sheet');
     await pressButton(page, 'Thermostat settings');
     await captureWithText(page, 'Fan switch', 'settings-virtual', FULL_LENGTH);
 });
@@ -166,4 +172,9 @@ test('view-only, unreachable and offline', async ({ home, createAccount, app, pa
     await home.gateway.stop();
     await expect(page.getByText(/^Was /)).toBeVisible({ timeout: LINK_TIMEOUT_MS });
     await captureScreen(page, 'climate-unreachable');
+});
+
+test('making a thermostat with no gateway', async ({ emptyHome, app, page }) => {
+    await app.signIn(emptyHome.owner, emptyHome.getPath('add-device/thermostat'));
+    await captureWithText(page, 'This needs a gateway', 'make-no-gateway');
 });

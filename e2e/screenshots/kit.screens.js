@@ -1,14 +1,11 @@
 import { addKitDevice } from '../../dev/kit/localDevices.js';
 import { pairKitDevice, selectKitDevice, startDiscoverableDevice, submitKitCode } from '../steps/kitSteps.js';
-import { expectText, pressButton } from '../steps/networkSteps.js';
+import { pressButton } from '../steps/networkSteps.js';
 import { addSite } from '../steps/siteSteps.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { createTopicCapture } from '../support/captureScreen.js';
 import { test } from '../support/test.js';
 
-async function captureWithText(page, text, name, options) {
-    await expectText(page, text);
-    await captureScreen(page, `kit-${name}`, options);
-}
+const captureWithText = createTopicCapture('kit');
 
 test('adding a kit device with no gateway', async ({ app, page, emptyHome, cleanupStack, localNetwork }) => {
     for (const zoneName of ['Living room', 'Kitchen', 'Bedroom']) {

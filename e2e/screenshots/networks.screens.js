@@ -33,6 +33,7 @@ test('a new account', async ({ app, page, owner }) => {
 
     await app.navigateTo(home.getPath());
     await expectText(page, 'This network isn’t available');
+    await expect(page.getByRole('status')).toBeHidden();
     await captureScreen(page, 'networks-unavailable');
 });
 
@@ -82,6 +83,9 @@ test('the network list with no cache and no internet', async ({ app, page, owner
     await captureScreen(page, 'networks-loading');
     await expectText(page, 'Couldn’t load your networks');
     await captureScreen(page, 'networks-error');
+    await app.navigateTo('/networks/uncached');
+    await expectText(page, 'Couldn’t load this');
+    await captureScreen(page, 'networks-open-error');
 });
 
 test('network settings', async ({ app, page, createHome, localNetwork, cleanupStack }) => {

@@ -1,22 +1,21 @@
+import { EventEmitter, once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { startFaultProxy } from '../../dev/emulators/faultProxy.js';
 import { startRadioSimulators } from '../../dev/radios/startDevRadios.js';
 import { ZIGBEE_DEVICES } from '../../dev/radios/zigbee/zigbeeDevices.js';
+import { startMockController } from '../../dev/radios/zwave/mockController.js';
 import { ZWAVE_DEVICES } from '../../dev/radios/zwave/zwaveDevices.js';
 import { pressButton } from '../steps/networkSteps.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { createTopicCapture } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
 function createSilentSensor() {
     return Object.assign(ZIGBEE_DEVICES.roomSensor(), { receiveFrame() {} });
 }
 
-async function captureWithText(page, text, name, options) {
-    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-    await captureScreen(page, `radios-${name}`, options);
-}
+const captureWithText = createTopicCapture('radios');
 
 test('adding a Zigbee device', async ({ createHome, cleanupStack, app, page }) => {
     const { zigbee, environment } = await startRadioSimulators(cleanupStack);
@@ -91,6 +90,42 @@ test('adding a Z-Wave device', async ({ createHome, cleanupStack, app, page }) =
     await pressButton(page, /^Remove/);
     await expect(page.getByRole('status')).toBeHidden();
     await captureWithText(page, 'Remove Back door?', 'remove-device');
+});
+
+test('removing Z-Wave devices that do not answer', async ({ createHome, cleanupStack, app, page }) => {
+    const exclusions = new EventEmitter();
+    const zwave = await startMockController({
+        selectLeavingDevice() {
+            exclusions.emit('start');
+        },
+    });
+    cleanupStack.add(zwave.stop);
+    zwave.pairingDevices.push(await ZWAVE_DEVICES.socket());
+    const home = await createHome({ environment: { INGLE_ZWAVE_PORT: zwave.url }, startTimeMs: Date.now() });
+
+    async function captureRemoval(name) {
+        await Promise.all([once(exclusions, 'start'), pressButton(page, 'Remove')]);
+        await captureWithText(page, 'Waiting for the device', `${name}-waiting`);
+        await home.gateway.advanceClock(MINUTE_MS);
+        await captureWithText(page, 'Remove anyway', `${name}-forced`);
+    }
+
+    await app.signIn(home.owner, home.getPath('add-device/radio?kind=zwave'));
+    await pressButton(page, 'Start looking');
+    await pressButton(page, /^Set up/);
+    await page.getByRole('textbox', { name: 'Name' }).fill('Kettle');
+    await pressButton(page, 'Add device');
+    await pressButton(page, /^Kettle/);
+    await pressButton(page, 'Device options');
+    await pressButton(page, /^Remove/);
+    await expect(page.getByRole('status')).toBeHidden();
+    await captureRemoval('remove-device');
+
+    zwave.pairingDevices.push(await ZWAVE_DEVICES.insecureLock());
+    await app.navigateTo(home.getPath('add-device/radio?kind=zwave'));
+    await pressButton(page, 'Start looking');
+    await pressButton(page, 'Remove: Joined without security');
+    await captureRemoval('remove');
 });
 
 test('an adapter that is starting', async ({ createHome, cleanupStack, app, page }) => {

@@ -1,14 +1,22 @@
-import { createRule, createSchedule, createSwitchAction } from '@ingle/domain/rules/testing/ruleBuilders';
-import { pressButton } from '../steps/networkSteps.js';
+import {
+    createRule,
+    createSchedule,
+    createSwitchAction,
+    createSwitchCondition,
+} from '@ingle/domain/rules/testing/ruleBuilders';
+import { expectText, fillField, pressButton } from '../steps/networkSteps.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/test.js';
 
 const selectRadio = (scope, name) => scope.getByRole('radio', { name, exact: true }).click();
 const getSheet = (page) => page.getByRole('dialog').last();
-const dismissSheet = (page) =>
-    getSheet(page)
+
+async function dismissSheet(page) {
+    await getSheet(page)
         .getByLabel('Dismiss')
         .click({ position: { x: 10, y: 10 } });
+    await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
 
 async function captureSheet(page, name, options) {
     await expect(getSheet(page)).toBeVisible();
@@ -29,6 +37,9 @@ test('rule list and detail', async ({ demoHome, app, page, localNetwork }) => {
     await pressButton(page, 'Search');
     await page.getByRole('textbox', { name: 'Search rules' }).fill('heater');
     await captureScreen(page, 'rules-search');
+    await fillField(page, 'Search rules', 'piano');
+    await expectText(page, 'No rule matches your search');
+    await captureScreen(page, 'rules-search-no-match');
     await pressButton(page, 'Close search');
 
     await pressButton(page, 'New rule');
@@ -87,6 +98,10 @@ test('rule editor', async ({ demoHome, app, page }) => {
     await pressButton(page, /Repeats/);
     await captureSheet(page, 'rules-editor-sunset');
 
+    await app.navigateTo(demoHome.getPath('rule/welcomeHome/edit'));
+    await expectText(page, 'Any is true');
+    await captureScreen(page, 'rules-editor-conditions', { isFullLength: true });
+
     await app.navigateTo(demoHome.getPath('rule/new'));
     await expect(page.getByText('something happens')).toBeVisible();
     await captureScreen(page, 'rules-editor-empty');
@@ -94,8 +109,14 @@ test('rule editor', async ({ demoHome, app, page }) => {
     await captureScreen(page, 'rules-editor-errors');
     await pressButton(page, /Add condition/);
     await captureSheet(page, 'rules-editor-picker');
-    await page.getByRole('textbox', { name: 'Search devices' }).fill('kitchen sensor');
+    await fillField(page, 'Search devices', 'piano');
+    await expectText(page, 'No device matches your search.');
+    await captureScreen(page, 'rules-editor-picker-no-match');
+    await fillField(page, 'Search devices', 'kitchen sensor');
     await pressButton(getSheet(page), /Kitchen sensor/);
+    await page.getByRole('textbox', { name: 'Temperature' }).fill('900');
+    await expectText(page, /^Enter a number from/);
+    await captureScreen(page, 'rules-editor-condition-invalid');
     await page.getByRole('textbox', { name: 'Temperature' }).fill('28,5');
     await captureSheet(page, 'rules-editor-condition-temperature', { hasAllSizes: true });
     await pressButton(page, 'Done');
@@ -139,6 +160,12 @@ test('rule states', async ({ home, app, page, createAccount, createApp }) => {
         schedule: createSchedule(null, { sunEvent: 'sunset' }),
     });
     await writeRule('removed', { name: 'Hall motion', enabled: false, disabledReason: 'conditionRemoved' });
+    await writeRule('alreadyTrue', {
+        name: 'Keep the lamp off',
+        enabled: false,
+        conditions: [createSwitchCondition(lamp.id, true)],
+        actions: [createSwitchAction(lamp.id, false)],
+    });
     await writeRule('invalid', { name: 'From a newer app', conditions: [{ op: 'between' }] });
     await home.writeDocument('scenes', { name: 'Reading in the armchair after the supper', icon: 'book', actions });
     const member = await createAccount();
@@ -149,14 +176,24 @@ test('rule states', async ({ home, app, page, createAccount, createApp }) => {
     await expect(memberApp.page.getByText('1 action done')).toBeVisible();
     await captureScreen(memberApp.page, 'scenes-member');
     await memberApp.navigateTo(home.getPath('rules'));
+    await expect(memberApp.page.getByRole('status')).toBeHidden();
     await captureScreen(memberApp.page, 'rules-member');
 
     await app.signIn(home.owner, home.getPath('rules'));
     await expect(page.getByText('Needs your home’s location')).toBeVisible();
+    await page.getByRole('switch', { name: 'Keep the lamp off' }).click();
+    await expectText(page, 'This will run right away');
+    await captureScreen(page, 'rules-switch-on');
+    await pressButton(page, 'Cancel');
+    await selectRadio(page, 'Coming up');
+    await expectText(page, 'Nothing planned this week');
+    await captureScreen(page, 'rules-coming-up-empty');
+    await selectRadio(page, 'All rules');
+
     await home.setFirebaseFault('refuse');
     await writeRule('unreceived', { name: 'Wake up', schedule: createSchedule('07:00') });
     await expect(page.getByText('Not yet received by your gateway')).toBeVisible();
-    await captureScreen(page, 'rules-states');
+    await captureScreen(page, 'rules-states', { isFullLength: true });
 
     await app.navigateTo(home.getPath('resources', lamp.id));
     await pressButton(page, 'Device options');
@@ -192,6 +229,9 @@ test('scenes', async ({ demoHome, app, page }) => {
     await captureSheet(page, 'scenes-current-state');
 
     await app.navigateTo(demoHome.getPath('scene/leaving'));
+    await pressButton(page, 'Delete scene');
+    await captureSheet(page, 'scenes-delete');
+    await pressButton(page, 'Cancel');
     await pressButton(page, /Set to Away/);
     await captureSheet(page, 'scenes-action-thermostat');
 });

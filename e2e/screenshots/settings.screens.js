@@ -17,6 +17,10 @@ test('settings', async ({ emptyHome, owner, app, page }) => {
 
     await pressButton(page, new RegExp(owner.email));
     await captureScreen(page, 'settings-account');
+    await pressButton(page, /^Name/);
+    await page.getByText('People in your networks see it.').waitFor();
+    await captureScreen(page, 'settings-name');
+    await pressButton(page, 'Save');
     await pressButton(page, 'Change password');
     await pressButton(page, 'Save password');
     await captureScreen(page, 'settings-password');
@@ -51,4 +55,10 @@ test('settings', async ({ emptyHome, owner, app, page }) => {
     await page.reload();
     await page.getByText('No internet').filter({ visible: true }).waitFor();
     await captureScreen(page, 'settings-stale');
+});
+
+test('settings with no network', async ({ owner, app, page }) => {
+    await app.signIn(owner, '/settings/phones');
+    await page.getByText('No phones yet').waitFor();
+    await captureScreen(page, 'settings-phones-empty');
 });

@@ -70,6 +70,20 @@ test('empty states', async ({ home, app, page }) => {
     await expect(getButton(page, 'Add your first device')).toBeVisible();
     await captureScreen(page, 'zones-home-empty');
 
+    for (const [subpath, text, name] of [
+        ['groups/lights', 'No device belongs here right now.', 'zones-group-empty'],
+        ['zones/unassigned', 'Everything has a zone', 'zones-unassigned-empty'],
+        ['zones/edit', 'No zones yet', 'zones-edit-empty'],
+    ]) {
+        await app.navigateTo(home.getPath(subpath));
+        await expectText(page, text);
+        await captureScreen(page, name);
+    }
+    await pressButton(page, 'Add a zone');
+    await expectText(page, 'New zone');
+    await captureScreen(page, 'zones-form-new');
+    await app.navigateTo(home.getPath(''));
+
     await home.addDevice('dimmer', { name: LONG_DEVICE_NAME });
     await expect(getButton(page, /^Unassigned/)).toBeVisible();
     await captureScreen(page, 'zones-home-unassigned');
@@ -112,6 +126,12 @@ test('remote link', async ({ demoHome, localNetwork, app, page }) => {
     await expect(getButton(page, 'Thermostat settings')).toBeVisible();
     await expectText(page, 'Remote');
     await captureScreen(page, 'climate-remote-link');
+    await app.navigateTo(demoHome.getPath('gateways', demoHome.hubId));
+    await expectText(page, 'Connected over the internet');
+    await captureScreen(page, 'networks-gateway-remote');
+    await pressButton(page, /^Address on your Wi-Fi/);
+    await expectText(page, 'Enter an address');
+    await captureScreen(page, 'networks-gateway-address');
 });
 
 test('offline home', async ({ demoHome, app, page }) => {
@@ -124,6 +144,23 @@ test('offline home', async ({ demoHome, app, page }) => {
     await captureScreen(page, 'zones-dashboard-offline');
     await app.navigateTo(demoHome.getPath('resources/frontDoor'));
     await captureScreen(page, 'devices-lock-unreachable');
+    await app.navigateTo(demoHome.getPath('resources/tvSocket'));
+    await expectText(page, /^The chart comes back/);
+    await captureScreen(page, 'devices-chart-unreachable');
+});
+
+test('a home that this phone has never reached', async ({ home, app, page }) => {
+    await home.gateway.stop();
+    await app.signIn(home.owner, home.getPath(''));
+    await expectText(page, 'Nothing to show yet');
+    await captureScreen(page, 'zones-home-never-reached');
+    await app.navigateTo(home.getPath('alerts'));
+    await expectText(page, 'Can’t check for alerts');
+    await captureScreen(page, 'alerts-never-reached');
+    await app.navigateTo(home.getPath('gateways', home.hubId));
+    await pressButton(page, 'Remove gateway');
+    await expectText(page, /^This phone has never reached it/);
+    await captureScreen(page, 'networks-remove-gateway-never-reached');
 });
 
 test('members with partial access', async ({ home, createAccount, app, page }) => {
@@ -135,6 +172,7 @@ test('members with partial access', async ({ home, createAccount, app, page }) =
     await expect(getButton(page, /^Front door/)).toBeVisible();
     await captureScreen(page, 'zones-home-shared');
     await pressButton(page, /^Hall light/);
+    await expectText(page, 'Nothing yet');
     await captureScreen(page, 'devices-view-only');
 });
 

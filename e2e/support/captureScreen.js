@@ -60,3 +60,11 @@ export async function captureScreen(page, name, { isFullLength = false, hasAllSi
     }
     await page.setViewportSize(VIEWPORTS.phone);
 }
+
+/** Returns a function that captures `<topic>-<name>` once `text` is visible. */
+export function createTopicCapture(topic) {
+    return async function captureWithText(page, text, name, options) {
+        await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+        await captureScreen(page, `${topic}-${name}`, options);
+    };
+}
