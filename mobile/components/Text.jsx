@@ -14,6 +14,7 @@ export function Text({ variant = 'body', color, weight, isCentered, style, ...te
     return (
         <NativeText
             maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
+            lineBreakStrategyIOS="push-out"
             style={[
                 styles.text,
                 variantStyle,
@@ -29,7 +30,7 @@ export function Text({ variant = 'body', color, weight, isCentered, style, ...te
 }
 
 const styles = StyleSheet.create({
-    text: { flexShrink: 1 },
+    text: { flexShrink: 1, minWidth: 0 },
     centered: { textAlign: 'center' },
     // A fixed line height does not shrink with the font, so iOS may find no size that fits and use its minimum.
     fitted: { lineHeight: undefined },

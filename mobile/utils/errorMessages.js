@@ -39,7 +39,7 @@ const MESSAGES_BY_ERROR_CODE = {
     HUB_REMOVED: 'This gateway was removed from the network.',
     HUB_STOPPED: 'Your gateway is restarting. Try again in a moment.',
     HUB_UNREACHABLE: 'Can’t reach your gateway. Check that it’s on and connected.',
-    INTERNAL_ERROR: 'Something went wrong on your gateway. Try again.',
+    INTERNAL_ERROR: 'Your gateway ran into a problem. Try again.',
     INVALID_EMAIL: 'Enter an e-mail address like you@example.com.',
     INVALID_REQUEST: 'That doesn’t look right. Check what you entered and try again.',
     INVALID_RULE: 'Your gateway can’t run this rule as it is. Edit it and save it again.',
