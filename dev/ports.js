@@ -14,6 +14,7 @@ const SERVER_NAMES = [
     'emulatorLogging',
     'eventarc',
     'tasks',
+    'firestoreGrpc',
 ];
 
 /**

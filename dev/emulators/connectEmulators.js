@@ -1,6 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
+import { LOOPBACK_HOST } from '../ports.js';
 
 // The `demo-` prefix keeps the Firebase CLI and SDKs from contacting a real project.
 export const EMULATOR_PROJECT_ID = 'demo-ingle';
@@ -11,4 +12,9 @@ export function connectEmulators({ auth, firestore, functions }, host, ports) {
     connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
     connectFirestoreEmulator(firestore, host, ports.firestore);
     connectFunctionsEmulator(functions, host, ports.functions);
+}
+
+/** The same for clients on Node, which reach Firestore through grpcProxy.js. */
+export function connectNodeClients(firebase, ports) {
+    connectEmulators(firebase, LOOPBACK_HOST, { ...ports, firestore: ports.firestoreGrpc });
 }

@@ -8,13 +8,13 @@ import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { retryClosedTransactions } from '../functions/retryClosedTransactions.js';
 import { getDevPorts, LOOPBACK_HOST } from '../ports.js';
-import { connectEmulators, EMULATOR_FIREBASE_CONFIG, EMULATOR_PROJECT_ID } from './connectEmulators.js';
+import { connectNodeClients, EMULATOR_FIREBASE_CONFIG, EMULATOR_PROJECT_ID } from './connectEmulators.js';
 
 /** Returns signed-out client SDK instances for Node. Call `close()`, or they keep the process alive. */
 export function createEmulatorClient(ports = getDevPorts()) {
     const app = initializeApp(EMULATOR_FIREBASE_CONFIG, randomUUID());
     const firebase = { auth: getAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
-    connectEmulators(firebase, LOOPBACK_HOST, ports);
+    connectNodeClients(firebase, ports);
     return { ...firebase, close: () => deleteApp(app) };
 }
 

@@ -4,6 +4,8 @@ import { getDevPorts, LOOPBACK_HOST } from '../ports.js';
 
 export const FAULTS = ['refuse', 'stall', 'unavailable'];
 
+const FIREBASE_SERVER_NAMES = ['auth', 'firestore', 'firestoreGrpc', 'functions'];
+
 /** A CORS preflight succeeds, so that a browser sees the 503 of the request that follows. */
 function createUnavailableResponse(requestText) {
     const getHeader = (name) => requestText.match(new RegExp(`^${name}: (.*)\r$`, 'im'))?.[1] ?? '*';
@@ -68,10 +70,9 @@ export async function startFaultProxy(targetPort) {
 /** Starts a fault proxy in front of each emulator. Give `ports` to the client whose connection should fail. */
 export async function startFirebaseProxy() {
     const ports = getDevPorts();
-    const proxies = await Promise.all([ports.auth, ports.firestore, ports.functions].map(startFaultProxy));
-    const [auth, firestore, functions] = proxies.map((proxy) => proxy.port);
+    const proxies = await Promise.all(FIREBASE_SERVER_NAMES.map((name) => startFaultProxy(ports[name])));
     return {
-        ports: { auth, firestore, functions },
+        ports: Object.fromEntries(FIREBASE_SERVER_NAMES.map((name, index) => [name, proxies[index].port])),
         setFault: (fault) => proxies.forEach((proxy) => proxy.setFault(fault)),
         stop: () => proxies.forEach((proxy) => proxy.stop()),
     };

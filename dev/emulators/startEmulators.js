@@ -4,6 +4,7 @@ import { getDevPorts, LOOPBACK_HOST } from '../ports.js';
 import { getDataDirectory, ROOT_DIRECTORY } from '../paths.js';
 import { startServerProcess } from '../serverProcess.js';
 import { EMULATOR_PROJECT_ID } from './connectEmulators.js';
+import { startGrpcProxy } from './grpcProxy.js';
 
 // The Firestore emulator does too little work to repay the optimizing compiler and a concurrent collector.
 const JDK_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
@@ -35,11 +36,14 @@ export async function startEmulators({ host = LOOPBACK_HOST } = {}) {
     const directory = getDataDirectory('emulators');
     await mkdir(directory, { recursive: true });
     await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(createEmulatorConfig(directory, host)));
-    return startServerProcess({
+    const ports = getDevPorts();
+    const proxy = await startGrpcProxy({ port: ports.firestoreGrpc, targetPort: ports.firestore });
+    const emulators = startServerProcess({
         name: 'emulators',
         command: ['firebase', 'emulators:start', '--only=auth,firestore,functions', `--project=${EMULATOR_PROJECT_ID}`],
         cwd: directory,
         env: { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '60', JDK_JAVA_OPTIONS },
         readyPattern: /All emulators ready/,
     });
+    return { ...emulators, stop: () => emulators.stop().finally(proxy.stop) };
 }

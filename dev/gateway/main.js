@@ -6,7 +6,6 @@ import { createGatewayFeatures } from '@ingle/gateway/features';
 import { createLogger } from '@ingle/gateway/logger';
 import { runGateway } from '@ingle/gateway/runGateway';
 import { createVoiceBridgeStandInFeature } from '../add-ons/voiceBridgeStandIn.js';
-import { LOOPBACK_HOST } from '../ports.js';
 import { createAdjustableClock, createClockConfirmationFeature } from './adjustableClock.js';
 import { createFaultyDriverFeature } from './faultyDriver.js';
 
@@ -39,9 +38,9 @@ const controlHandlers = {
 
 async function connectToEmulators() {
     const { connectFirebase } = await import('@ingle/gateway/cloud/connectFirebase');
-    const { connectEmulators, EMULATOR_FIREBASE_CONFIG } = await import('../emulators/connectEmulators.js');
+    const { connectNodeClients, EMULATOR_FIREBASE_CONFIG } = await import('../emulators/connectEmulators.js');
     const firebase = connectFirebase(EMULATOR_FIREBASE_CONFIG);
-    connectEmulators(firebase, LOOPBACK_HOST, emulatorPorts);
+    connectNodeClients(firebase, emulatorPorts);
     return firebase;
 }
 
