@@ -3,7 +3,12 @@ import { DEVICE_CAUSE } from '@ingle/hub/devices/registry';
 import { LATEST_CURSOR } from '@ingle/hub/storage/rowOrder';
 import Database from 'better-sqlite3';
 import { migrateDatabase } from './sqliteMigrations.js';
+import { createSeriesIndex } from './sqliteSeries.js';
 
+// Each commit rewrites the last page of every active series. A checkpoint copies only the last version of a page.
+const CHECKPOINT_PAGE_COUNT = 8000;
+// better-sqlite3 would let the cache grow to 16 MB, although the operating system caches the same pages.
+const CACHE_PAGE_COUNT = 1000;
 const NO_LIMIT = -1;
 const ROW_RANGE = 'series_id = ? AND at >= ? AND (at, sequence) < (?, ?) ORDER BY at DESC, sequence DESC LIMIT ?';
 // Naming the series lets SQLite search the primary key instead of scanning the table.
@@ -14,8 +19,6 @@ const STATEMENTS = {
     listDocuments: 'SELECT json FROM documents WHERE collection = ? ORDER BY rowid',
     putDocument: 'INSERT INTO documents VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET json = excluded.json',
     deleteDocument: 'DELETE FROM documents WHERE collection = ? AND id = ?',
-    findSeries: 'SELECT id FROM series WHERE subject_id = ? AND name = ?',
-    addSeries: 'INSERT INTO series (subject_id, name) VALUES (?, ?)',
     putReading: 'INSERT OR REPLACE INTO readings VALUES (?, ?, ?, ?, ?)',
     putAggregate: 'INSERT OR REPLACE INTO aggregates VALUES (?, ?, ?, ?, ?, ?, ?)',
     putLogEntry: 'INSERT OR REPLACE INTO log_entries VALUES (?, ?, ?, ?)',
@@ -41,6 +44,8 @@ function openDatabase(path) {
     try {
         database.pragma('journal_mode = WAL');
         database.pragma('synchronous = FULL');
+        database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
+        database.pragma(`cache_size = ${CACHE_PAGE_COUNT}`);
         migrateDatabase(database);
     } catch (error) {
         database.close();
@@ -65,28 +70,9 @@ export function createSqliteStore(path) {
         Object.entries(STATEMENTS).map(([name, sql]) => [name, database.prepare(sql)]),
     );
     statements.queryReadings.raw();
-
-    function findSeriesId(subjectId, name) {
-        return statements.findSeries.get(subjectId, name)?.id ?? null;
-    }
-
-    /** The cache lasts for one transaction, because a rollback takes back the ids that it added. */
-    function createSeriesResolver() {
-        const idsByKey = new Map();
-        return (subjectId, name) => {
-            const key = `${subjectId}/${name}`;
-            if (!idsByKey.has(key)) {
-                idsByKey.set(
-                    key,
-                    findSeriesId(subjectId, name) ?? statements.addSeries.run(subjectId, name).lastInsertRowid,
-                );
-            }
-            return idsByKey.get(key);
-        };
-    }
+    const { findSeriesId, resolveSeriesId, clearSeriesCache } = createSeriesIndex(database);
 
     function writeBatch({ documents, readings, aggregates, logEntries }) {
-        const resolveSeriesId = createSeriesResolver();
         for (const { collection, id, document } of documents) {
             if (document === null) {
                 statements.deleteDocument.run(collection, id);
@@ -126,6 +112,17 @@ export function createSqliteStore(path) {
         }
     }
 
+    const writeBatchInTransaction = database.transaction(writeBatch);
+
+    function commitBatch(batch) {
+        try {
+            writeBatchInTransaction(batch);
+        } catch (error) {
+            clearSeriesCache();
+            throw error;
+        }
+    }
+
     function queryRows(statement, seriesId, { fromMs = 0, cursor = LATEST_CURSOR, limit = NO_LIMIT }) {
         return statement.all(seriesId, fromMs, cursor.at, cursor.sequence, limit);
     }
@@ -133,7 +130,7 @@ export function createSqliteStore(path) {
     const parseJsonRows = (rows) => rows.map(({ json }) => JSON.parse(json));
 
     return {
-        commit: database.transaction(writeBatch),
+        commit: commitBatch,
         waitUntilDurable: async () => {},
 
         listDocuments: (collection) => parseJsonRows(statements.listDocuments.all(collection)),
@@ -160,6 +157,7 @@ export function createSqliteStore(path) {
             statements.deleteSubjectAggregates.run(subjectId);
             statements.deleteSubjectLogEntries.run(subjectId);
             statements.deleteSubjectSeries.run(subjectId);
+            clearSeriesCache();
         }),
 
         close: () => database.close(),

@@ -25,6 +25,17 @@ test('keeps its rows when opened again', (testContext) => {
     assert.deepEqual(queryValues(createSqliteStore(path)), [1, 0]);
 });
 
+test('stores the readings of a new series when their commit is retried after a rollback', (testContext) => {
+    const store = createSqliteStore(createDatabasePath(testContext));
+    const readings = createReadings([1, 2]);
+    const invalidReading = { ...readings[0], at: null };
+    assert.throws(() => store.commit(createBatch({ readings: [...readings, invalidReading] })));
+
+    store.commit(createBatch({ readings }));
+
+    assert.deepEqual(queryValues(store), [1, 0]);
+});
+
 test('only its owner can read the database and its journal', (testContext) => {
     const path = createDatabasePath(testContext);
 

@@ -86,4 +86,12 @@ export function defineStoreTests(createStore) {
             assert.equal(store.queryLog({ logName: 'rules', subjectId: 'rule1' }).length, 1);
         },
     );
+
+    defineTest('stores new rows of a subject whose rows were deleted', [{ readings: createReadings([1]) }], (store) => {
+        store.deleteSubjectRows('lamp');
+
+        store.commit(createBatch({ readings: createReadings([2]) }));
+
+        assert.deepEqual(queryValues(store), [0]);
+    });
 }
