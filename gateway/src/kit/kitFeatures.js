@@ -11,7 +11,9 @@ class DeviceWebSocket extends WebSocket {
     }
 }
 
-const openTransport = (address) => openWebSocketTransport({ WebSocket: DeviceWebSocket, ...address });
+function openTransport(address) {
+    return openWebSocketTransport({ WebSocket: DeviceWebSocket, binaryType: 'nodebuffer', ...address });
+}
 
 /** Returns the hub features for kit devices, on Node's sockets. */
 export function createKitFeatures({ host, mdnsInterface }) {

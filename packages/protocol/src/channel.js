@@ -52,6 +52,14 @@ export function createChannel(transport, { encrypt, decrypt }) {
         sendLine(serializeMessage(message));
     }
 
+    /** On a local transport, `message` does not wait for the rest of the turn. */
+    function sendUrgentMessage(message) {
+        sendMessage(message);
+        if (!transport.isRemote) {
+            flushLines();
+        }
+    }
+
     /** Returns the lines that `frame` completes. Throws if it was altered, replayed or reordered. */
     function readLines(frame) {
         const chunk = decrypt(readFrameBody(frame, FRAME_TYPES.data));
@@ -80,5 +88,5 @@ export function createChannel(transport, { encrypt, decrypt }) {
         transport.close();
     }
 
-    return { sendLine, sendMessage, readLines, close: closeChannel };
+    return { sendLine, sendMessage, sendUrgentMessage, readLines, close: closeChannel };
 }

@@ -32,6 +32,26 @@ test('sends the events of one turn in one frame, in order', async (t) => {
     assert.equal(client.serverFrames.length, frameCount + 1);
 });
 
+test('sends a request on a local transport before it returns', async (t) => {
+    const client = await createTestServer(t).connectClient();
+    const initialFrameCount = client.clientFrames.length;
+
+    const response = client.sendRequest('echo');
+
+    assert.equal(client.clientFrames.length, initialFrameCount + 1);
+    await response;
+});
+
+test('sends the requests of one turn in one relay frame', async (t) => {
+    const server = createTestServer(t);
+    const client = await server.connectClient(server.openConnection({ isRemote: true }));
+    const initialFrameCount = client.clientFrames.length;
+
+    await Promise.all([client.sendRequest('echo'), client.sendRequest('echo')]);
+
+    assert.equal(client.clientFrames.length, initialFrameCount + 1);
+});
+
 test('carries any text across frames of at most 64 KiB', async (t) => {
     const client = await createTestServer(t).connectClient();
     const textArbitrary = fc

@@ -85,7 +85,7 @@ export async function openClientSession({ transport, handshake, getRandomBytes, 
         if (isClosed) {
             throw new IngleError('HUB_UNREACHABLE', `method=${request.method} was not sent: the session is closed`);
         }
-        channel.sendMessage(request);
+        channel.sendUrgentMessage(request);
         return pendingRequests.waitForResponse(request);
     }
 

@@ -29,7 +29,9 @@ export async function startWebSocketServer({ host, port, logger, onTransport }) 
     const webSocketServer = new WebSocketServer({ server: httpServer, ...SOCKET_OPTIONS });
     webSocketServer.on('error', (error) => logger.error({ err: error }, 'WebSocket server failed'));
     webSocketServer.on('connection', (socket, request) => {
-        onTransport(createWebSocketTransport(socket, request.socket.remoteAddress));
+        onTransport(
+            createWebSocketTransport(socket, { peerId: request.socket.remoteAddress, binaryType: 'nodebuffer' }),
+        );
     });
 
     /** Stops accepting connections at once, and resolves when the open transports have been closed. */

@@ -7,8 +7,11 @@ const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_BUFFERED_BYTES = 4 * MAX_MESSAGE_BYTES;
 const MESSAGE_TOO_BIG_STATUS = 1009;
 
-/** Returns a transport over an open `socket` with the standard WebSocket interface. */
-export function createWebSocketTransport(socket, peerId) {
+/**
+ * Returns a transport over an open `socket` with the standard WebSocket interface.
+ * A socket of the `ws` library also takes the `binaryType` 'nodebuffer', which saves a copy of each frame.
+ */
+export function createWebSocketTransport(socket, { peerId, binaryType = 'arraybuffer' } = {}) {
     const { transport, reportFrame, reportFailure } = createTransport({
         isRemote: false,
         peerId,
@@ -22,12 +25,12 @@ export function createWebSocketTransport(socket, peerId) {
         releaseResources: () => socket.close(),
     });
 
-    socket.binaryType = 'arraybuffer';
+    socket.binaryType = binaryType;
     socket.onmessage = ({ data }) => {
         if (typeof data === 'string') {
             reportFailure(new IngleError('INVALID_FRAME', 'WebSocket message is text, expected binary'));
         } else {
-            reportFrame(new Uint8Array(data));
+            reportFrame(binaryType === 'arraybuffer' ? new Uint8Array(data) : data);
         }
     };
     socket.onerror = ({ message = 'no details' }) => {
@@ -41,7 +44,7 @@ export function createWebSocketTransport(socket, peerId) {
 }
 
 /** Connects to `host` (a name, or an IPv4 or IPv6 address) and returns a transport, or throws HUB_UNREACHABLE. */
-export async function openWebSocketTransport({ WebSocket, host, port }) {
+export async function openWebSocketTransport({ WebSocket, binaryType, host, port }) {
     const url = `ws://${host.includes(':') ? `[${host}]` : host}:${port}`;
     let socket;
     let timer;
@@ -52,7 +55,7 @@ export async function openWebSocketTransport({ WebSocket, host, port }) {
             socket.onopen = resolve;
             socket.onerror = reject;
         });
-        return createWebSocketTransport(socket, host);
+        return createWebSocketTransport(socket, { peerId: host, binaryType });
     } catch (error) {
         socket?.close();
         throw new IngleError('HUB_UNREACHABLE', `cannot connect to ${url}: ${error.message ?? 'connection failed'}`);
