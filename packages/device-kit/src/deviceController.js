@@ -45,6 +45,16 @@ export function createDeviceController({ attributes, logger, onReports }) {
         }
     }
 
+    async function applyCommandAfter(previousCommand, command, path) {
+        const deadlineMs = performance.now() + REQUEST_DEADLINE_MS;
+        await Promise.allSettled([previousCommand]);
+        if (performance.now() > deadlineMs) {
+            const message = `${command.key}.${path} was busy for over ${REQUEST_DEADLINE_MS} ms`;
+            throw new IngleError('DEADLINE_EXCEEDED', message);
+        }
+        await applyCommand(command, path);
+    }
+
     /** The commands for one attribute run one at a time, so a slow "on" cannot finish after a later "off". */
     async function executeCommand(command) {
         const { key, capability, attribute, value } = command;
@@ -55,15 +65,18 @@ export function createDeviceController({ attributes, logger, onReports }) {
         }
         validateValue({ ...entry.definition, ...entry.constraints }, attribute, value);
 
-        const deadlineMs = performance.now() + REQUEST_DEADLINE_MS;
-        const completion = Promise.allSettled([lastCommandsByEntry.get(entry)]).then(() => {
-            if (performance.now() > deadlineMs) {
-                throw new IngleError('DEADLINE_EXCEEDED', `${key}.${path} was busy for over ${REQUEST_DEADLINE_MS} ms`);
-            }
-            return applyCommand(command, path);
-        });
+        const previousCommand = lastCommandsByEntry.get(entry);
+        const completion = previousCommand
+            ? applyCommandAfter(previousCommand, command, path)
+            : applyCommand(command, path);
         lastCommandsByEntry.set(entry, completion);
-        await completion;
+        try {
+            await completion;
+        } finally {
+            if (lastCommandsByEntry.get(entry) === completion) {
+                lastCommandsByEntry.delete(entry);
+            }
+        }
     }
 
     async function stopController() {

@@ -1,3 +1,5 @@
+// It speeds up only the schemas that are created after it.
+import 'zod/compile';
 import { parseCommandLine } from './commandLine.js';
 import { printPairingCode } from './host/printPairingCode.js';
 import { exitWithError, registerShutdown } from './host/runProcess.js';
