@@ -39,7 +39,7 @@ export function createDeviceState(attributes, onReports) {
         if (value !== undefined) {
             validateValue(definition, attribute, value);
         }
-        entriesByPath.set(`${key}.${capability}.${attribute}`, { ...entry, definition });
+        entriesByPath.set(`${key}.${capability}.${attribute}`, { definition, ...entry });
     }
 
     return {

@@ -32,7 +32,7 @@ export function createDeviceIndex({ storage, events }) {
                 Object.assign(resourcesById.get(entry.id), configuration);
             } else {
                 const emptyState = { online: false, lastSeen: null, state: {}, changedAt: {}, updatedAt: null };
-                resourcesById.set(entry.id, { ...configuration, ...emptyState });
+                resourcesById.set(entry.id, Object.assign(configuration, emptyState));
             }
         }
     }

@@ -1,7 +1,7 @@
 import { actionSchema } from '@ingle/domain/actions';
 import { idSchema, nameSchema } from '@ingle/domain/fields';
 import { RESOURCE_CATEGORIES } from '@ingle/domain/resources';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const placementSchema = z.object({ name: nameSchema, zoneId: idSchema.nullable() }).partial();
 
@@ -19,7 +19,7 @@ export function createDevicesFeature({ registry, devices, commands, sessions, ev
     function getResourceItem(resourceId, viewer) {
         const resource = registry.getResource(resourceId);
         const access = viewer.getAccess(resource);
-        return access === 'none' ? null : { ...resource, canControl: access === 'control' };
+        return access === 'none' ? null : { canControl: access === 'control', ...resource };
     }
 
     function getDeviceItem(deviceId, viewer) {

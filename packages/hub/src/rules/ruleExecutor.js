@@ -19,8 +19,8 @@ export function createRuleExecutor(context, { records, log, saveState }) {
         const cause = { type: 'rule', id: rule.id, chain };
         const pendingActions = chains.dispatchInChain(chain, () => runActions(commands, rule.actions, cause));
         // This version of the entry remains if the hub ends before the devices answer.
-        const sentActions = rule.actions.map((action) => ({ ...action, status: 'unconfirmed' }));
-        const storedEntry = log.putEntry(rule.id, { ...entry, actions: sentActions });
+        const sentActions = rule.actions.map((action) => ({ status: 'unconfirmed', ...action }));
+        const storedEntry = log.putEntry(rule.id, { actions: sentActions, ...entry });
         records.updateRecord(rule.id, { lastFiredAt: entry.at });
         if (rule.shouldNotifyOwner) {
             alerts.raiseAlert({ type: 'rule', reason: 'fired', details: { ruleId: rule.id, ruleName: rule.name } });

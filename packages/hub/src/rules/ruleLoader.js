@@ -20,7 +20,7 @@ export function createRuleLoader(context, { engine, records, log }) {
             const { data, error } = ruleSchema.safeParse(document);
             const definition = error
                 ? { errorCode: 'INVALID_RULE', issue: describeSchemaError(error) }
-                : { rule: { ...data, id: document.id } };
+                : { rule: { id: document.id, ...data } };
             definitionsByDocument.set(document, definition);
         }
         return definitionsByDocument.get(document);

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@ingle/domain/durations';
 
 const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
-const EMPTY_RECORD = { triggerKey: null, state: null, lastFiredAt: null };
+const EMPTY_RECORD = { id: null, triggerKey: null, state: null, lastFiredAt: null, savedAt: null };
 
 /**
  * Stores what each rule keeps across restarts: `lastFiredAt`, and while it is active the engine's `state` with the

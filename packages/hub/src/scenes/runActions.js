@@ -4,6 +4,6 @@
  */
 export function runActions(commands, actions, cause) {
     return Promise.all(
-        actions.map(async (action) => ({ ...action, ...(await commands.executeCommand(action, cause)) })),
+        actions.map(async (action) => Object.assign({}, action, await commands.executeCommand(action, cause))),
     );
 }

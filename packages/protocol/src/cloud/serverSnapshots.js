@@ -8,7 +8,7 @@ export function readDocument(documentSnapshot) {
         name,
         value instanceof Timestamp ? Math.floor(value.toMillis()) : value,
     ]);
-    return { ...Object.fromEntries(fields), id: documentSnapshot.id };
+    return Object.fromEntries([...fields, ['id', documentSnapshot.id]]);
 }
 
 /** Like `onSnapshot` with metadata changes, but subscribes again with backoff after an error, which ends a listener. */
