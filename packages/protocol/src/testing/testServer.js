@@ -10,8 +10,14 @@ const SERVER_KEY_PAIR = createKeyPair(randomBytes);
 const CLIENT_KEY_PAIR = createKeyPair(randomBytes);
 
 /** Completes a handshake and returns the bare channel, on which a test can send what a client never would. */
-export async function openRawChannel({ transport, keyPair, serverPublicKey }) {
-    const options = { isInitiator: true, keyPair, remotePublicKey: serverPublicKey, getRandomBytes: randomBytes };
+export async function openRawChannel({ transport, keyPair, serverPublicKey, keyExchange }) {
+    const options = {
+        isInitiator: true,
+        keyPair,
+        keyExchange,
+        remotePublicKey: serverPublicKey,
+        getRandomBytes: randomBytes,
+    };
     const { channel, bootId, monotonicMs } = await initiateHandshake(transport, createSessionHandshake(options));
     const messages = [];
     const closeErrorCode = new Promise((resolve) => {
