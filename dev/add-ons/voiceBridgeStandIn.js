@@ -1,7 +1,7 @@
 import { VOICE_BRIDGE_ID } from '@ingle/domain/add-ons/catalogue';
 import { createPayload } from '@ingle/domain/add-ons/payload';
 import { getInstallation } from '@ingle/hub/add-ons/installations';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Replaces the Voice bridge's status with whatever `setVoiceBridgeStatus` was last given. */
 export function createVoiceBridgeStandInFeature(context) {

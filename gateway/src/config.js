@@ -2,7 +2,7 @@ import { homedir } from 'node:os';
 import path from 'node:path';
 import { IngleError } from '@ingle/domain/errors';
 import { DEFAULT_GATEWAY_PORT } from '@ingle/protocol/discovery';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const requiredTextSchema = z.string('is not set');
 

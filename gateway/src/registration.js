@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { parseInput } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { timeZoneSchema } from '@ingle/domain/localTime';
-import { z } from 'zod';
+import * as z from 'zod';
 import { writeIdentity } from './storage/identityFile.js';
 
 // Everything through which a former network could still control the devices.

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createPrivateDirectory, writePrivateFile } from '@ingle/device-kit/host/privateFiles';
 import { IngleError } from '@ingle/domain/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const KEY_BYTE_COUNT = 16;
 

@@ -1,5 +1,5 @@
 import { parseInput } from '@ingle/domain/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 import { omitBlankValues } from '../config.js';
 
 const ZIGBEE_ADAPTER_TYPES = ['zstack', 'ember', 'deconz', 'zboss', 'zigate'];

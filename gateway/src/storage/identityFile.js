@@ -5,7 +5,7 @@ import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { createRandomId } from '@ingle/protocol/randomId';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getIdentityPath } from './dataDirectory.js';
 
 const identitySchema = z.object({

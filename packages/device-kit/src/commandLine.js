@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { IngleError, parseInput } from '@ingle/domain/errors';
 import { DEFAULT_DEVICE_PORT } from '@ingle/domain/kit/messages';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const USAGE = `Options:
   --port PORT            Default ${DEFAULT_DEVICE_PORT}; 0 selects a free port

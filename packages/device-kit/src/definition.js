@@ -1,6 +1,6 @@
 import { parseInput } from '@ingle/domain/errors';
 import { deviceDescriptionSchema } from '@ingle/domain/kit/messages';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // The description's schema checks the remaining fields.
 const attributeSchema = z.looseObject({

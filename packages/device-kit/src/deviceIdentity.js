@@ -4,7 +4,7 @@ import { PAIRING_CODE_LENGTH, generateCode, pairingCodeSchema } from '@ingle/dom
 import { idSchema, publicKeySchema } from '@ingle/domain/fields';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { createRandomId } from '@ingle/protocol/randomId';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createPrivateDirectory, keyPairSchema, readIdentityFile, writePrivateFile } from './host/privateFiles.js';
 
 /** A `hubPublicKey` without `isPaired` is a provisional pairing, which the next use of the code replaces. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CAPABILITY_NAMES, getAttributeDefinition, resolveAttribute, validateValue } from './capabilities.js';
 import { IngleError } from './errors.js';
 import { idSchema } from './fields.js';

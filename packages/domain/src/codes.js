@@ -1,5 +1,5 @@
 import { base32crockford } from '@scure/base';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const PAIRING_CODE_LENGTH = 16;
 export const INVITE_CODE_LENGTH = 12;

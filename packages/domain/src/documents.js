@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, nameSchema, publicKeySchema, timestampSchema, zoneNameSchema } from './fields.js';
 import { PLAN_TIERS } from './plans.js';
 import { timeWindowSchema } from './timeWindow.js';

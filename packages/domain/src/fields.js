@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // Forms show these schemas' messages, so they are in the user's words.
 

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DAY_MS, MINUTE_MS } from './durations.js';
 
 function isSupportedTimeZone(timeZone) {

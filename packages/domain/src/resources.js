@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CAPABILITIES, CAPABILITY_NAMES, getAttributeDefinition, resolveAttribute } from './capabilities.js';
 import { nameSchema } from './fields.js';
 

@@ -2,7 +2,7 @@ import { clientKeySchema, hubSchema, membershipSchema, networkSchema, zoneSchema
 import { describeSchemaError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import isEqual from 'fast-deep-equal';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // The feature that reads such a document validates it, and tells the owner when it is invalid.
 const featureDocumentSchema = z.looseObject({ id: idSchema });

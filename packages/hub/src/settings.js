@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@ingle/domain/durations';
 import { parseInput } from '@ingle/domain/errors';
 import { coordinatesSchema } from '@ingle/domain/fields';
 import { timeZoneSchema } from '@ingle/domain/localTime';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 

@@ -1,5 +1,5 @@
 import { timestampSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { settingsUpdateSchema } from './settings.js';
 
 /** Serves the hub's own settings and clock, and tells a member why a timed grant does not apply now. */

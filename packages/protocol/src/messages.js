@@ -1,5 +1,5 @@
 import { IngleError, parseInput } from '@ingle/domain/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_MESSAGE_BYTES } from './limits.js';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;

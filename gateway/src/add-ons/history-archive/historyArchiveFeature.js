@@ -11,7 +11,7 @@ import { listGrantedResources } from '@ingle/hub/add-ons/homeData';
 import { getInstallation, watchInstallations } from '@ingle/hub/add-ons/installations';
 import { listChanges } from '@ingle/hub/add-ons/resourceHistory';
 import { READING_RETENTION_MS } from '@ingle/hub/history/recorderFeature';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTaskQueue } from '../taskQueue.js';
 
 // The oldest day within the retention period is already incomplete.

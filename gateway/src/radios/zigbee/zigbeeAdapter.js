@@ -2,7 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import path from 'node:path';
 import { IngleError } from '@ingle/domain/errors';
 import { Controller } from 'zigbee-herdsman';
-import { z } from 'zod';
+import * as z from 'zod';
 import { generateKey, keySchema, loadNetworkKeys } from '../networkKeys.js';
 import { forwardLibraryLogs, redactKeys } from './zigbeeLogging.js';
 import { watchZigbeeNodes } from './zigbeeNodes.js';

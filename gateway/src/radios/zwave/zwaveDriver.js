@@ -1,5 +1,5 @@
 import { Driver } from 'zwave-js';
-import { z } from 'zod';
+import * as z from 'zod';
 import { generateKey, keySchema, loadNetworkKeys } from '../networkKeys.js';
 
 const KEY_NAMES = ['S2_AccessControl', 'S2_Authenticated', 'S2_Unauthenticated', 'S0_Legacy'];

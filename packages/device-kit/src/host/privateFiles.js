@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { IngleError } from '@ingle/domain/errors';
 import { publicKeySchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const PRIVATE_FILE_MODE = 0o600;
 

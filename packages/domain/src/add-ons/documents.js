@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, nameSchema } from '../fields.js';
 import { seriesNameSchema } from './hourlySeries.js';
 import { idKeySchema } from './idMapping.js';

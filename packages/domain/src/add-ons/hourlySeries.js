@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /**
  * The hourly series that an add-on can request. Each hour holds the attribute's time-weighted mean; with

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CAPABILITIES, CAPABILITY_NAMES, getAttributeDefinition, isValidValue } from '../capabilities.js';
 import { RESOURCE_CATEGORIES } from '../resources.js';
 import { MAX_HISTORY_DAY_COUNT } from './documents.js';

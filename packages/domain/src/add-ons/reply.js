@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { actionSchema } from '../actions.js';
 import { getAttributeDefinition, isValidValue, resolveAttribute } from '../capabilities.js';
 import { parseInput } from '../errors.js';

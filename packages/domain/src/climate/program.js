@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { addLocalDays, getLocalTime, getWeekday, resolveLocalTime, timeOfDaySchema } from '../localTime.js';
 import { presetNameSchema, setpointsSchema } from './setpoints.js';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import { IngleError } from '../errors.js';
 import { timestampSchema } from '../fields.js';

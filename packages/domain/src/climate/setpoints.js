@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { clampNumber } from '../numbers.js';
 
 const MIN_SETPOINT_GAP_C = 2;

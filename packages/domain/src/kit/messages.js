@@ -1,5 +1,5 @@
 // The payloads that a hub and a kit device exchange; see docs/device-kit.md.
-import { z } from 'zod';
+import * as z from 'zod';
 import { actionSchema } from '../actions.js';
 import { CAPABILITIES, isValidValue } from '../capabilities.js';
 import { DAY_MS, SECOND_MS } from '../durations.js';

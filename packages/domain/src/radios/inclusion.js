@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const RADIO_KINDS = ['zigbee', 'zwave'];
 export const INCLUSION_DURATION_SECONDS = 60;

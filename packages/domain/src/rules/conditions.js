@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { attributeReferenceSchema, scalarValueSchema } from '../actions.js';
 import { getAttributeDefinition, isValidValue, resolveAttribute } from '../capabilities.js';
 import { MINUTE_MS } from '../durations.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, nameSchema } from '../fields.js';
 import { actionListSchema } from '../scenes/sceneSchema.js';
 import { timeWindowSchema } from '../timeWindow.js';

@@ -1,5 +1,5 @@
 import { getTimes } from 'suncalc';
-import { z } from 'zod';
+import * as z from 'zod';
 import { MINUTE_MS, WEEK_MS } from '../durations.js';
 import {
     addLocalDays,

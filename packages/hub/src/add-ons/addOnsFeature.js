@@ -3,7 +3,7 @@ import { historyRequestSchema } from '@ingle/domain/add-ons/documents';
 import { scopesSchema } from '@ingle/domain/add-ons/scopes';
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAddOnRecords } from './addOnRecords.js';
 import { createCloudRuns } from './cloudRuns.js';
 import { collectHomeData, createPreviewPayload } from './homeData.js';

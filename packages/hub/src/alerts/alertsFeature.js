@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Serves each member the alerts that their grant covers, with their own read marks. */
 export function createAlertsFeature({ alerts, registry, storage, sessions }) {

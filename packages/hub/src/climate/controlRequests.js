@@ -13,7 +13,7 @@ import { listUpcomingTargets } from '@ingle/domain/climate/target';
 import { WEEK_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireThermostat } from './requireThermostat.js';
 
 const resourceIdsSchema = z.array(idSchema).min(1).max(100);

@@ -1,5 +1,5 @@
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getVisibleCause } from '../history/causes.js';
 import { periodSchema } from '../history/historyFeature.js';
 import { createPage, pageRequestSchema } from '../storage/rowOrder.js';

@@ -10,7 +10,7 @@ import {
 } from '@ingle/domain/climate/settings';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, nameSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireThermostat } from './requireThermostat.js';
 import { createVirtualResources } from './thermostatIndex.js';
 

@@ -6,7 +6,7 @@ import { idSchema } from '@ingle/domain/fields';
 import { addLocalDays, getLocalTime, getStartOfLocalDay } from '@ingle/domain/localTime';
 import { getSum, roundToStep } from '@ingle/domain/numbers';
 import { getResourceAttribute } from '@ingle/domain/resources';
-import { z } from 'zod';
+import * as z from 'zod';
 import { compareRows, createPage, pageRequestSchema } from '../storage/rowOrder.js';
 import { getVisibleCause, isOwnCause } from './causes.js';
 import { AVAILABILITY_SERIES, CONSUMPTION_SERIES, listSeries } from './history.js';

@@ -1,7 +1,7 @@
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, nameSchema } from '@ingle/domain/fields';
 import { RADIO_KINDS, securityPinSchema } from '@ingle/domain/radios/inclusion';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createRadio } from './radio.js';
 
 /**

@@ -1,7 +1,7 @@
 import { pairingCodeSchema } from '@ingle/domain/codes';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, nameSchema, publicKeySchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createDeviceConnector } from './deviceConnector.js';
 import { throwCommandError, throwPairingError } from './deviceErrors.js';
 import { createDeviceLink } from './deviceLink.js';

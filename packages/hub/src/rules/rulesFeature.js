@@ -1,7 +1,7 @@
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { ruleSchema } from '@ingle/domain/rules/ruleSchema';
-import { z } from 'zod';
+import * as z from 'zod';
 import { pageRequestSchema } from '../storage/rowOrder.js';
 import { backtestRule } from './backtest.js';
 import { createRuleEngine } from './engine/ruleEngine.js';

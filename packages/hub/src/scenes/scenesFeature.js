@@ -3,7 +3,7 @@ import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { actionListSchema, sceneSchema } from '@ingle/domain/scenes/sceneSchema';
 import isEqual from 'fast-deep-equal';
-import { z } from 'zod';
+import * as z from 'zod';
 import { runActions } from './runActions.js';
 
 /** Runs this hub's part of a scene, and lists scenes for members whose partial grant hides them in Firestore. */

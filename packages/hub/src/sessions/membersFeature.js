@@ -1,6 +1,6 @@
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Shows the owner which access version the hub has for each member, and lets them block one with no internet. */
 export function createMembersFeature({ admission, replica, sessions, events }) {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The position of a reading or log entry. `sequence` orders rows of the same millisecond. */
 const cursorSchema = z.object({ at: z.number(), sequence: z.int() });

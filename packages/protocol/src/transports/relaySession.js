@@ -2,7 +2,7 @@ import { DAY_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, timestampSchema } from '@ingle/domain/fields';
 import { Bytes, Timestamp, collection, deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { convertFirebaseError } from '../cloud/firebaseErrors.js';
 import { readDocument } from '../cloud/serverSnapshots.js';
 import { createTransport } from './transport.js';
