@@ -4,6 +4,7 @@ import { Column } from '../../components/Column';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../constants/theme';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useNetwork } from '../../hooks/useNetwork';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useResource } from '../../hooks/useResource';
@@ -16,6 +17,7 @@ import { getAlertPath } from './getAlertPath';
 export function AlertRow({ alert, isNew, nowMs }) {
     const { networkId } = useNetwork();
     const { temperatureUnit } = usePreferences();
+    const isTextLarge = useIsTextLarge();
     const resource = useResource(alert.resourceId);
     const { title, body } = describeAlert(alert, { resource, temperatureUnit });
     const { icon, color } = ALERT_TYPE_APPEARANCE[alert.type];
@@ -27,7 +29,7 @@ export function AlertRow({ alert, isNew, nowMs }) {
             title={title}
             subtitle={body}
             detail={
-                <Column gap={spacing.tiny} align="flex-end">
+                <Column gap={spacing.tiny} align={isTextLarge ? 'flex-start' : 'flex-end'}>
                     <Text variant="caption">{formatTimestamp(alert.at, nowMs)}</Text>
                     {isNew && <Chip label="New" />}
                 </Column>

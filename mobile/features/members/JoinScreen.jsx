@@ -14,6 +14,7 @@ import { TextField } from '../../components/TextField';
 import { colors } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsTextExtraLarge } from '../../hooks/useIsTextExtraLarge';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast, showToast } from '../../utils/toast';
@@ -38,6 +39,7 @@ function JoinForm({ initialCode }) {
     const { cloud } = useServices();
     const { waitForNetwork } = useAccount();
     const isKeyboardVisible = useIsKeyboardVisible();
+    const isTextExtraLarge = useIsTextExtraLarge();
     const { control, setError, setValue, submitForm, isSubmitting, submitError } = useSubmitForm({
         schema: formSchema,
         defaultValues: { code: initialCode },
@@ -76,8 +78,8 @@ function JoinForm({ initialCode }) {
             header={<PageHeader title="Join a network" />}
             footer={<Button label="Join" isLoading={isSubmitting} onPress={submitForm} />}
         >
-            {/* The picture would push the field behind the keyboard. */}
-            {!isKeyboardVisible && (
+            {/* The picture would push the field behind the keyboard or the footer. */}
+            {!isKeyboardVisible && !isTextExtraLarge && (
                 <EmptyState
                     icon={KeyRound}
                     title="Got an invite?"
