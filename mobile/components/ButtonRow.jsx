@@ -1,20 +1,23 @@
 import { Children } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { Column } from './Column';
-import { Row } from './Row';
 
 /** Lays out buttons side by side, at equal widths, or with large text one above the other. */
 export function ButtonRow({ children }) {
-    if (useIsTextLarge()) {
-        return <Column>{children}</Column>;
-    }
+    const isSideBySide = !useIsTextLarge();
+
     return (
-        <Row align="flex-start">
+        <Column style={isSideBySide && styles.row}>
             {Children.toArray(children).map((child) => (
-                <Column key={child.key} isFlexible>
+                <Column key={child.key} isFlexible={isSideBySide}>
                     {child}
                 </Column>
             ))}
-        </Row>
+        </Column>
     );
 }
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'flex-start' },
+});
