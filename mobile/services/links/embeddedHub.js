@@ -4,7 +4,7 @@ import { STANDARD_FEATURES } from '@ingle/hub/standardFeatures';
 import { createMemoryStore } from '@ingle/hub/storage/memoryStore';
 import { getPhoneTimeZone } from '../../utils/formatTime';
 import { deleteByPrefix, readText, writeText } from '../storage/chunkedStorage';
-import { getEmbeddedHubKeyPrefix } from '../storage/phoneIdentity';
+import { getEmbeddedHubKeyPrefix, loadKitKeyPair } from '../storage/phoneIdentity';
 import { createEmbeddedKitFeature } from './embeddedKit';
 
 // Each commit serializes the whole store, so its history is short.
@@ -16,8 +16,9 @@ const getStorageKey = ({ userId, networkId }) => `${getEmbeddedHubKeyPrefix(user
 
 /** Builds a network's embedded hub from its stored snapshot. Throws, and leaves it in place, if that is corrupt. */
 export async function loadEmbeddedHub(context) {
-    const { networkId, embeddedHubId: hubId, cloud, connectivity, getRandomBytes } = context;
+    const { userId, networkId, embeddedHubId: hubId, cloud, connectivity, getRandomBytes } = context;
     const storageKey = getStorageKey(context);
+    const kitKeyPair = await loadKitKeyPair(context, userId);
     return createHub({
         hubId,
         kind: 'embedded',
@@ -31,7 +32,7 @@ export async function loadEmbeddedHub(context) {
         getRandomBytes,
         logger,
         cloud: { callFunction: (name, data) => cloud.callFunction(name, { ...data, networkId, hubId }) },
-        features: [createEmbeddedKitFeature(connectivity), ...STANDARD_FEATURES],
+        features: [createEmbeddedKitFeature(connectivity, kitKeyPair), ...STANDARD_FEATURES],
     });
 }
 

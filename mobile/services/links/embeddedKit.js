@@ -4,7 +4,7 @@ import { openWebSocketTransport } from '@ingle/protocol/transports/webSocketTran
 const openTransport = (address) => openWebSocketTransport({ WebSocket, ...address });
 
 /** Returns the kit driver of an embedded hub, on the phone's WebSocket and the app's one mDNS browser. */
-export function createEmbeddedKitFeature(connectivity) {
+export function createEmbeddedKitFeature(connectivity, keyPair) {
     function watchService(id, onAddress) {
         function reportAddress({ discoveredServices }) {
             const service = discoveredServices.find((candidate) => candidate.id === id);
@@ -17,5 +17,5 @@ export function createEmbeddedKitFeature(connectivity) {
         return () => cleanups.forEach((cleanUp) => cleanUp());
     }
 
-    return (context) => createKitFeature(context, { openTransport, discovery: { watchService } });
+    return (context) => createKitFeature(context, { openTransport, keyPair, discovery: { watchService } });
 }

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { applyTimeout, createTaskQueue } from '../scheduling';
 import { deleteByPrefix } from '../storage/chunkedStorage';
-import { getEmbeddedHubKeyPrefix } from '../storage/phoneIdentity';
+import { eraseKitKeyPair, getEmbeddedHubKeyPrefix } from '../storage/phoneIdentity';
 import { loadAccount } from './account';
 import { createPendingProfile, savePendingProfile } from './profile';
 
@@ -66,6 +66,7 @@ export function createSessionManager(services) {
         await Promise.all([account.erase(), AsyncStorage.removeItem(LAST_USER_ID_KEY)]);
         if (isAccountDeleted) {
             await deleteByPrefix(getEmbeddedHubKeyPrefix(account.userId));
+            await eraseKitKeyPair(services, account.userId);
         } else {
             // The private key is already erased, so a registration that stays behind admits nobody.
             const unregistration = cloud.callFunction('unregisterClientKey', { publicKey: account.publicKey });

@@ -48,7 +48,7 @@ test.each([true, false])('erases key and cache on sign-out, with isReachable=%s'
     await runInAct(home.services.sessionManager.signOut, 60_000);
 
     expect(await listCacheKeys()).toEqual([]);
-    expect(home.services.secureStore.values.size).toBe(0);
+    expect(await home.services.secureStore.getItem(`keyPair.${home.userId}`)).toBeNull();
     expect(listClientKeys(home)).toHaveLength(isReachable ? 0 : 1);
 });
 
@@ -62,6 +62,15 @@ test('keeps the devices of the embedded hub across a sign-out', async () => {
     expect(home.getResource(dimmer.id)).toMatchObject({ online: true });
 });
 
+test("keeps the embedded hub's kit key in the secure store across a sign-out", async () => {
+    const home = await createTestHome();
+    await home.addDevice('dimmer');
+
+    await runInAct(home.services.sessionManager.signOut);
+
+    expect([...home.services.secureStore.values.keys()]).toEqual([`kitKeyPair.${home.userId}`]);
+});
+
 test('leaves nothing in storage after the account is deleted', async () => {
     const home = await createTestHome();
     await home.addDevice('dimmer');
@@ -69,6 +78,7 @@ test('leaves nothing in storage after the account is deleted', async () => {
     await runInAct(() => home.services.sessionManager.signOut({ isAccountDeleted: true }));
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(home.services.secureStore.values.size).toBe(0);
 });
 
 test('signs out once the server and a gateway both confirm that the phone was removed', async () => {

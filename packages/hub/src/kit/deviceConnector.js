@@ -4,9 +4,12 @@ import { connectClient } from '@ingle/protocol/client';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { pairWithCode } from '@ingle/protocol/pairing/pairingClient';
 
-/** Opens connections to kit devices with the hub's kit key, which its first pairing creates. */
-export function createDeviceConnector({ storage, getRandomBytes }, { openTransport, keyExchange }) {
-    let [keyPair] = storage.listDocuments('kitKeys');
+/** Opens connections to kit devices with the hub's kit key: the host's, or one that the first pairing creates. */
+export function createDeviceConnector(
+    { storage, getRandomBytes },
+    { openTransport, keyExchange, keyPair: hostKeyPair },
+) {
+    let keyPair = hostKeyPair ?? storage.listDocuments('kitKeys')[0];
 
     function getKeyPair() {
         if (!keyPair) {

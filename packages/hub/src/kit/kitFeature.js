@@ -20,12 +20,12 @@ const newDeviceSchema = z.object({
 
 /**
  * The driver for kit devices, and the two requests with which the owner adds one. The host provides
- * `openTransport({ host, port })` and, optionally, the protocol's `keyExchange` and
+ * `openTransport({ host, port })` and, optionally, the protocol's `keyExchange`, a `keyPair` that it stores itself, and
  * `discovery.watchService(id, onAddress)`, which returns a function that stops watching.
  */
-export function createKitFeature(context, { openTransport, keyExchange, discovery }) {
+export function createKitFeature(context, { discovery, ...connectorOptions }) {
     const { registry, devices, storage, clock } = context;
-    const connector = createDeviceConnector(context, { openTransport, keyExchange });
+    const connector = createDeviceConnector(context, connectorOptions);
     const linksByDeviceId = new Map();
     const additionsByPublicKey = new Map();
     let isStopped = false;

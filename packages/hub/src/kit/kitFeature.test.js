@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { formatCode } from '@ingle/domain/codes';
 import { IngleError } from '@ingle/domain/errors';
+import { createKeyPair } from '@ingle/protocol/keys';
 import { waitUntil } from '../../../../dev/gateway/waitUntil.js';
 import { addKitDevice, createRelayDefinition, createSensorDefinition } from '../../../../dev/kit/localDevices.js';
 import { startKitTestHub } from './testing/kitTestHub.js';
@@ -21,6 +23,15 @@ test('adds a device online and with its state, from a code in lower case with sp
 
     assert.deepEqual({ kind, online, state }, { kind: 'native', online: true, state: { onOff: { on: false } } });
     assert.equal(device.getStatus().isPaired, true);
+});
+
+test('pairs without storing a key pair when the host provides one', async (t) => {
+    const hub = await startKitTestHub(t, { keyPair: createKeyPair(randomBytes) });
+
+    const device = await hub.addDevice();
+
+    assert.equal(hub.getResource(device).online, true);
+    assert.deepEqual(hub.store.listDocuments('kitKeys'), []);
 });
 
 test('confirms a command once the handler has run', async (t) => {

@@ -11,7 +11,10 @@ import { createKitFeature } from '../kitFeature.js';
 const openSocketTransport = (address) => openWebSocketTransport({ WebSocket, ...address });
 
 /** Starts a hub with the kit driver, on a virtual clock and real loopback sockets, until the end of the test. */
-export async function startKitTestHub(testContext, { openTransport = openSocketTransport, ...hubOptions } = {}) {
+export async function startKitTestHub(
+    testContext,
+    { openTransport = openSocketTransport, keyPair, ...hubOptions } = {},
+) {
     const cleanupStack = createCleanupStack();
     const watchersById = new Map();
     const discovery = {
@@ -20,7 +23,10 @@ export async function startKitTestHub(testContext, { openTransport = openSocketT
             return () => watchersById.delete(id);
         },
     };
-    const features = [(context) => createKitFeature(context, { openTransport, discovery }), ...STANDARD_FEATURES];
+    const features = [
+        (context) => createKitFeature(context, { openTransport, keyPair, discovery }),
+        ...STANDARD_FEATURES,
+    ];
     const hub = await startTestHub({ features, ...hubOptions });
     testContext.after(() => hub.stop().finally(cleanupStack.runAll));
 
