@@ -24,7 +24,9 @@ async function addDiscoveredDevice(page, device) {
 test('pairs a kit device with the gateway from a typed address and code', async ({ app, page, home, cleanupStack }) => {
     const dimmer = await spawnExampleDevice(cleanupStack, 'dimmer');
     await home.addZone('Workshop');
-    await app.signIn(home.owner, home.getPath('add-device/kit'));
+    await app.signIn(home.owner, home.getPath());
+    await expectText(page, 'Local');
+    await app.navigateTo(home.getPath('add-device/kit'));
 
     await pressButton(page, 'Enter an address instead');
     await fillField(page, 'Address', ` ${dimmer.address.host} : ${dimmer.address.port}`);
