@@ -1,8 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { sizes } from '../constants/theme';
 import { pressAndroidBack } from '../testing/androidBack';
 import { renderScreen } from '../testing/renderScreen';
 import { createTestHome, runInAct } from '../testing/testHome';
+import { Button } from './Button';
 import { RenameSheet } from './RenameSheet';
+import { Sheet } from './Sheet';
 
 const pressButton = (name) => runInAct(() => fireEvent.press(screen.getByRole('button', { name })));
 
@@ -45,6 +49,16 @@ test('an edited sheet closes after "Discard"', async () => {
     await pressButton('Discard');
 
     expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('the scroll view ends above the footer while the keyboard is open', async () => {
+    const keyboardSpy = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+
+    await renderScreen(await createTestHome(), <Sheet isOpen title="Edit" footer={<Button label="Done" />} />);
+
+    const [scrollView] = screen.UNSAFE_getAllByProps({ keyboardShouldPersistTaps: 'handled' });
+    keyboardSpy.mockRestore();
+    expect(scrollView.props.style.marginBottom).toBeGreaterThan(sizes.control);
 });
 
 test('a sheet that is edited during its closing animation asks before it closes', async () => {

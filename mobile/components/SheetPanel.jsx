@@ -8,6 +8,7 @@ import { useContext, useEffect, useLayoutEffect, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { colors, durations, radii, sizes, spacing } from '../constants/theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { SheetContext } from './SheetContext';
 
@@ -67,8 +68,11 @@ export function SheetPanel({
     const { width, height } = useWindowDimensions();
     const [footerHeight, setFooterHeight] = useState(spacing.gap + sizes.control + insets.bottom);
     const [hasOpened, setHasOpened] = useState(false);
+    const isKeyboardVisible = useIsKeyboardVisible();
     const isActive = isOpen && !isCovered;
     const bottomSpacer = <View style={{ height: footer ? footerHeight : insets.bottom }} />;
+    // The system keeps a focused field inside the scroll view, so the footer must not cover any of it during input.
+    const scrollStyle = { marginBottom: footer && isKeyboardVisible ? footerHeight : 0 };
     const context = { hasOpened, footer, onFooterLayout: (event) => setFooterHeight(event.nativeEvent.layout.height) };
 
     // BottomSheet calls the `onClose` from the start of its closing animation, which predates any later edit.
@@ -128,6 +132,7 @@ export function SheetPanel({
                 >
                     {listProps ? (
                         <BottomSheetFlatList
+                            style={scrollStyle}
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={styles.scrollContent}
                             ListFooterComponent={bottomSpacer}
@@ -136,6 +141,7 @@ export function SheetPanel({
                         />
                     ) : (
                         <BottomSheetScrollView
+                            style={scrollStyle}
                             tabIndex={0}
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={styles.scrollContent}
