@@ -4,7 +4,7 @@ import { EQUIPMENT_TYPES } from '@ingle/domain/climate/equipment';
 import { parseInput } from '@ingle/domain/errors';
 import { parseTimeOfDay } from '@ingle/domain/localTime';
 import { STEP_SECONDS } from '@ingle/hub/simulated/climate/thermalModel';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const REFERENCE_DIRECTORY = join(import.meta.dirname, 'houses');
 export const COMFORT_SETPOINT_C = 21;

@@ -2,7 +2,7 @@ import { scalarValueSchema } from '@ingle/domain/actions';
 import { CAPABILITY_NAMES } from '@ingle/domain/capabilities';
 import { coordinatesSchema } from '@ingle/domain/fields';
 import { timeZoneSchema } from '@ingle/domain/localTime';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // An offset is required, so that no result depends on the time zone of the process.
 const instantSchema = z

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { BUILT_IN_ADD_ONS } from '@ingle/domain/add-ons/catalogue';
 import { addOnSchema } from '@ingle/domain/add-ons/documents';
 import { parseInput } from '@ingle/domain/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 import { listBuiltInAddOns, publishAddOn } from '../src/add-ons/catalogue.js';
 import { createAdminServices } from '../src/createAdminServices.js';
 

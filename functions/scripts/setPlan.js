@@ -1,7 +1,7 @@
 // Sets a network's plan with the operator's admin credentials. See docs/releasing.md.
 import { idSchema } from '@ingle/domain/fields';
 import { PLAN_TIERS } from '@ingle/domain/plans';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAdminServices } from '../src/createAdminServices.js';
 import { getNetworkReference } from '../src/documents.js';
 import { getPlanFields } from '../src/plans/planLimits.js';

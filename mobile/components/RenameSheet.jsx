@@ -1,6 +1,6 @@
 import { nameSchema } from '@ingle/domain/fields';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useSubmitForm } from '../hooks/useSubmitForm';
 import { Button } from './Button';
 import { InlineError } from './InlineError';

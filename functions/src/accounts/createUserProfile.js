@@ -1,6 +1,6 @@
 import { nameSchema } from '@ingle/domain/fields';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireSignIn } from '../authorization.js';
 import { getUserReference } from '../documents.js';
 

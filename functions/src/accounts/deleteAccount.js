@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireRecentSignIn } from '../authorization.js';
 import { deleteMatchingDocuments, getNetworkReference, getUserReference, queryUserDocuments } from '../documents.js';
 import { eraseNetwork } from '../networks/eraseNetwork.js';

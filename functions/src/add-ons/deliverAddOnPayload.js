@@ -5,7 +5,7 @@ import { isCommandGranted, listDataScopes } from '@ingle/domain/add-ons/scopes';
 import { HOUR_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireHub } from '../authorization.js';
 import { assertHubActive } from '../hubs/hubs.js';
 import { recordAttempt } from '../rateLimit.js';

@@ -4,7 +4,7 @@ import { scopesSchema } from '@ingle/domain/add-ons/scopes';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireOwner } from '../authorization.js';
 import { requireDocument } from '../documents.js';
 import { assertBelowLimit } from '../plans/planLimits.js';

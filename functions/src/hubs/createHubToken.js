@@ -1,6 +1,6 @@
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { hashText } from '../hashText.js';
 import { assertHubActive } from './hubs.js';
 

@@ -1,6 +1,6 @@
 import { idSchema } from '@ingle/domain/fields';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireHub } from '../authorization.js';
 import { requireDocument } from '../documents.js';
 import { assertBelowLimit } from '../plans/planLimits.js';

@@ -2,7 +2,7 @@ import { hubSchema } from '@ingle/domain/documents';
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, nameSchema } from '@ingle/domain/fields';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireOwner } from '../authorization.js';
 import { requireDocument } from '../documents.js';
 import { assertBelowLimit } from '../plans/planLimits.js';

@@ -1,5 +1,5 @@
 import { idSchema, nameSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireOwner } from '../authorization.js';
 import { assertHubActive, getActiveHubs, getSiteNames } from './hubs.js';
 

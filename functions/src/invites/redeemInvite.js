@@ -2,7 +2,7 @@ import { inviteCodeSchema } from '@ingle/domain/codes';
 import { grantSchema } from '@ingle/domain/documents';
 import { MINUTE_MS } from '@ingle/domain/durations';
 import { IngleError } from '@ingle/domain/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireProfile } from '../authorization.js';
 import { getInviteReference, getNetworkReference, getUserReference, requireDocument } from '../documents.js';
 import { activateMembership } from '../members/memberships.js';

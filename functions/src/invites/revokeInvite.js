@@ -1,6 +1,6 @@
 import { inviteCodeSchema } from '@ingle/domain/codes';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireOwner } from '../authorization.js';
 import { updateOpenInvite } from './invites.js';
 

@@ -1,5 +1,5 @@
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireMember } from '../authorization.js';
 import { revokeMembership } from './memberships.js';
 

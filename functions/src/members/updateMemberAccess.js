@@ -1,6 +1,6 @@
 import { grantSchema } from '@ingle/domain/documents';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireOwner } from '../authorization.js';
 import { serializeGrant, updateMembership } from './memberships.js';
 

@@ -2,7 +2,7 @@ import { grantSchema } from '@ingle/domain/documents';
 import { nameSchema } from '@ingle/domain/fields';
 import { MAX_FREE_NETWORKS_PER_OWNER } from '@ingle/domain/plans';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireProfile } from '../authorization.js';
 import { getNetworkReference, getUserReference, requireDocument } from '../documents.js';
 import { activateMembership } from '../members/memberships.js';

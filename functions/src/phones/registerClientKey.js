@@ -1,7 +1,7 @@
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema, nameSchema, publicKeySchema } from '@ingle/domain/fields';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { assertSignInNotRevoked, requireMember } from '../authorization.js';
 import { deleteMatchingDocuments, getUserReference, requireDocument } from '../documents.js';
 

@@ -1,6 +1,6 @@
 import { publicKeySchema } from '@ingle/domain/fields';
 import { Timestamp } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireRecentSignIn } from '../authorization.js';
 import { getUserReference } from '../documents.js';
 import { deleteClientKey } from './clientKeys.js';

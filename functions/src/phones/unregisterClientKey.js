@@ -1,5 +1,5 @@
 import { publicKeySchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireProfile } from '../authorization.js';
 import { deleteClientKey } from './clientKeys.js';
 

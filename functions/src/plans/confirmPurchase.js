@@ -1,7 +1,7 @@
 import { IngleError } from '@ingle/domain/errors';
 import { idSchema } from '@ingle/domain/fields';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireOwner } from '../authorization.js';
 import { hashText } from '../hashText.js';
 import { getPlanFields } from './planLimits.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';

@@ -1,6 +1,6 @@
 import { idSchema, nameSchema } from '@ingle/domain/fields';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { PillGroup } from '../../components/PillGroup';

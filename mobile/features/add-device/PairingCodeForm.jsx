@@ -1,5 +1,5 @@
 import { formatCode, normalizeCode, pairingCodeSchema } from '@ingle/domain/codes';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { KeyRound } from '../../components/icons';
 import { InlineError } from '../../components/InlineError';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const MAX_PORT = 65535;
 const hostnameSchema = z.hostname().regex(/[a-z]/);

@@ -2,7 +2,7 @@ import { parseInput } from '@ingle/domain/errors';
 import { idSchema, publicKeySchema } from '@ingle/domain/fields';
 import { pairWithCode } from '@ingle/protocol/pairing/pairingClient';
 import { openWebSocketTransport } from '@ingle/protocol/transports/webSocketTransport';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useNetworkSession } from '../../hooks/useNetworkSession';
 import { useServices } from '../../services/ServicesContext';
 import { getPhoneTimeZone } from '../../utils/formatTime';

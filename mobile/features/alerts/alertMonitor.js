@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore } from 'zustand';
 import { selectLinkStatus } from '../../services/links/linkStatus';
 import { createTaskQueue } from '../../services/scheduling';

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@ingle/domain/durations';
 import { timestampSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isConnected, isKeyRefusal } from '../../services/links/linkStatus';
 
 export const OUTAGE_ALERT_DELAY_MS = HOUR_MS;

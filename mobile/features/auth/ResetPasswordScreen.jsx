@@ -1,7 +1,7 @@
 import { emailSchema } from '@ingle/domain/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyRound, MailCheck } from '../../components/icons';

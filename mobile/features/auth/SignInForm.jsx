@@ -1,7 +1,7 @@
 import { emailSchema, nameSchema, newPasswordSchema } from '@ingle/domain/fields';
 import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { Lock, User } from '../../components/icons';
 import { InlineError } from '../../components/InlineError';

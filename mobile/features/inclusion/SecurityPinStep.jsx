@@ -1,6 +1,6 @@
 import { securityPinSchema } from '@ingle/domain/radios/inclusion';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';

@@ -1,7 +1,7 @@
 import { formatCode, inviteCodeSchema } from '@ingle/domain/codes';
 import { getStringAsync } from 'expo-clipboard';
 import { router, useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { Clock } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';

@@ -1,7 +1,7 @@
 import { roundToStep } from '@ingle/domain/numbers';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { MapPin, ShieldCheck } from '../../components/icons';

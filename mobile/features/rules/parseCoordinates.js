@@ -1,5 +1,5 @@
 import { coordinatesSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseNumber } from '../../utils/parseNumber';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;

@@ -1,6 +1,6 @@
 import { IngleError } from '@ingle/domain/errors';
 import { newPasswordSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';

@@ -1,5 +1,5 @@
 import { createRandomId } from '@ingle/protocol/randomId';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore } from 'zustand';
 
 const ENTRY_NAME = 'addOnLog';

@@ -1,7 +1,7 @@
 import { hasFullAccess, isOwner } from '@ingle/domain/access';
 import { clientKeySchema, hubSchema, membershipSchema, networkSchema, zoneSchema } from '@ingle/domain/documents';
 import { idSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const documentSchema = z.looseObject({ id: idSchema });
 const automationSchema = documentSchema.extend({ name: z.string(), actions: z.array(z.looseObject({})) });

@@ -2,7 +2,7 @@ import { CAPABILITY_NAMES } from '@ingle/domain/capabilities';
 import { timestampSchema } from '@ingle/domain/fields';
 import { timeZoneSchema } from '@ingle/domain/localTime';
 import { RESOURCE_CATEGORIES } from '@ingle/domain/resources';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const attributesSchema = z.record(z.string(), z.object({}));
 

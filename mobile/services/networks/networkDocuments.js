@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { cloneJson } from '../cloneJson';
 import {
     COLLECTION_NAMES,

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@ingle/domain/durations';
 import { timestampSchema } from '@ingle/domain/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseDocuments, SCHEMAS_BY_COLLECTION } from '../networks/documentSources';
 import { loadNetworkSession } from '../networks/networkSession';
 import { createTaskQueue } from '../scheduling';

@@ -1,6 +1,6 @@
 import { nameSchema } from '@ingle/domain/fields';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createRetryingTask } from '../scheduling';
 import { createCache } from '../storage/cache';
 

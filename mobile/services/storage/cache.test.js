@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createCache } from './cache';
 import { writeText } from './chunkedStorage';
 

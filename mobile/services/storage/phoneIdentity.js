@@ -2,7 +2,7 @@ import { publicKeySchema } from '@ingle/domain/fields';
 import { createKeyPair } from '@ingle/protocol/keys';
 import { createRandomId } from '@ingle/protocol/randomId';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const storedKeysSchema = z.tuple([publicKeySchema, publicKeySchema]);
 

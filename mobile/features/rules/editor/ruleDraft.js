@@ -1,5 +1,5 @@
 import { listRuleResourceIds, ruleFieldsSchema, ruleSchema } from '@ingle/domain/rules/ruleSchema';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { suggestRuleName } from '../wording/describeRule';
 
